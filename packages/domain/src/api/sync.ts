@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import { Count } from '../records/basics.ts';
+import type { Records, Table } from '../records/pulled.ts';
+
+export type TableChanges<Row> = { created: Row[]; updated: Row[]; deleted: string[] };
+export type Changes = { [Name in Table]?: TableChanges<Records[Name]> };
+
+/** Rows are checked one by one later, so that a bad row refuses only its own job. */
+const LooseRow = v.custom<{ id: string } & Record<string, unknown>>(
+  (row) => typeof (row as { id?: unknown } | null)?.id === 'string',
+  'must be a record with an id',
+);
+export type LooseRow = v.InferOutput<typeof LooseRow>;
+
+const LooseChanges = v.record(
+  v.string(),
+  v.object({
+    created: v.optional(v.array(LooseRow), []),
+    updated: v.optional(v.array(LooseRow), []),
+    deleted: v.optional(v.array(v.string()), []),
+  }),
+);
+
+export const PushRequest = v.object({
+  changes: LooseChanges,
+  /** How far the phone's clock is behind the server's, as the phone last measured it. */
+  clockOffsetMs: v.optional(v.pipe(v.number(), v.safeInteger()), 0),
+});
+export type PushRequest = v.InferOutput<typeof PushRequest>;
+
+const Rejection = v.object({ table: v.string(), id: v.string(), error: v.string(), message: v.string() });
+export type Rejection = v.InferOutput<typeof Rejection>;
+
+/** Stored, but another edit or decision stands. */
+export const SUPERSEDED = 'superseded';
+/** Stored, but as a draft. */
+export const INVALID_SUBMISSION = 'invalid_submission';
+
+/** Whether the server holds the row although it listed it, so that the phone need not send it again. */
+export const isStored = ({ error }: Rejection): boolean => error === SUPERSEDED || error === INVALID_SUBMISSION;
+
+export const PushReply = v.object({ epoch: v.string(), rejected: v.array(Rejection) });
+export type PushReply = v.InferOutput<typeof PushReply>;
+
+const WholeNumberText = v.pipe(v.string(), v.regex(/^\d{1,16}$/, 'must be a whole number'), v.transform(Number), Count);
+
+export const MAX_PAGE_SIZE = 250;
+
+export const SinceQuery = v.object({
+  since: v.optional(WholeNumberText, '0'),
+  /** Counted in jobs. A phone on a weak link asks for smaller pages. */
+  pageSize: v.optional(v.pipe(WholeNumberText, v.minValue(1), v.maxValue(MAX_PAGE_SIZE)), String(MAX_PAGE_SIZE)),
+});
+
+export const PullReply = v.object({
+  changes: LooseChanges,
+  timestamp: Count,
+  hasMore: v.boolean(),
+  epoch: v.string(),
+  scope: v.string(),
+  /** The server's clock, from which phones correct their own. */
+  now: Count,
+});
+export type PullReply = v.InferOutput<typeof PullReply>;
+
+/** The record that a row is accepted or refused with: its job, its material submission, or just itself. */
+export function unitOf(table: string, row: LooseRow): { table: string; id: string } {
+  if (table === 'answers') return { table: 'jobs', id: row.id.split('.')[0] ?? row.id };
+  if (table === 'media_items' && typeof row.jobId === 'string') return { table: 'jobs', id: row.jobId };
+  if (table === 'media_items' && typeof row.submissionId === 'string')
+    return { table: 'material_submissions', id: row.submissionId };
+  return { table, id: row.id };
+}

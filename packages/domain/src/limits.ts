@@ -1,0 +1,22 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const LIMITS = {
+  photoLongestSidePx: 1920,
+  photosPerField: 20,
+  voiceSeconds: 120,
+  gpsAccuracyM: 100,
+  offSiteM: 500,
+  textLength: 4000,
+  answerLength: 30_000,
+  materialLines: 100,
+  mediaBytes: 10 * 1024 * 1024,
+  documentBytes: 100 * 1024 * 1024,
+  pushBytes: 4 * 1024 * 1024,
+  idsPerRequest: 200,
+} as const;
+
+/** How long decided work stays on a phone. */
+export const KEEP_DECIDED_MS = { technician: 30 * DAY, supervisor: 7 * DAY, ops: 0 } as const;

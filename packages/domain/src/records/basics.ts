@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+
+/** Ids become parts of file keys and of other ids, so they hold no dot or slash. */
+export const Id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits, - or _'));
+export const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+/** Epoch milliseconds, within what a `Date` can show. */
+export const Time = v.pipe(Count, v.maxValue(8.64e15));
+export const Round = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(10_000));
+export const Latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+export const Longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+export const Email = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.maxLength(254),
+  v.rfcEmail('is not an e-mail address'),
+);
+
+/** A day on the calendar, `YYYY-MM-DD`; never shifted by a time zone. */
+export const CalendarDate = v.pipe(
+  v.string(),
+  v.isoDate('must be a date as YYYY-MM-DD'),
+  v.check((date) => new Date(date).toJSON()?.startsWith(date) === true, 'is not a day of the calendar'),
+);
+
+/** Free text. PostgreSQL cannot store NUL, so no database is given one. */
+export const text = (maxLength: number) =>
+  v.pipe(v.string(), v.maxLength(maxLength), v.excludes('\0', 'must not hold a NUL character'));
+
+/** A column that may be left out or null, and is null once parsed. */
+export const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
+
+/** Nested data travels as JSON text, since the phone's columns hold only strings, numbers and booleans. */
+export const jsonText = <Schema extends v.GenericSchema>(schema: Schema, maxLength: number) =>
+  v.pipe(v.string(), v.maxLength(maxLength), v.parseJson(), schema);
+
+export const ROLES = ['technician', 'supervisor', 'ops'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const JOB_TYPES = [
+  'recce',
+  'installation',
+  'deployment',
+  'amc',
+  'changeover',
+  'refurbishment',
+  'relocation',
+  'replacement',
+] as const;
+export type JobType = (typeof JOB_TYPES)[number];
+
+export const STATUSES = ['assigned', 'draft', 'submitted', 'returned', 'approved', 'cancelled'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const EQUIPMENT_STATUSES = ['surveyed', 'installed', 'in_service', 'removed'] as const;
+export type EquipmentStatus = (typeof EQUIPMENT_STATUSES)[number];
+
+/** The first problem that a schema found, with the place where it found it. */
+export function describeIssues(issues: readonly [v.BaseIssue<unknown>, ...v.BaseIssue<unknown>[]]): string {
+  const path = v.getDotPath(issues[0]);
+  const message = issues[0].message.slice(0, 200);
+  return path ? `${path}: ${message}` : message;
+}

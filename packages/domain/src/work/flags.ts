@@ -1,0 +1,67 @@
+import { missedBand } from '../forms/validation.ts';
+import { normalSerial, readValue } from '../forms/values.ts';
+import { answerByRole, type VisibleForm } from '../forms/visibility.ts';
+import { distanceM, type Point } from '../geo.ts';
+import { LIMITS } from '../limits.ts';
+
+/** Something that a reviewer should look at. A flag never blocks a submission. */
+export type Flag =
+  | { code: 'off_site'; fieldKey: string; distanceM: number }
+  | { code: 'no_pin'; fieldKey: string }
+  | { code: 'poor_accuracy'; fieldKey: string; accuracyM: number }
+  | { code: 'mocked_location'; fieldKey: string }
+  | { code: 'serial_mismatch'; fieldKey: string; expected: string; found: string }
+  | { code: 'out_of_band'; fieldKey: string; value: number; min?: number; max?: number }
+  | { code: 'flagged_option'; fieldKey: string; option: string };
+
+export type FlagCode = Flag['code'];
+
+/** What the server knows about a visit besides its answers. */
+export type VisitFacts = { outlet: Point | null; destination: Point | null; serial: string | null };
+
+function positionFlags(form: VisibleForm, facts: VisitFacts): Flag[] {
+  const inWorkshop = answerByRole(form, 'place') === 'workshop';
+  const toDestination = answerByRole(form, 'destination') !== null;
+  const flags: Flag[] = [];
+  for (const { key: fieldKey, kind, role } of form.fields) {
+    const fix = kind === 'gps' ? readValue('gps', form.answers[fieldKey]) : null;
+    if (!fix) continue;
+    if (fix.mocked) flags.push({ code: 'mocked_location', fieldKey });
+    if (fix.accuracyM > LIMITS.gpsAccuracyM)
+      flags.push({ code: 'poor_accuracy', fieldKey, accuracyM: Math.round(fix.accuracyM) });
+    // A workshop or a depot has no pin to be measured against.
+    if (role === 'destination_gps' ? !toDestination : inWorkshop) continue;
+    const pin = role === 'destination_gps' ? facts.destination : facts.outlet;
+    const distance = pin && distanceM(pin, fix);
+    if (distance === null) flags.push({ code: 'no_pin', fieldKey });
+    else if (distance > LIMITS.offSiteM) flags.push({ code: 'off_site', fieldKey, distanceM: Math.round(distance) });
+  }
+  return flags;
+}
+
+function answerFlags({ fields, answers }: VisibleForm, facts: VisitFacts): Flag[] {
+  const flags: Flag[] = [];
+  for (const field of fields) {
+    const fieldKey = field.key;
+    const value = answers[fieldKey];
+    const band = missedBand(field, answers);
+    if (band && typeof value === 'number')
+      flags.push({ code: 'out_of_band', fieldKey, value, min: band.min, max: band.max });
+    for (const option of field.flagOptions ?? []) {
+      if ([value].flat().includes(option)) flags.push({ code: 'flagged_option', fieldKey, option });
+    }
+    if (
+      field.role === 'serial' &&
+      facts.serial &&
+      typeof value === 'string' &&
+      normalSerial(value) !== normalSerial(facts.serial)
+    ) {
+      flags.push({ code: 'serial_mismatch', fieldKey, expected: facts.serial, found: value });
+    }
+  }
+  return flags;
+}
+
+export function flagsOf(form: VisibleForm, facts: VisitFacts): Flag[] {
+  return [...positionFlags(form, facts), ...answerFlags(form, facts)];
+}
