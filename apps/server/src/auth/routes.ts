@@ -1,0 +1,79 @@
+import { CodeRequest, Done, Profile, ROLES, Session, VerifyRequest } from '@field-service/domain';
+import type { FastifyInstance } from 'fastify';
+import { publicUrlOf } from '../http/public-url.ts';
+import { route } from '../http/route.ts';
+import { Refusal } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { issueCode, redeemCode, redeemLink, withdrawCode } from './codes.ts';
+import { endSession, startSession } from './sessions.ts';
+
+const LINK_PAGES = { web: '/app/sign-in?', phone: '/app/sign-in?open=phone&', office: '/office/sign-in?' };
+
+/** Generous, since a whole team may share one address; the strict limit is per e-mail. */
+const PER_IP = { max: 600, timeWindow: '1 minute' };
+
+export function authRoutes(app: FastifyInstance, services: Services): void {
+  route(app, {
+    method: 'POST',
+    url: '/auth/request',
+    summary: 'Mail a one-time code and link',
+    access: 'public',
+    rateLimit: PER_IP,
+    body: CodeRequest,
+    reply: Done,
+    async handle({ body, request }) {
+      const { code, linkToken } = await issueCode(services, body.email);
+      const link = `${publicUrlOf(app, services.settings)}${LINK_PAGES[body.client]}linkToken=${linkToken}`;
+      const text = `Your sign-in code is ${code}.\n\nOr open this link:\n${link}\n\nBoth work once, for 10 minutes. If you did not ask for them, ignore this mail.\n`;
+      try {
+        await services.mail.send({ to: body.email, subject: `${code} is your Field Service code`, text });
+      } catch (error) {
+        request.log.error({ err: error }, 'sign-in mail was not sent');
+        await withdrawCode(services, linkToken);
+        throw new Refusal(
+          502,
+          'mail_failed',
+          'The server could not send the e-mail. Try again, or tell your operations team.',
+        );
+      }
+      return { ok: true as const };
+    },
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/auth/verify',
+    summary: 'Exchange a code or link token for a session',
+    access: 'public',
+    rateLimit: PER_IP,
+    body: VerifyRequest,
+    reply: Session,
+    async handle({ body }) {
+      const user = await ('linkToken' in body
+        ? redeemLink(services, body.linkToken)
+        : redeemCode(services, body.email, body.code));
+      return { token: await startSession(services, user.id, body), user, serverId: services.install.serverId };
+    },
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/auth/me',
+    summary: 'The signed-in user',
+    access: ROLES,
+    reply: Profile,
+    handle: async ({ user }) => user,
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/auth/sign-out',
+    summary: 'End this session',
+    access: ROLES,
+    reply: Done,
+    async handle({ sessionId }) {
+      await endSession(services, sessionId);
+      return { ok: true as const };
+    },
+  });
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE, type User } from '@field-service/domain';
+import { jwtVerify, SignJWT } from 'jose';
+import { Refusal } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { toUser } from '../users/users.ts';
+
+const IDLE_LIMIT_MS = 90 * DAY;
+const RENEW_AFTER_MS = 5 * MINUTE;
+
+export type Device = { deviceId?: string; deviceName?: string };
+export type SignedIn = { user: User; sessionId: string };
+
+/** The token only names a session row, so ending the row ends the token at once. */
+export async function startSession(
+  { write, install }: Services,
+  userId: string,
+  { deviceId, deviceName = '' }: Device = {},
+): Promise<string> {
+  const id = randomUUID();
+  await write(async ({ db, now }) => {
+    if (deviceId)
+      await db.deleteFrom('sessions').where('userId', '=', userId).where('deviceId', '=', deviceId).execute();
+    await db
+      .insertInto('sessions')
+      .values({ id, userId, deviceId, deviceName, createdAt: now, lastSeenAt: now })
+      .execute();
+  });
+  return new SignJWT().setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setJti(id).sign(install.secret);
+}
+
+export async function endSession({ write }: Services, sessionId: string): Promise<void> {
+  await write(({ db }) => db.deleteFrom('sessions').where('id', '=', sessionId).execute());
+}
+
+/** Role and regions are read afresh each time, so a change holds from the next request. */
+export async function authenticate(
+  { db, write, install, now }: Services,
+  token: string | undefined,
+): Promise<SignedIn> {
+  if (!token) throw new Refusal(401, 'not_signed_in', 'Sign in first, and send the token as a Bearer header.');
+  const verified = await jwtVerify(token, install.secret, { algorithms: ['HS256'] }).catch(() => null);
+  const sessionId = verified?.payload.jti ?? '';
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('lastSeenAt')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!row?.active || now() - row.lastSeenAt > IDLE_LIMIT_MS)
+    throw new Refusal(401, 'session_ended', 'This session has ended. Sign in again.');
+  if (now() - row.lastSeenAt > RENEW_AFTER_MS) {
+    // A renewal that fails, on a full disk say, is tried by the next request and must not fail this one.
+    write((tx) =>
+      tx.db.updateTable('sessions').set({ lastSeenAt: tx.now }).where('id', '=', sessionId).execute(),
+    ).catch(() => {});
+  }
+  return { user: toUser(row), sessionId };
+}

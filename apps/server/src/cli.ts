@@ -1,0 +1,17 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { serveCommand } from './commands/serve.ts';
+import { userCommand } from './commands/user.ts';
+import { Refusal } from './refusal.ts';
+
+const program = new Command('field-service').description('Offline-first field service for equipment in retail outlets');
+
+const COMMANDS = [serveCommand, userCommand];
+for (const command of COMMANDS) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,84 @@
+// Everything that differs between SQLite and PostgreSQL.
+import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
+import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect, type SqliteStatement, sql } from 'kysely';
+import pg from 'pg';
+import type { Db } from './tables.ts';
+
+export type Dialect = {
+  name: 'sqlite' | 'postgres';
+  bytesType: 'blob' | 'bytea';
+  /** Makes the database itself refuse to change or delete a table's rows. */
+  makeAppendOnly(db: Db, table: string): Promise<void>;
+};
+
+const sqlite: Dialect = {
+  name: 'sqlite',
+  bytesType: 'blob',
+  async makeAppendOnly(db, table) {
+    for (const change of ['update', 'delete']) {
+      await sql`create trigger ${sql.id(`${table}_no_${change}`)} before ${sql.raw(change)} on ${sql.table(table)}
+        begin select raise(abort, 'this table is append-only'); end`.execute(db);
+    }
+  },
+};
+
+const postgres: Dialect = {
+  name: 'postgres',
+  bytesType: 'bytea',
+  async makeAppendOnly(db, table) {
+    await sql`create or replace function refuse_change() returns trigger language plpgsql
+      as $$ begin raise exception 'this table is append-only'; end $$`.execute(db);
+    await sql`create trigger ${sql.id(`${table}_no_change`)} before update or delete or truncate on ${sql.table(table)}
+      execute function refuse_change()`.execute(db);
+  },
+};
+
+const CACHED_STATEMENTS = 500;
+
+function connectSqlite(file: string): SqliteDatabase {
+  const connection = new DatabaseSync(file, { timeout: 15_000 });
+  connection.exec('pragma journal_mode = wal; pragma synchronous = full');
+  const statements = new Map<string, SqliteStatement>();
+
+  function compile(text: string): SqliteStatement {
+    const statement = connection.prepare(text);
+    return {
+      reader: statement.columns().length > 0,
+      all: (values) => statement.all(...(values as SQLInputValue[])),
+      run: (values) => statement.run(...(values as SQLInputValue[])),
+      iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
+    };
+  }
+
+  return {
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.isTransaction;
+    },
+    prepare(text) {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? compile(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+function connectPostgres(connectionString: string): pg.Pool {
+  // Times and counts are `bigint`, which `pg` would hand over as strings.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types });
+  // The pool drops an idle connection that fails; unheard, the event would end the process.
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** `location` is a postgres:// address, a SQLite file or `:memory:`. */
+export function openDatabase(location: string): { db: Db; dialect: Dialect } {
+  if (/^postgres(ql)?:\/\//.test(location)) {
+    return { db: new Kysely({ dialect: new PostgresDialect({ pool: connectPostgres(location) }) }), dialect: postgres };
+  }
+  return { db: new Kysely({ dialect: new SqliteDialect({ database: connectSqlite(location) }) }), dialect: sqlite };
+}

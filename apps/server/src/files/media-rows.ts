@@ -1,0 +1,32 @@
+import { type MediaItem, mediaKey, type PulledMedia, type User } from '@field-service/domain';
+import { chunksOf } from '../database/chunks.ts';
+import type { Db, MediaRow } from '../database/tables.ts';
+import type { Tx } from '../database/writer.ts';
+import { Refusal } from '../refusal.ts';
+
+export async function findMedia(db: Db, ids: readonly string[]): Promise<MediaRow[]> {
+  const rows: MediaRow[] = [];
+  for (const chunk of chunksOf(ids))
+    rows.push(...(await db.selectFrom('media_items').selectAll().where('id', 'in', chunk).execute()));
+  return rows;
+}
+
+export const toPulledMedia = ({ storedAt, ...item }: MediaRow): PulledMedia => item;
+
+/** Notes files that their owner will upload. A declaration never changes, so a repeat must agree with it. */
+export async function declareMedia(tx: Tx, owner: User, items: readonly MediaItem[]): Promise<void> {
+  const fresh = new Map(
+    items.map((item): [string, MediaRow] => [
+      item.id,
+      { ...item, ownerId: owner.id, remoteKey: mediaKey(item), storedAt: null },
+    ]),
+  );
+  for (const known of await findMedia(tx.db, [...fresh.keys()])) {
+    const item = fresh.get(known.id);
+    if (known.ownerId !== owner.id || known.sha256 !== item?.sha256 || known.remoteKey !== item.remoteKey) {
+      throw new Refusal(409, 'media_changed', `File ${known.id} was already declared differently.`);
+    }
+    fresh.delete(known.id);
+  }
+  for (const chunk of chunksOf([...fresh.values()])) await tx.db.insertInto('media_items').values(chunk).execute();
+}

@@ -1,0 +1,25 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { Refusal } from '../refusal.ts';
+
+const CODES: Record<number, string> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_type',
+  429: 'too_many_requests',
+};
+
+/** Every failure leaves as `{error, message}`, and a fault of the server shows nothing of its insides. */
+export function answerErrors(app: FastifyInstance): void {
+  app.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
+    if (error instanceof Refusal) return reply.status(error.status).send({ error: error.code, message: error.message });
+    const status = error.statusCode ?? 500;
+    if (status < 500) return reply.status(status).send({ error: CODES[status] ?? 'invalid', message: error.message });
+    request.log.error({ err: error }, 'request failed');
+    return reply
+      .status(500)
+      .send({ error: 'server_fault', message: 'The server failed. Nothing was changed; try again.' });
+  });
+  app.setNotFoundHandler((_request, reply) =>
+    reply.status(404).send({ error: 'not_found', message: 'There is no such route.' }),
+  );
+}

@@ -1,0 +1,85 @@
+import type { Role } from '@field-service/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type * as v from 'valibot';
+import type { SignedIn } from '../auth/sessions.ts';
+import { parseOrRefuse } from '../refusal.ts';
+
+/** Who may call a route: anyone, whoever holds a signed URL (which the route checks), or these roles. */
+export type Access = 'public' | 'signed-url' | readonly Role[];
+
+type Schema = v.GenericSchema | undefined;
+type Parsed<Given extends Schema> = Given extends v.GenericSchema ? v.InferOutput<Given> : undefined;
+
+export type RouteDescription = {
+  summary: string;
+  access: Access;
+  body?: Schema;
+  query?: Schema;
+  params?: Schema;
+  reply?: Schema;
+};
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    described?: RouteDescription;
+  }
+  interface FastifyRequest {
+    signedIn: SignedIn | null;
+  }
+}
+
+type Route<
+  Who extends Access,
+  Body extends Schema,
+  Query extends Schema,
+  Params extends Schema,
+  Reply extends Schema,
+> = {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  summary: string;
+  access: Who;
+  body?: Body;
+  query?: Query;
+  params?: Params;
+  reply?: Reply;
+  bodyLimit?: number;
+  rateLimit?: { max: number; timeWindow: string };
+  handle(
+    call: {
+      body: Parsed<Body>;
+      query: Parsed<Query>;
+      params: Parsed<Params>;
+      request: FastifyRequest;
+      reply: FastifyReply;
+    } & (Who extends string ? unknown : SignedIn),
+  ): Promise<Reply extends v.GenericSchema ? v.InferOutput<Reply> : unknown>;
+};
+
+/** Declares a route once: its access rule and schemas guard it, type its handler and describe it in OpenAPI. */
+export function route<
+  Who extends Access,
+  Body extends Schema = undefined,
+  Query extends Schema = undefined,
+  Params extends Schema = undefined,
+  Reply extends Schema = undefined,
+>(
+  app: FastifyInstance,
+  { method, url, bodyLimit, rateLimit, handle, ...described }: Route<Who, Body, Query, Params, Reply>,
+): void {
+  app.route({
+    method,
+    url,
+    bodyLimit,
+    config: { described, rateLimit },
+    handler: async (request, reply) =>
+      handle({
+        ...request.signedIn,
+        body: described.body && parseOrRefuse(described.body, request.body),
+        query: described.query && parseOrRefuse(described.query, request.query),
+        params: described.params && parseOrRefuse(described.params, request.params),
+        request,
+        reply,
+      } as Parameters<typeof handle>[0]),
+  });
+}

@@ -1,0 +1,62 @@
+import { canReassign } from '@field-service/domain';
+import { audit } from '../audit/audit-log.ts';
+import type { JobRow } from '../database/tables.ts';
+import type { Tx } from '../database/writer.ts';
+import { Refusal } from '../refusal.ts';
+import { recordDeparture } from '../sync/departures.ts';
+import { saveJob } from './job-rows.ts';
+import { keepLateWork } from './late-work.ts';
+import { readStoredAnswers } from './stored-answers.ts';
+
+function requireOpen(job: JobRow, change: string): void {
+  if (!canReassign(job)) throw new Refusal(409, 'job_closed', `A job that is ${job.status} cannot be ${change}.`);
+}
+
+/** The new assignee starts an empty round, so that nobody submits another's evidence. */
+export async function reassignJob(tx: Tx, actorId: string | null, job: JobRow, assigneeId: string): Promise<JobRow> {
+  if (job.assigneeId === assigneeId) return job;
+  requireOpen(job, 'reassigned');
+  if (job.answers !== '{}')
+    await keepLateWork(tx, job, {
+      authorId: job.assigneeId,
+      reason: 'reassigned',
+      answers: readStoredAnswers(job),
+      submittedAt: null,
+    });
+  await recordDeparture(tx, `user:${job.assigneeId}`, 'jobs', job.id);
+  const round = job.round + 1;
+  await audit(tx, [
+    {
+      outletId: job.outletId,
+      actorId,
+      action: 'job.reassigned',
+      targetId: job.id,
+      detail: { from: job.assigneeId, to: assigneeId, round },
+    },
+  ]);
+  return saveJob(tx, job, {
+    ...job,
+    assigneeId,
+    formerAssignees: JSON.stringify([...new Set([...JSON.parse(job.formerAssignees), job.assigneeId])]),
+    status: 'assigned',
+    round,
+    firstRound: round,
+    currentStep: 0,
+    answers: '{}',
+    returnedAnswers: null,
+    flags: '[]',
+    fieldNotes: '{}',
+    qcRemark: null,
+    problem: null,
+    submittedAt: null,
+    submittedFrom: null,
+    updatedAt: tx.now,
+  });
+}
+
+export async function cancelJob(tx: Tx, actorId: string | null, job: JobRow): Promise<JobRow> {
+  if (job.status === 'cancelled') return job;
+  requireOpen(job, 'cancelled');
+  await audit(tx, [{ outletId: job.outletId, actorId, action: 'job.cancelled', targetId: job.id }]);
+  return saveJob(tx, job, { ...job, status: 'cancelled', decidedAt: tx.now, updatedAt: tx.now });
+}

@@ -1,0 +1,100 @@
+import {
+  answerByRole,
+  canReopen,
+  checkForm,
+  describeFault,
+  flagsOf,
+  listedMediaIds,
+  mediaIdsOf,
+  pointOf,
+  readValue,
+  type VisibleForm,
+  type VisitFacts,
+} from '@field-service/domain';
+import { audit } from '../audit/audit-log.ts';
+import type { Db, JobRow, MediaRow } from '../database/tables.ts';
+import type { Tx } from '../database/writer.ts';
+import { findMedia } from '../files/media-rows.ts';
+import { applyHeldDecision } from '../qc/decisions.ts';
+import { findJob, getForm, saveJob } from './job-rows.ts';
+import { jobReview } from './review.ts';
+
+function findProblem(job: JobRow, form: VisibleForm, media: MediaRow[]): string | null {
+  const faults = checkForm(form);
+  if (faults.length > 0) return faults.slice(0, 3).map(describeFault).join(' ');
+  const byId = new Map(media.map((item) => [item.id, item]));
+  const misfit = form.fields.find((field) =>
+    mediaIdsOf(field, form.answers[field.key]).some((id) => {
+      const item = byId.get(id);
+      return (
+        item &&
+        (item.jobId !== job.id ||
+          item.ownerId !== job.assigneeId ||
+          (item.kind === 'voice') !== (field.kind === 'voice'))
+      );
+    }),
+  );
+  return misfit ? `"${misfit.label.en}" lists a file that was not captured for it.` : null;
+}
+
+async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFacts> {
+  const destinationId = readValue('outlet', answerByRole(form, 'destination'));
+  const outlets = await db
+    .selectFrom('outlets')
+    .select(['id', 'lat', 'lng'])
+    .where('id', 'in', [job.outletId, destinationId ?? job.outletId])
+    .execute();
+  const unit = job.equipmentId
+    ? await db.selectFrom('equipment').select('serial').where('id', '=', job.equipmentId).executeTakeFirst()
+    : undefined;
+  const pinOf = (id: string | null) => pointOf(outlets.find((outlet) => outlet.id === id));
+  return { outlet: pinOf(job.outletId), destination: pinOf(destinationId), serial: unit?.serial ?? null };
+}
+
+/** An invalid submission becomes a draft again; a valid one enters the QC Queue once its files are stored. */
+async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
+  const form = await getForm(tx.db, job);
+  const needed = [...new Set(listedMediaIds(form.fields, form.answers))];
+  const media = await findMedia(tx.db, needed);
+  const problem = findProblem(job, form, media);
+  if (problem) return { ...job, status: 'draft', problem };
+  if (media.filter((item) => item.storedAt !== null).length < needed.length) return job;
+
+  const flags = flagsOf(form, await getFacts(tx.db, job, form));
+  const files = media.map(({ id, remoteKey, sha256, capturedAt, lat, lng }) => ({
+    id,
+    remoteKey,
+    sha256,
+    capturedAt,
+    lat,
+    lng,
+  }));
+  // This entry is the lasting record of the round: later rounds overwrite the job's own answers.
+  const detail = {
+    round: job.round,
+    templateId: job.templateId,
+    submittedAt: job.submittedAt,
+    answers: JSON.parse(job.answers),
+    files,
+    flags,
+  };
+  await audit(tx, [
+    { outletId: job.outletId, actorId: job.assigneeId, action: 'job.queued', targetId: job.id, detail },
+  ]);
+  return { ...job, frozenRound: job.round, queuedAt: tx.now, flags: JSON.stringify(flags), updatedAt: tx.now };
+}
+
+/** Saves a job, first taking a submission as far towards QC as it can go. `resend` saves it even if unchanged. */
+export async function settleJob(tx: Tx, before: JobRow, changed: JobRow, resend = false): Promise<JobRow> {
+  const job = canReopen(changed) ? await judge(tx, changed) : changed;
+  const differs = Object.entries(job).some(([column, value]) => before[column as keyof JobRow] !== value);
+  if (!differs && !resend) return before;
+  const saved = await saveJob(tx, before, differs ? { ...job, updatedAt: tx.now } : job);
+  if (saved.frozenRound > before.frozenRound) await applyHeldDecision(tx, jobReview, saved);
+  return saved;
+}
+
+export async function onJobFileStored(tx: Tx, jobId: string): Promise<void> {
+  const job = await findJob(tx.db, jobId);
+  if (job) await settleJob(tx, job, job);
+}

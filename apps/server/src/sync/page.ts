@@ -1,0 +1,62 @@
+import type { Changes, Records, Table, User } from '@field-service/domain';
+import type { Db } from '../database/tables.ts';
+
+/** One reply of a pull. It names each id once, and a record that is sent is not also deleted. */
+export type Page = {
+  add<Name extends Table>(table: Name, record: Records[Name]): void;
+  remove(table: Table, id: string): void;
+  changes(): Changes;
+};
+
+export function createPage(): Page {
+  const tables = new Map<Table, Map<string, object | null>>();
+  function rowsOf(table: Table): Map<string, object | null> {
+    const rows = tables.get(table) ?? new Map();
+    tables.set(table, rows);
+    return rows;
+  }
+  return {
+    add: (table, record) => void rowsOf(table).set(record.id, record),
+    remove: (table, id) => void rowsOf(table).set(id, rowsOf(table).get(id) ?? null),
+    changes: () =>
+      Object.fromEntries(
+        [...tables].map(([table, rows]) => [
+          table,
+          {
+            created: [],
+            updated: [...rows.values()].filter(Boolean),
+            deleted: [...rows.keys()].filter((id) => !rows.get(id)),
+          },
+        ]),
+      ),
+  };
+}
+
+/** The changes wanted: those with `after < seq <= upTo`, oldest first, at most `limit`. */
+export type Range = { user: User; now: number; after: number; upTo: number; limit: number };
+
+type Source<Row extends { seq: number }> = {
+  /** A record's rough size on the wire, a job with its answers being 1. */
+  weight: number;
+  find(db: Db, range: Range): Promise<Row[]>;
+  add(db: Db, rows: Row[], page: Page, range: Range): Promise<void> | void;
+};
+
+export type PullSource = Source<{ seq: number }>;
+
+export const pullSource = <Row extends { seq: number }>(source: Source<Row>): PullSource => source;
+
+/** A table whose rows travel by themselves. */
+export function loneSource<Name extends Table>(
+  table: Name,
+  weight: number,
+  find: (db: Db, range: Range) => Promise<(Records[Name] & { seq: number })[]>,
+): PullSource {
+  return pullSource({
+    weight,
+    find,
+    add(_db, rows, page) {
+      for (const { seq, ...record } of rows) page.add(table, record as unknown as Records[Name]);
+    },
+  });
+}
