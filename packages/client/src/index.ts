@@ -1,0 +1,16 @@
+export * from './api/http.ts';
+export * from './api/sign-in.ts';
+export * from './failure.ts';
+export * from './files/downloads.ts';
+export type { Capture } from './files/local-files.ts';
+export * from './jobs/job-actions.ts';
+export * from './jobs/job-list.ts';
+export * from './jobs/job-view.ts';
+export * from './phone.ts';
+export * from './platform.ts';
+export * from './qc/qc-actions.ts';
+export * from './qc/qc-queue.ts';
+export type { Refusal, UploadState } from './store/schema.ts';
+export * from './store/signal.ts';
+export type { Live } from './store/store.ts';
+export * from './sync/unsent.ts';

@@ -1,0 +1,58 @@
+// The client's platform on Node, for tests and benchmarks.
+import { hash, randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import { type FileStore, type Platform, type SqlConnection, systemClock } from '../platform.ts';
+
+export function openNodeSql(file: string): SqlConnection {
+  const database = new DatabaseSync(file);
+  database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  return {
+    query: async <Row>(sql: string, values: Parameters<SqlConnection['query']>[1]) =>
+      database
+        .prepare(sql)
+        .all(...values)
+        .map((row) => ({ ...row }) as Row),
+    async transaction(statements) {
+      database.exec('begin');
+      try {
+        for (const { sql, values } of statements) {
+          const statement = database.prepare(sql);
+          for (const row of values) statement.run(...row);
+        }
+        database.exec('commit');
+      } finally {
+        if (database.isTransaction) database.exec('rollback');
+      }
+    },
+    close: async () => database.close(),
+  };
+}
+
+export function openNodeFiles(folder: string): FileStore {
+  mkdirSync(folder, { recursive: true });
+  return {
+    write: (name, bytes) => writeFile(join(folder, name), bytes),
+    read: (name) =>
+      readFile(join(folder, name)).then(
+        (bytes) => new Uint8Array(bytes),
+        () => null,
+      ),
+    remove: (name) => rm(join(folder, name), { force: true }),
+    list: () => readdir(folder),
+  };
+}
+
+/** A phone whose storage is `folder`. Opening the same folder again is a restart of the app. */
+export function nodePlatform(folder: string): Platform {
+  return {
+    files: openNodeFiles(join(folder, 'files')),
+    sql: openNodeSql(join(folder, 'phone.sqlite')),
+    fetch: (url, init) => fetch(url, init),
+    clock: systemClock,
+    randomId: randomUUID,
+    sha256: async (bytes) => hash('sha256', bytes),
+  };
+}

@@ -1,0 +1,75 @@
+import { LIMITS, MAX_PAGE_SIZE, type Session, type User } from '@field-service/domain';
+import type { Connection } from './api/http.ts';
+import { createPace, type Pace } from './api/pace.ts';
+import type { Failure } from './failure.ts';
+import { removeStrayFiles } from './files/local-files.ts';
+import { createUploader } from './files/uploads.ts';
+import type { Platform } from './platform.ts';
+import { type Memory, openMemory } from './store/memory.ts';
+import { createSignal, type Signal } from './store/signal.ts';
+import { openStore, type Store } from './store/store.ts';
+import { createSyncEngine, type SyncEngine } from './sync/engine.ts';
+
+export type PhoneStatus = {
+  user: User;
+  online: boolean;
+  syncing: boolean;
+  lastSyncAt: number | null;
+  /** Why the last pass stopped short. Status 401 means that the user must sign in again. */
+  failure: Failure | null;
+  /** The upload under way. */
+  upload: { id: string; sentBytes: number; sizeBytes: number } | null;
+};
+
+/** What syncing works with. */
+export type Device = {
+  platform: Platform;
+  connection: Connection;
+  store: Store;
+  memory: Memory;
+  status: Signal<PhoneStatus>;
+  pace: Record<'push' | 'pull' | 'upload' | 'download', Pace>;
+  /** The time by the server's clock, as far as the phone knows it. */
+  now(): number;
+};
+
+/** One user's data on one server, open on this device. Queries and actions take it as their first argument. */
+export type Phone = Device & { sync: SyncEngine; close(): Promise<void> };
+
+const KB = 1024;
+
+export async function openPhone(platform: Platform, serverUrl: string, { token, user }: Session): Promise<Phone> {
+  const store = await openStore(platform.sql);
+  const memory = await openMemory(store, platform.randomId);
+  const device: Device = {
+    platform,
+    connection: { fetch: platform.fetch, clock: platform.clock, serverUrl, token },
+    store,
+    memory,
+    status: createSignal<PhoneStatus>({
+      user,
+      online: true,
+      syncing: false,
+      lastSyncAt: memory.current.lastSyncAt,
+      failure: null,
+      upload: null,
+    }),
+    pace: {
+      push: createPace(KB, 48 * KB, LIMITS.pushBytes / 4),
+      pull: createPace(1, MAX_PAGE_SIZE, MAX_PAGE_SIZE),
+      upload: createPace(4 * KB, 24 * KB, 1024 * KB),
+      download: createPace(8 * KB, 48 * KB, 4096 * KB),
+    },
+    now: () => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs)),
+  };
+  await removeStrayFiles(device);
+  const sync = createSyncEngine(device, createUploader(device));
+  return {
+    ...device,
+    sync,
+    async close() {
+      await sync.stop();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import { MINUTE, SECOND } from '@field-service/domain';
+import { asFailure } from '../failure.ts';
+import { reviveUploads, type Uploader } from '../files/uploads.ts';
+import type { Device } from '../phone.ts';
+import { noticeEpoch } from './epoch.ts';
+import { createPuller } from './pull.ts';
+import { purge } from './purge.ts';
+import { pushChanges } from './push.ts';
+
+const INTERVAL_MS = 5 * MINUTE;
+const UPLOAD_WAIT_MS = 15 * SECOND;
+/** The waits after passes that failed one after another without getting anywhere. */
+const RETRY_MS = [2 * SECOND, 10 * SECOND, 30 * SECOND, 2 * MINUTE];
+
+export type SyncEngine = {
+  /** Resolves after a pass that began no earlier than this call. It never rejects: see `status.failure`. */
+  run(): Promise<void>;
+  /** Asks for a pass without waiting for it, if automatic syncing has been started. */
+  request(): void;
+  /** The user's Retry: every waiting or failed item goes now. */
+  retry(): Promise<void>;
+  /** Syncs now, and from then on by itself. */
+  start(): void;
+  setOnline(online: boolean): void;
+  stop(): Promise<void>;
+};
+
+export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine {
+  const { status, memory } = device;
+  const { clock } = device.platform;
+  const puller = createPuller(device);
+  let mode: 'manual' | 'automatic' | 'stopped' = 'manual';
+  let current: Promise<void> = Promise.resolve();
+  let queued: Promise<void> | null = null;
+  let cancelTimer = (): void => {};
+  let failedPasses = 0;
+  let uploadsGoOn = false;
+  let reconnected = false;
+
+  function schedule(ms: number): void {
+    cancelTimer();
+    if (mode === 'automatic') cancelTimer = clock.after(ms, request);
+  }
+
+  /** On a weak link uploads take minutes; new jobs must not wait for them. */
+  async function uploadForAWhile(): Promise<void> {
+    if (uploadsGoOn) return;
+    const uploads = uploader.run();
+    let cancelWait = (): void => {};
+    const waited = new Promise<'waited'>((resolve) => {
+      cancelWait = clock.after(UPLOAD_WAIT_MS, () => resolve('waited'));
+    });
+    if ((await Promise.race([uploads, waited]).finally(cancelWait)) !== 'waited') return;
+    uploadsGoOn = true;
+    void uploads
+      .catch((error: unknown) => status.update({ failure: asFailure(error) }))
+      .then(() => {
+        uploadsGoOn = false;
+        request();
+      });
+  }
+
+  async function pass(): Promise<void> {
+    if (reconnected) await reviveUploads(device, false);
+    reconnected = false;
+    const pushed = await pushChanges(device);
+    if (pushed.acceptedAny) failedPasses = 0;
+    if (pushed.epoch && (await noticeEpoch(device, pushed.epoch))) return pass();
+    // A server that cannot store may still have news, so only a dead link or session ends the pass here.
+    if (pushed.failure && (pushed.failure.status ?? 0) < 500) throw pushed.failure;
+    await uploadForAWhile();
+    const complete = await puller.run(() => {
+      failedPasses = 0;
+    });
+    if (!complete) return pass();
+    await purge(device);
+    if (pushed.failure) throw pushed.failure;
+    await memory.update({ lastSyncAt: clock.now() });
+  }
+
+  async function passAndReschedule(): Promise<void> {
+    queued = null;
+    if (mode === 'stopped') return;
+    status.update({ syncing: true });
+    try {
+      await pass();
+      failedPasses = 0;
+      const uploadWait = uploadsGoOn ? null : await uploader.getWait();
+      schedule(Math.min(INTERVAL_MS, Math.max(SECOND, uploadWait ?? INTERVAL_MS)));
+      status.update({ syncing: false, failure: null, lastSyncAt: memory.current.lastSyncAt });
+    } catch (error) {
+      schedule(RETRY_MS[failedPasses++] ?? INTERVAL_MS);
+      status.update({ syncing: false, failure: asFailure(error) });
+    }
+  }
+
+  function run(): Promise<void> {
+    queued ??= current.then(passAndReschedule);
+    current = queued;
+    return queued;
+  }
+
+  function request(): void {
+    if (mode === 'automatic' && status.get().online) void run();
+  }
+
+  return {
+    run,
+    request,
+    async retry() {
+      await reviveUploads(device, true);
+      await run();
+    },
+    start() {
+      mode = 'automatic';
+      request();
+    },
+    setOnline(online) {
+      if (online === status.get().online) return;
+      status.update({ online });
+      reconnected = online;
+      failedPasses = 0;
+      request();
+    },
+    async stop() {
+      mode = 'stopped';
+      cancelTimer();
+      await uploader.stop();
+      await current;
+    },
+  };
+}

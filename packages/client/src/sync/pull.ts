@@ -1,0 +1,152 @@
+import { type LooseRow, Profile, PullReply, SECOND } from '@field-service/domain';
+import { synchronize } from '@nozbe/watermelondb/sync/index.js';
+import { call } from '../api/http.ts';
+import type { Device } from '../phone.ts';
+import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.ts';
+import { resolveConflict } from './conflicts.ts';
+import { noticeEpoch } from './epoch.ts';
+
+/** Less than this is as likely to be the link's delay as the clock's error. */
+const CLOCK_TOLERANCE_MS = 20 * SECOND;
+
+export type Puller = {
+  /** Pulls to the end. Returns false if it met a restored server instead, which must be pushed to first. */
+  run(onPage: () => void): Promise<boolean>;
+};
+
+const idsIn = (reply: PullReply, table: string): string[] => reply.changes[table]?.updated.map((row) => row.id) ?? [];
+
+async function existing({ store }: Device, table: LocalTable, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  return (
+    await store.select<{ id: string }>(
+      `select id from ${table} where id in (select value from json_each(?))`,
+      JSON.stringify(ids),
+    )
+  ).map((row) => row.id);
+}
+
+/** WatermelonDB would destroy a deleted record along with its unsent changes, so a deletion only hides it. */
+async function toLocalChanges(device: Device, reply: PullReply): Promise<PullReply['changes']> {
+  const changes: PullReply['changes'] = {};
+  for (const table of TABLES) {
+    const pulled = reply.changes[table];
+    if (!pulled || PHONE_ONLY.has(table)) continue;
+    const updated: LooseRow[] = HIDEABLE.includes(table)
+      ? [
+          ...pulled.updated.map((row) => ({ ...row, hidden: 0 })),
+          ...(await existing(device, table, pulled.deleted)).map((id) => ({ id, hidden: 1 })),
+        ]
+      : pulled.updated;
+    changes[table] = { created: [], updated, deleted: [] };
+  }
+  return changes;
+}
+
+/** A job comes whole, so a confirmed answer or decision that is not with it did not stand. */
+async function dropOverruled(device: Device, reply: PullReply): Promise<void> {
+  const { store } = device;
+  const jobIds = await existing(device, 'jobs', idsIn(reply, 'jobs'));
+  if (jobIds.length === 0) return;
+  await store.write(async (edits) => {
+    for (const [table, column] of [
+      ['answers', 'jobId'],
+      ['qc_decisions', 'targetId'],
+    ] as const) {
+      const standing = new Set(idsIn(reply, table));
+      const held = await store.select<{ id: string }>(
+        `select id from ${table} where +_status = 'synced' and ${column} in (select value from json_each(?))`,
+        JSON.stringify(jobIds),
+      );
+      for (const { id } of held) if (!standing.has(id)) edits.remove(table, id);
+    }
+  });
+}
+
+function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
+  return store.write(async (edits) => {
+    for (const table of HIDEABLE) {
+      for (const { id } of await store.select<{ id: string }>(
+        `select id from ${table} where not hidden and _status != 'created'`,
+      )) {
+        if (!sent.has(`${table} ${id}`)) edits.patchQuietly(table, id, { hidden: 1 });
+      }
+    }
+  });
+}
+
+export function createPuller(device: Device): Puller {
+  const { connection, memory, pace, platform, status, store } = device;
+  // A pull from 0 for a changed scope. Only the end is remembered, so after a crash it starts again.
+  let refetch: { scope: string; epoch: string; since: number; sent: Set<string> } | null = null;
+
+  async function fetchPage(since: number): Promise<PullReply> {
+    const started = platform.clock.now();
+    const reply = await call(connection, `/sync/pull?since=${since}&pageSize=${pace.pull.size}`, PullReply).catch(
+      (error: unknown) => {
+        // Twice, since each failure of a page that is too large costs a whole time-out.
+        pace.pull.failed();
+        pace.pull.failed();
+        throw error;
+      },
+    );
+    const arrived = platform.clock.now();
+    pace.pull.succeeded(pace.pull.size, arrived - started);
+    const clockOffsetMs = Math.round(reply.now - arrived);
+    if (Math.abs(clockOffsetMs - memory.current.clockOffsetMs) > CLOCK_TOLERANCE_MS)
+      await memory.update({ clockOffsetMs });
+    return reply;
+  }
+
+  async function pullPage(): Promise<'more' | 'done' | 'restored'> {
+    let outcome: 'more' | 'done' | 'restored' = 'more';
+    let applied: PullReply | undefined;
+    await synchronize({
+      database: store.database,
+      sendCreatedAsUpdated: true,
+      conflictResolver: resolveConflict,
+      async pullChanges({ lastPulledAt }) {
+        const nothing = { changes: {}, timestamp: lastPulledAt ?? 1 };
+        const reply = await fetchPage(refetch?.since ?? nothing.timestamp);
+        if (await noticeEpoch(device, reply.epoch)) {
+          outcome = 'restored';
+          return nothing;
+        }
+        if (memory.current.scope === null) await memory.update({ scope: reply.scope });
+        if (
+          refetch
+            ? refetch.scope !== reply.scope || refetch.epoch !== reply.epoch
+            : memory.current.scope !== reply.scope
+        ) {
+          status.update({ user: await call(connection, '/auth/me', Profile) });
+          refetch = { scope: reply.scope, epoch: reply.epoch, since: 0, sent: new Set() };
+          return nothing;
+        }
+        await dropOverruled(device, reply);
+        applied = reply;
+        return { changes: await toLocalChanges(device, reply), timestamp: reply.timestamp };
+      },
+    });
+    if (!applied) return outcome;
+    if (refetch) {
+      refetch.since = applied.timestamp;
+      for (const table of HIDEABLE) for (const id of idsIn(applied, table)) refetch.sent.add(`${table} ${id}`);
+    }
+    return applied.hasMore ? 'more' : 'done';
+  }
+
+  return {
+    async run(onPage) {
+      for (let page = await pullPage(); page !== 'done'; page = await pullPage()) {
+        if (page === 'restored') return false;
+        onPage();
+      }
+      if (refetch) {
+        await hideUnsent(device, refetch.sent);
+        await memory.update({ scope: refetch.scope });
+        refetch = null;
+      }
+      return true;
+    },
+  };
+}

@@ -1,0 +1,160 @@
+import {
+  INVALID_SUBMISSION,
+  isStored,
+  type LooseRow,
+  PushReply,
+  type PushRequest,
+  type Rejection,
+  unitOf,
+} from '@field-service/domain';
+import { synchronize } from '@nozbe/watermelondb/sync/index.js';
+import { call } from '../api/http.ts';
+import { asFailure, type Failure } from '../failure.ts';
+import type { Device } from '../phone.ts';
+import type { Refusal } from '../store/schema.ts';
+
+type Pushed = { table: string; row: LooseRow };
+type Unit = { key: string; table: string; id: string; rows: Pushed[]; bytes: number };
+
+export type PushOutcome = { epoch: string | null; acceptedAny: boolean; failure: Failure | null };
+
+const JOB_COLUMNS = [
+  'round',
+  'currentStep',
+  'submittedAt',
+  'deviceId',
+  'rev',
+  'outletId',
+  'equipmentId',
+  'templateId',
+  'scheduledDate',
+];
+
+function toWire(table: string, { _status, _changed, hidden, ...row }: LooseRow): LooseRow {
+  if (table !== 'jobs') return row;
+  // Decided work is sent only to a restored server, which must hear of the submission and not of the decision.
+  const status = row.status === 'approved' || row.status === 'returned' ? 'submitted' : row.status;
+  return { id: row.id, status, ...Object.fromEntries(JOB_COLUMNS.map((column) => [column, row[column]])) };
+}
+
+function toUnits(changes: PushRequest['changes']): Unit[] {
+  const units = new Map<string, Unit>();
+  for (const [table, { created, updated }] of Object.entries(changes)) {
+    for (const raw of [...created, ...updated]) {
+      const row = toWire(table, raw);
+      const leader = unitOf(table, row);
+      const key = `${leader.table} ${leader.id}`;
+      const unit = units.get(key) ?? { key, ...leader, rows: [], bytes: 0 };
+      units.set(key, unit);
+      unit.rows.push({ table, row });
+      unit.bytes += JSON.stringify(row).length;
+    }
+  }
+  return [...units.values()];
+}
+
+function nextBatch(units: Unit[], bytes: number): Unit[] {
+  let total = 0;
+  const firstLeftOut = units.findIndex((unit, index) => {
+    total += unit.bytes;
+    return index > 0 && total > bytes;
+  });
+  return firstLeftOut < 0 ? [...units] : units.slice(0, firstLeftOut);
+}
+
+function send({ connection, memory }: Device, batch: Unit[]): Promise<PushReply> {
+  const changes: PushRequest['changes'] = {};
+  for (const { table, row } of batch.flatMap((unit) => unit.rows)) {
+    changes[table] ??= { created: [], updated: [], deleted: [] };
+    changes[table].updated.push(row);
+  }
+  return call(connection, '/sync/push', PushReply, { json: { changes, clockOffsetMs: memory.current.clockOffsetMs } });
+}
+
+/** Keeps what the server said of each unit, so that its job can show it. */
+async function noteRefusals({ store }: Device, batch: Unit[], rejected: Rejection[]): Promise<void> {
+  // An invalid submission's reason comes with the job itself, in the next pull.
+  const byRow = new Map(
+    rejected
+      .filter(({ error }) => error !== INVALID_SUBMISSION)
+      .map((rejection) => [`${rejection.table} ${rejection.id}`, rejection]),
+  );
+  await store.write(async (edits) => {
+    const blocked = new Set(
+      (await store.select<Refusal>('select id from refusals where not stored')).map((refusal) => refusal.id),
+    );
+    for (const { key, table, id, rows } of batch) {
+      const rejection = rows.map((pushed) => byRow.get(`${pushed.table} ${pushed.row.id}`)).find(Boolean);
+      if (rejection) {
+        const workId = String(rows[0]?.row.targetId ?? id);
+        const [outlet] = await store.select<{ name: string }>(
+          'select name from outlets join jobs on outletId = outlets.id where jobs.id = ?',
+          workId,
+        );
+        edits.put('refusals', {
+          id: key,
+          unitTable: table,
+          unitId: id,
+          subject: outlet?.name ?? '',
+          error: rejection.error,
+          message: rejection.message,
+          stored: Number(isStored(rejection)),
+        });
+      } else if (blocked.has(key)) {
+        edits.remove('refusals', key);
+      }
+    }
+  });
+}
+
+/** Sends the units in batches, and returns the rows that must stay unsynced. It never throws: that would undo the accepted batches. */
+async function sendAll(device: Device, units: Unit[], outcome: PushOutcome): Promise<{ table: string; id: string }[]> {
+  const { pace, platform } = device;
+  const refused: Rejection[] = [];
+  while (units.length > 0 && !outcome.failure) {
+    const batch = nextBatch(units, pace.push.size);
+    const started = platform.clock.now();
+    let rejected: Rejection[];
+    try {
+      const reply = await send(device, batch);
+      pace.push.succeeded(
+        batch.reduce((sum, unit) => sum + unit.bytes, 0),
+        platform.clock.now() - started,
+      );
+      Object.assign(outcome, { epoch: reply.epoch, acceptedAny: true });
+      rejected = reply.rejected;
+    } catch (error) {
+      const failure = asFailure(error);
+      pace.push.failed();
+      if (failure.status !== 413) outcome.failure = failure;
+      if (failure.status !== 413 || batch.length > 1) continue;
+      rejected = batch
+        .flatMap((unit) => unit.rows)
+        .map(({ table, row }) => ({ table, id: row.id, error: failure.code, message: failure.message }));
+    }
+    units.splice(0, batch.length);
+    refused.push(...rejected.filter((rejection) => !isStored(rejection)));
+    await noteRefusals(device, batch, rejected).catch((error: unknown) => {
+      outcome.failure = asFailure(error);
+    });
+  }
+  return [...refused, ...units.flatMap((unit) => unit.rows).map(({ table, row }) => ({ table, id: row.id }))];
+}
+
+export async function pushChanges(device: Device): Promise<PushOutcome> {
+  const outcome: PushOutcome = { epoch: null, acceptedAny: false, failure: null };
+  await synchronize({
+    database: device.store.database,
+    // `synchronize` always pulls first; an empty pull lets the push go ahead of uploads and the real pull.
+    pullChanges: async ({ lastPulledAt }) => ({ changes: {}, timestamp: lastPulledAt ?? 1 }),
+    async pushChanges({ changes }) {
+      const experimentalRejectedIds: Record<string, string[]> = {};
+      for (const { table, id } of await sendAll(device, toUnits(changes), outcome)) {
+        experimentalRejectedIds[table] ??= [];
+        experimentalRejectedIds[table].push(id);
+      }
+      return { experimentalRejectedIds };
+    },
+  });
+  return outcome;
+}
