@@ -1,0 +1,57 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { Pause, Play } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, layout, Text, useColors } from './controls';
+
+export function clockTime(seconds: number): string {
+  const whole = Math.round(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
+
+const END_SLACK_S = 0.15;
+const styles = StyleSheet.create({ track: { height: 6 } });
+
+export function Track({ share }: { share: number }): ReactNode {
+  const { rule, ink } = useColors();
+  return (
+    <View style={[styles.track, { backgroundColor: rule }]}>
+      <View style={[styles.track, { backgroundColor: ink, width: `${Math.min(share, 1) * 100}%` }]} />
+    </View>
+  );
+}
+
+/** `uri` is null while the file is on its way. `durationS` is given, since a browser's own recording states none. */
+export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS: number }): ReactNode {
+  const { t } = useTranslation('capture');
+  const player = useAudioPlayer(uri, { updateInterval: 200 });
+  const { playing, currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
+  const length = Number.isFinite(duration) && duration > 0 ? duration : durationS;
+
+  async function play(): Promise<void> {
+    await setAudioModeAsync({ playsInSilentMode: true });
+    if (didJustFinish || currentTime >= length - END_SLACK_S) await player.seekTo(0);
+    player.play();
+  }
+
+  return (
+    <View style={layout.row}>
+      <Button
+        iconOnly
+        icon={playing ? Pause : Play}
+        label={t(playing ? 'player.pause' : 'player.play')}
+        disabled={uri === null}
+        onPress={playing ? () => player.pause() : play}
+      />
+      <View style={[layout.fill, layout.stack]}>
+        <Track share={length > 0 ? currentTime / length : 0} />
+        <Text kind="small" color={error ? 'danger' : 'quiet'}>
+          {error
+            ? t('player.failed')
+            : t('player.position', { position: clockTime(currentTime), length: clockTime(length) })}
+        </Text>
+      </View>
+    </View>
+  );
+}

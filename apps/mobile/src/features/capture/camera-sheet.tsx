@@ -1,0 +1,81 @@
+import type { Capture } from '@field-service/client';
+import type { Point } from '@field-service/domain';
+import type { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
+import { Camera } from 'lucide-react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { discardCapturedFile } from '../../platform/captured-file';
+import { startFindingPlace } from '../../platform/location';
+import { type Shot, takePhoto } from '../../platform/photo';
+import { CaptureSheet, type SheetProps } from './capture-sheet';
+import { Button, layout, Notice } from './controls';
+import { Viewfinder } from './viewfinder';
+
+export type PhotoCapture = Capture & { kind: 'photo' };
+
+const styles = StyleSheet.create({ preview: { flex: 1, backgroundColor: '#000000' } });
+
+/** Open for as long as it is rendered. */
+export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCapture>): ReactNode {
+  const { t } = useTranslation('capture');
+  const camera = useRef<CameraView>(null);
+  const findPlace = useRef<(() => Promise<Point | null>) | null>(null);
+  const [ready, setReady] = useState(false);
+  const [shot, setShot] = useState<Shot | null>(null);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => (shot ? () => discardCapturedFile(shot.uri) : undefined), [shot]);
+
+  function onReady(): void {
+    // Asked for only now, since Android shows one permission question at a time.
+    findPlace.current ??= startFindingPlace();
+    setReady(true);
+  }
+  async function shoot(): Promise<void> {
+    if (!camera.current) return;
+    setFailed(false);
+    try {
+      setShot(await takePhoto(camera.current));
+      setReady(false);
+    } catch {
+      setFailed(true);
+    }
+  }
+  async function keep({ bytes }: Shot): Promise<void> {
+    await onCapture({ kind: 'photo', mime: 'image/jpeg', bytes, place: (await findPlace.current?.()) ?? null });
+  }
+
+  return (
+    <CaptureSheet
+      title={title}
+      onClose={onClose}
+      holdsCapture={shot !== null}
+      keep={shot && { label: t('camera.keep'), run: () => keep(shot) }}
+      actions={
+        shot ? (
+          <Button key="retake" label={t('camera.retake')} onPress={() => setShot(null)} />
+        ) : (
+          ready && <Button kind="main" icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
+        )
+      }
+    >
+      {shot ? (
+        <Image
+          source={shot.uri}
+          accessibilityLabel={t('camera.preview')}
+          contentFit="contain"
+          cachePolicy="none"
+          style={styles.preview}
+        />
+      ) : (
+        <Viewfinder ref={camera} onReady={onReady} />
+      )}
+      {failed && (
+        <View style={layout.padded}>
+          <Notice tone="danger" text={t('camera.failed')} />
+        </View>
+      )}
+    </CaptureSheet>
+  );
+}

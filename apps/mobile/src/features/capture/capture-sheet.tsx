@@ -1,0 +1,63 @@
+import { Check } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Confirm, layout, Sheet } from './controls';
+import { SaveFailure } from './save-failure';
+
+/** What each sheet is given. It closes once `onCapture` resolves, and keeps the capture on screen if that fails. */
+export type SheetProps<Captured> = { title: string; onCapture(captured: Captured): Promise<unknown>; onClose(): void };
+
+type Props = {
+  title: string;
+  onClose(): void;
+  /** Whether closing would throw a capture away. */
+  holdsCapture?: boolean;
+  /** The main action. Resolving to false keeps the sheet open. */
+  keep?: { label: string; run(): Promise<unknown> } | null;
+  actions?: ReactNode;
+  tool?: ReactNode;
+  children: ReactNode;
+};
+
+export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, tool, children }: Props): ReactNode {
+  const { t } = useTranslation('capture');
+  const [error, setError] = useState<unknown>(null);
+  const [asking, setAsking] = useState(false);
+  async function save(): Promise<void> {
+    setError(null);
+    await keep?.run().then((result) => result !== false && onClose(), setError);
+  }
+  return (
+    <Sheet
+      title={title}
+      tool={tool}
+      onClose={holdsCapture ? () => setAsking(true) : onClose}
+      actions={
+        (actions || keep) && (
+          <>
+            {actions}
+            {keep && <Button kind="main" icon={Check} label={keep.label} onPress={save} style={layout.fill} />}
+          </>
+        )
+      }
+    >
+      {children}
+      {error !== null && (
+        <View style={layout.padded}>
+          <SaveFailure error={error} />
+        </View>
+      )}
+      {asking && (
+        <Confirm
+          title={t('discard.title')}
+          message={t('discard.message')}
+          yes={t('discard.leave')}
+          no={t('discard.stay')}
+          onYes={onClose}
+          onNo={() => setAsking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './button';
+export * from './page';
+export * from './text';
+export * from './theme';

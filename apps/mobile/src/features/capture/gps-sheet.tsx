@@ -1,0 +1,82 @@
+import { distanceM, LIMITS, type Point } from '@field-service/domain';
+import { getForegroundPermissionsAsync } from 'expo-location';
+import { Flag, MapPin } from 'lucide-react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { askForLocation, type Fix, takeFix } from '../../platform/location';
+import { CaptureSheet, type SheetProps } from './capture-sheet';
+import { Button, layout, Notice, Text, useColors } from './controls';
+import { PermissionDenied } from './permission-denied';
+import { usePermission } from './use-permission';
+
+const isPoor = (fix: Fix): boolean => fix.accuracyM > LIMITS.gpsAccuracyM;
+
+/** A position, with whatever a supervisor will be told about it. */
+export function FixReading({ fix, pin }: { fix: Fix; pin: Point | null }): ReactNode {
+  const { t } = useTranslation('capture');
+  const distance = pin ? distanceM(pin, fix) : 0;
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <MapPin size={28} color={useColors().ink} />
+        <View style={layout.fill}>
+          <Text kind="mono" color="ink">{`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}</Text>
+          <Text kind="small" color="quiet">
+            {t('gps.accuracy', { metres: Math.ceil(fix.accuracyM) })}
+          </Text>
+        </View>
+      </View>
+      {isPoor(fix) && <Notice tone="warning" icon={Flag} text={t('gps.poor', { limit: LIMITS.gpsAccuracyM })} />}
+      {fix.mocked && <Notice tone="warning" icon={Flag} text={t('gps.mocked')} />}
+      {distance > LIMITS.offSiteM && (
+        <Notice tone="warning" icon={Flag} text={t('gps.far', { metres: Math.round(distance) })} />
+      )}
+    </View>
+  );
+}
+
+export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & { pin: Point | null }): ReactNode {
+  const { t } = useTranslation('capture');
+  const permission = usePermission(askForLocation, getForegroundPermissionsAsync);
+  const [found, setFound] = useState<Fix | 'finding' | 'none'>('finding');
+  const searching = permission.state === 'granted' && found === 'finding';
+  useEffect(() => {
+    if (searching) void takeFix().then((fix) => setFound(fix ?? 'none'));
+  }, [searching]);
+  const fix = typeof found === 'object' ? found : null;
+
+  if (permission.state === 'denied')
+    return (
+      <CaptureSheet title={title} onClose={onClose}>
+        <PermissionDenied of="location" onRetry={permission.askAgain} />
+      </CaptureSheet>
+    );
+  return (
+    <CaptureSheet
+      title={title}
+      onClose={onClose}
+      keep={fix && { label: t(isPoor(fix) ? 'gps.keepFlagged' : 'gps.keep'), run: () => onCapture(fix) }}
+      actions={
+        found !== 'finding' && (
+          <Button
+            label={t(fix ? 'gps.retake' : 'tryAgain')}
+            onPress={() => setFound('finding')}
+            style={!fix && layout.fill}
+          />
+        )
+      }
+    >
+      <ScrollView contentContainerStyle={layout.padded}>
+        {found === 'finding' && (
+          <>
+            <ActivityIndicator size="large" aria-label={t('gps.finding')} />
+            <Notice title={t('gps.finding')} text={t('gps.tip')} />
+          </>
+        )}
+        {found === 'none' && <Notice tone="danger" text={t('gps.noFix')} />}
+        {fix && <FixReading fix={fix} pin={pin} />}
+      </ScrollView>
+    </CaptureSheet>
+  );
+}

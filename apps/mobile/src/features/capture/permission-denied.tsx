@@ -1,0 +1,31 @@
+import { CameraOff, MapPinOff, MicOff, Settings } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { openDeviceSettings } from '../../platform/device-settings';
+import { Button, layout, Notice, Text, useColors } from './controls';
+
+const ICONS = { camera: CameraOff, microphone: MicOff, location: MapPinOff };
+
+export function PermissionDenied({ of, onRetry }: { of: keyof typeof ICONS; onRetry(): void }): ReactNode {
+  const { t } = useTranslation('capture');
+  const [byHand, setByHand] = useState(false);
+  const Icon = ICONS[of];
+  return (
+    <ScrollView contentContainerStyle={layout.padded}>
+      <Icon size={48} color={useColors().ink} />
+      <Text role="heading" kind="title">
+        {t(`denied.${of}.title`)}
+      </Text>
+      <Text>{t(`denied.${of}.reason`)}</Text>
+      <Button
+        kind="main"
+        icon={Settings}
+        label={t('denied.openSettings')}
+        onPress={async () => setByHand(!(await openDeviceSettings()))}
+      />
+      {byHand && <Notice text={t('denied.byHand')} />}
+      <Button label={t('tryAgain')} onPress={onRetry} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,112 @@
+import type { JobCapture } from '@field-service/client';
+import type { Point } from '@field-service/domain';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+import { startFindingPlace } from '../../platform/location';
+import { snapshotSignature } from '../../platform/signature-image';
+import { CaptureSheet, type SheetProps } from './capture-sheet';
+import { Button, Input, layout, Notice, Text, useColors } from './controls';
+
+/** The picture goes into reports, so it is ink on white in dark mode too. */
+const PEN = '#2A2178';
+const PICTURE = { width: 600, height: 400 };
+const styles = StyleSheet.create({
+  frame: { maxWidth: 480 },
+  pad: { aspectRatio: PICTURE.width / PICTURE.height, backgroundColor: '#FFFFFF', overflow: 'hidden' },
+});
+
+const at = ({ x, y }: { x: number; y: number }): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+export function SignatureSheet({
+  title,
+  lastName,
+  onCapture,
+  onClose,
+}: SheetProps<JobCapture> & { lastName: string }): ReactNode {
+  const { t } = useTranslation('capture');
+  const pad = useRef<ViewInstance>(null);
+  const penDown = useRef('');
+  const findPlace = useRef<(() => Promise<Point | null>) | null>(null);
+  const [name, setName] = useState(lastName);
+  const [strokes, setStrokes] = useState<string[]>([]);
+  const [tried, setTried] = useState(false);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    findPlace.current = startFindingPlace();
+  }, []);
+
+  const pen = usePanGesture({
+    runOnJS: true,
+    minDistance: 1,
+    onBegin: (point) => {
+      penDown.current = `M${at(point)}`;
+    },
+    onActivate: (point) => {
+      const stroke = `${penDown.current}L${at(point)}`;
+      setStrokes((drawn) => [...drawn, stroke]);
+      Keyboard.dismiss();
+    },
+    onUpdate: (point) =>
+      setStrokes((drawn) => [...drawn.slice(0, -1), `${drawn.at(-1) ?? penDown.current}L${at(point)}`]),
+  });
+
+  async function keep(): Promise<unknown> {
+    setTried(true);
+    const signerName = name.trim();
+    if (signerName === '' || strokes.length === 0 || !pad.current) return false;
+    const bytes = await snapshotSignature(pad.current, PICTURE).catch(() => null);
+    setFailed(bytes === null);
+    if (!bytes) return false;
+    const place = (await findPlace.current?.()) ?? null;
+    return onCapture({ kind: 'signature', mime: 'image/png', bytes, place, signerName, strokes: strokes.length });
+  }
+
+  return (
+    <CaptureSheet
+      title={title}
+      onClose={onClose}
+      holdsCapture={strokes.length > 0 || name !== lastName}
+      keep={{ label: t('signature.keep'), run: keep }}
+      actions={<Button label={t('signature.clear')} onPress={() => setStrokes([])} />}
+    >
+      <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">
+        {failed && <Notice tone="danger" text={t('signature.failed')} />}
+        <Text kind="label">{t('signature.name')}</Text>
+        <Input
+          aria-label={t('signature.name')}
+          value={name}
+          onChangeText={setName}
+          maxLength={200}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        {tried && name.trim() === '' && <Notice tone="danger" text={t('signature.needsName')} />}
+        <Text kind="label">{t('signature.signHere')}</Text>
+        <View
+          role="img"
+          aria-label={t('signature.pad')}
+          style={[layout.box, styles.frame, { borderColor: useColors().quiet }]}
+        >
+          <GestureDetector gesture={pen}>
+            <View ref={pad} collapsable={false} style={styles.pad}>
+              <Svg width="100%" height="100%">
+                <Path
+                  d={strokes.join('')}
+                  fill="none"
+                  stroke={PEN}
+                  strokeWidth={3}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              </Svg>
+            </View>
+          </GestureDetector>
+        </View>
+        {tried && strokes.length === 0 && <Notice tone="danger" text={t('signature.needsStroke')} />}
+      </ScrollView>
+    </CaptureSheet>
+  );
+}

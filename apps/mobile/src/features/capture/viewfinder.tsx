@@ -1,0 +1,62 @@
+import { Camera, CameraView, type CameraViewProps } from 'expo-camera';
+import { Flashlight, FlashlightOff } from 'lucide-react-native';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
+import { raiseResolution } from '../../platform/camera-setup';
+import { Button, layout, Notice } from './controls';
+import { PermissionDenied } from './permission-denied';
+import { usePermission } from './use-permission';
+
+const askForCamera = async (): Promise<boolean> => (await Camera.requestCameraPermissionsAsync()).granted;
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: '#000000' },
+  light: { position: 'absolute', top: 12, end: 12, backgroundColor: '#000000B0' },
+});
+
+type Props = Pick<CameraViewProps, 'onBarcodeScanned' | 'barcodeScannerSettings'> & {
+  ref?: Ref<CameraView>;
+  onReady?: () => void;
+};
+
+/** The live picture of the back camera, or why there is none. */
+export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
+  const { t } = useTranslation('capture');
+  const permission = usePermission(askForCamera, Camera.getCameraPermissionsAsync);
+  const frame = useRef<ViewInstance>(null);
+  const [lit, setLit] = useState(false);
+  const [broken, setBroken] = useState(false);
+
+  if (permission.state === 'asking') return <ActivityIndicator size="large" style={layout.fill} />;
+  if (permission.state === 'denied') return <PermissionDenied of="camera" onRetry={permission.askAgain} />;
+  if (broken)
+    return (
+      <View style={layout.padded}>
+        <Notice tone="danger" text={t('camera.unavailable')} />
+        <Button label={t('tryAgain')} onPress={() => setBroken(false)} />
+      </View>
+    );
+  return (
+    <View ref={frame} style={styles.frame}>
+      <CameraView
+        {...camera}
+        style={layout.fill}
+        facing="back"
+        enableTorch={lit}
+        responsiveOrientationWhenOrientationLocked
+        // A camera that refuses the larger size still takes photos.
+        onCameraReady={() => frame.current && raiseResolution(frame.current).then(onReady, onReady)}
+        onMountError={() => setBroken(true)}
+      />
+      <Button
+        kind="band"
+        iconOnly
+        icon={lit ? FlashlightOff : Flashlight}
+        label={t(lit ? 'camera.lightOff' : 'camera.lightOn')}
+        onPress={() => setLit(!lit)}
+        style={styles.light}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { LIMITS } from '@field-service/domain';
+import { Mic, Square } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AudioPlayer, clockTime, Track } from './audio-player';
+import { CaptureSheet, type SheetProps } from './capture-sheet';
+import { Button, layout, Notice, Text } from './controls';
+import { PermissionDenied } from './permission-denied';
+import { useVoiceRecorder, type VoiceCapture } from './use-voice-recorder';
+
+const styles = StyleSheet.create({ clock: { fontSize: 56, textAlign: 'center', marginVertical: 24 } });
+
+export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCapture>): ReactNode {
+  const { t } = useTranslation('capture');
+  const [taken, setTaken] = useState<{ capture: VoiceCapture; uri: string } | null>(null);
+  const { phase, seconds, problem, start, stop } = useVoiceRecorder((capture, uri) => setTaken({ capture, uri }));
+  const recording = phase === 'recording';
+
+  if (problem === 'denied')
+    return (
+      <CaptureSheet title={title} onClose={onClose}>
+        <PermissionDenied of="microphone" onRetry={start} />
+      </CaptureSheet>
+    );
+  return (
+    <CaptureSheet
+      title={title}
+      onClose={onClose}
+      holdsCapture={taken !== null || phase !== 'idle'}
+      keep={taken && { label: t('voice.keep'), run: () => onCapture(taken.capture) }}
+      actions={
+        taken ? (
+          <Button key="again" label={t('voice.again')} onPress={() => setTaken(null)} />
+        ) : (
+          <Button
+            kind="main"
+            icon={recording ? Square : Mic}
+            label={t(recording ? 'voice.stop' : 'voice.record')}
+            disabled={phase === 'starting' || phase === 'finishing'}
+            onPress={recording ? stop : start}
+            style={layout.fill}
+          />
+        )
+      }
+    >
+      <ScrollView contentContainerStyle={layout.padded}>
+        {taken ? (
+          <>
+            <Text>{t('voice.listen')}</Text>
+            <AudioPlayer uri={taken.uri} durationS={taken.capture.durationS} />
+          </>
+        ) : (
+          <>
+            <Text role="timer" kind="mono" color="ink" style={styles.clock}>
+              {clockTime(phase === 'idle' ? 0 : seconds)}
+            </Text>
+            <Track share={phase === 'idle' ? 0 : seconds / LIMITS.voiceSeconds} />
+            <Text>{t(recording ? 'voice.recording' : 'voice.limit', { limit: clockTime(LIMITS.voiceSeconds) })}</Text>
+          </>
+        )}
+        {problem && <Notice tone="danger" text={t(`voice.${problem}`)} />}
+      </ScrollView>
+    </CaptureSheet>
+  );
+}

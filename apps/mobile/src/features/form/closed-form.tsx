@@ -1,0 +1,51 @@
+import { hasLostFiles, reopenJob } from '@field-service/client';
+import { canReopen } from '@field-service/domain';
+import { CircleAlert, Lock } from 'lucide-react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, layout, Notice, Page } from '../capture/controls';
+import { SaveFailure } from '../capture/save-failure';
+import { AnswerSummary } from './answer-summary';
+import { useForm, useFormState } from './form-context';
+
+export type ClosedReason = 'submitted' | 'approved' | 'cancelled' | 'other';
+
+/** A job that can only be read. */
+export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(): void }): ReactNode {
+  const { t } = useTranslation('form');
+  const { phone, jobId } = useForm();
+  const [error, setError] = useState<unknown>(null);
+  const outletName = useFormState(({ view }) => view?.outlet.name);
+  const reopens = useFormState(({ view }) => reason === 'submitted' && !!view && canReopen(view.job));
+  const lost = useFormState(({ view }) => !!view && hasLostFiles(view));
+  return (
+    <Page
+      title={t('readOnly.title')}
+      subtitle={outletName}
+      onClose={onLeave}
+      actions={
+        reopens && (
+          <Button
+            kind={lost ? 'main' : 'outline'}
+            label={t('readOnly.reopen')}
+            onPress={() => reopenJob(phone, jobId).catch(setError)}
+            style={layout.fill}
+          />
+        )
+      }
+    >
+      <ScrollView>
+        <View style={layout.padded}>
+          {reopens && lost ? (
+            <Notice tone="danger" icon={CircleAlert} text={t('lost.job')} />
+          ) : (
+            <Notice icon={Lock} text={t(`readOnly.${reason}`)} />
+          )}
+          {error !== null && <SaveFailure error={error} />}
+        </View>
+        <AnswerSummary />
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,126 @@
+import { type FormPlace, hasLostFiles, openingPlace, submitJob } from '@field-service/client';
+import { checkForm } from '@field-service/domain';
+import { ListChecks } from 'lucide-react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Button, Confirm, layout, Page } from '../capture/controls';
+import { SaveFailure } from '../capture/save-failure';
+import { useForm, useFormState, useWording } from './form-context';
+import { ReviewPage } from './review-page';
+import { StepBoxes, StepList, useSteps } from './step-list';
+import { StepPage } from './step-page';
+
+/** Review comes after every step that a template can have. */
+const REVIEW: FormPlace = { stepIndex: Number.MAX_SAFE_INTEGER };
+
+/** A job that can be changed, one step to a page. */
+export function FormPages({
+  onLeave,
+  onSubmit,
+}: {
+  onLeave(): void;
+  onSubmit(submitting: Promise<void>): Promise<void>;
+}): ReactNode {
+  const { t } = useTranslation('form');
+  const word = useWording();
+  const { phone, jobId, draft } = useForm();
+  const steps = useSteps();
+  const outletName = useFormState(({ view }) => view?.outlet.name);
+  const isComplete = useFormState(({ view, form }) => !!view && checkForm(form).length === 0 && !hasLostFiles(view));
+  const failureText = useFormState(({ failure }) => failure?.message);
+  const [place, setPlace] = useState<FormPlace>(() => {
+    const { view } = draft.get();
+    return view ? openingPlace(view) : REVIEW;
+  });
+  const [overlay, setOverlay] = useState<'steps' | 'unsaved' | null>(null);
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  const position = steps.findIndex(({ index }) => index === place.stepIndex);
+  const step = steps[position];
+  const previous = step ? steps[position - 1] : steps.at(-1);
+
+  function go(to: FormPlace): void {
+    Keyboard.dismiss();
+    setOverlay(null);
+    setSubmitError(null);
+    setPlace(to);
+  }
+  function next(): void {
+    const fault = checkForm(draft.get().form).find(({ stepIndex }) => stepIndex === place.stepIndex);
+    const following = steps[position + 1];
+    if (fault) go({ stepIndex: fault.stepIndex, fieldKey: fault.field.key });
+    else go(following ? { stepIndex: following.index } : REVIEW);
+  }
+  async function leave(): Promise<void> {
+    if (await draft.save()) onLeave();
+    else setOverlay('unsaved');
+  }
+  function back(): boolean {
+    if (previous) go({ stepIndex: previous.index });
+    else void leave();
+    return true;
+  }
+  async function submit(): Promise<void> {
+    if (await draft.save()) await onSubmit(submitJob(phone, jobId)).catch(setSubmitError);
+  }
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const button = BackHandler.addEventListener('hardwareBackPress', back);
+    return () => button.remove();
+  });
+
+  const error = failureText === null ? submitError : draft.get().failure;
+  return (
+    <Page
+      title={step ? word(step.title) : t('review.title')}
+      subtitle={outletName}
+      onClose={leave}
+      tool={<Button kind="band" icon={ListChecks} label={t('steps.title')} onPress={() => setOverlay('steps')} />}
+      actions={
+        <>
+          <Button label={t('back')} onPress={back} style={{ flex: 1 }} />
+          {/* One button for both, so that a double tap on the last Next cannot submit. */}
+          <Button
+            kind="main"
+            label={t(step ? 'next' : 'review.submit')}
+            disabled={!step && !isComplete}
+            onPress={step ? next : submit}
+            style={{ flex: 2 }}
+          />
+        </>
+      }
+    >
+      {step && <StepBoxes steps={steps} position={position} />}
+      {error !== null && (
+        <View style={layout.padded}>
+          <SaveFailure error={error}>
+            {failureText !== null && <Button label={t('capture:tryAgain')} onPress={draft.save} />}
+          </SaveFailure>
+        </View>
+      )}
+      {step ? (
+        <StepPage key={step.index} place={place} showsFaults={place.fieldKey !== undefined} onGo={go} />
+      ) : (
+        <ReviewPage onGo={go} />
+      )}
+      {overlay === 'steps' && (
+        <StepList
+          steps={steps}
+          onStep={(stepIndex) => go({ stepIndex })}
+          onReview={() => go(REVIEW)}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {overlay === 'unsaved' && (
+        <Confirm
+          title={t('unsaved.title')}
+          message={t('unsaved.message')}
+          yes={t('unsaved.leave')}
+          no={t('unsaved.stay')}
+          onYes={onLeave}
+          onNo={() => setOverlay(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { type FormPlace, notedFields } from '@field-service/client';
+import { CircleAlert, Undo2 } from 'lucide-react-native';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';
+import { LinkRow, layout, Notice } from '../capture/controls';
+import { FieldRow } from './field-row';
+import { useFormState, useWording } from './form-context';
+
+/** What the supervisor or the server wants mended, with a way to each noted field. */
+export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
+  const { t } = useTranslation('form');
+  const word = useWording();
+  const remark = useFormState(({ view }) => view?.job.qcRemark);
+  const problem = useFormState(({ view }) => view?.job.problem);
+  const noted = useFormState(({ view }) =>
+    view ? notedFields(view).map((place) => ({ ...place, note: view.fieldNotes[place.field.key] })) : [],
+  );
+  if (!remark && !problem) return null;
+  return (
+    <View style={layout.padded}>
+      {problem && <Notice tone="danger" icon={CircleAlert} title={t('problem')} text={problem} />}
+      {remark && (
+        <Notice tone="warning" icon={Undo2} title={t('returned.title')} text={remark}>
+          {noted.map(({ field, note, ...place }) => (
+            <LinkRow key={field.key} title={word(field.label)} detail={note} onPress={() => onGo(place)} />
+          ))}
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+type Props = { place: FormPlace; showsFaults: boolean; onGo(place: FormPlace): void };
+
+export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
+  const scroller = useRef<ScrollViewInstance>(null);
+  const content = useRef<ViewInstance>(null);
+  const fields = useFormState(({ form }) => form.steps.find((step) => step.index === place.stepIndex)?.fields ?? []);
+  // Made anew for each `place`, so that a second tap on Next scrolls again.
+  const reveal = useCallback(
+    (row: ViewInstance) =>
+      requestAnimationFrame(() => {
+        if (place.fieldKey && content.current)
+          row.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+      }),
+    [place],
+  );
+  return (
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false}>
+        <Remarks onGo={onGo} />
+        {fields.map((field) => (
+          <FieldRow
+            key={field.key}
+            field={field}
+            showsFault={showsFaults}
+            reveal={field.key === place.fieldKey ? reveal : undefined}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

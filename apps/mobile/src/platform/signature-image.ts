@@ -1,0 +1,20 @@
+import type { ViewInstance } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import UPNG from 'upng-js';
+
+function isBlank(png: Uint8Array<ArrayBuffer>): boolean {
+  const [frame] = UPNG.toRGBA8(UPNG.decode(png.buffer));
+  const pixels = new Uint32Array(frame ?? new ArrayBuffer(0));
+  return pixels.every((pixel) => pixel === pixels[0]);
+}
+
+/** The pad as a PNG. A snapshot can succeed and still show nothing, so the pixels are checked. */
+export async function snapshotSignature(
+  pad: ViewInstance,
+  size: { width: number; height: number },
+): Promise<Uint8Array> {
+  const base64 = await captureRef(pad, { format: 'png', result: 'base64', ...size });
+  const png = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  if (isBlank(png)) throw new Error('The snapshot of the signature is blank.');
+  return png;
+}
