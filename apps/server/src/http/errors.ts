@@ -8,6 +8,13 @@ const CODES: Record<number, string> = {
   429: 'too_many_requests',
 };
 
+const SQLITE_FULL = 13;
+const POSTGRES_DISK_FULL = '53100';
+
+function isDiskFull({ code, errcode }: { code: string; errcode?: number }): boolean {
+  return errcode === SQLITE_FULL || ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL].includes(code);
+}
+
 /** Every failure leaves as `{error, message}`, and a fault of the server shows nothing of its insides. */
 export function answerErrors(app: FastifyInstance): void {
   app.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
@@ -15,6 +22,11 @@ export function answerErrors(app: FastifyInstance): void {
     const status = error.statusCode ?? 500;
     if (status < 500) return reply.status(status).send({ error: CODES[status] ?? 'invalid', message: error.message });
     request.log.error({ err: error }, 'request failed');
+    if (isDiskFull(error)) {
+      return reply
+        .status(507)
+        .send({ error: 'server_full', message: "The server's disk is full. Try again once space has been freed." });
+    }
     return reply
       .status(500)
       .send({ error: 'server_fault', message: 'The server failed. Nothing was changed; try again.' });
