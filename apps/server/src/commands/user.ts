@@ -1,12 +1,10 @@
-import { Email, ROLES, type Role, text } from '@field-service/domain';
+import { Email, RecordName, ROLES, type Role } from '@field-service/domain';
 import { Command, Option } from 'commander';
 import * as v from 'valibot';
 import { ensureRegion } from '../outlets/regions.ts';
 import { parseOrRefuse } from '../refusal.ts';
 import { addUser } from '../users/users.ts';
 import { withServices } from './with-services.ts';
-
-const Name = v.pipe(text(200), v.trim(), v.nonEmpty('must not be empty'));
 
 export const userCommand = new Command('user').description('manage accounts');
 
@@ -24,8 +22,8 @@ userCommand
   )
   .action(async (address: string, options: { role: Role; name?: string; region: string[] }) => {
     const email = parseOrRefuse(Email, address, address);
-    const name = parseOrRefuse(Name, options.name ?? email.split('@')[0], '--name');
-    const regions = parseOrRefuse(v.array(Name), options.region, '--region');
+    const name = parseOrRefuse(RecordName, options.name ?? email.split('@')[0], '--name');
+    const regions = parseOrRefuse(v.array(RecordName), options.region, '--region');
     await withServices(({ write }) =>
       write(async (tx) => {
         const regionIds = new Set<string>();

@@ -1,6 +1,7 @@
 import { Migrator } from 'kysely/migration';
 import { createAccounts } from './migrations/001-accounts.ts';
 import { createFieldWork } from './migrations/002-field-work.ts';
+import { indexOfficeLists } from './migrations/006-office-lists.ts';
 import type { Dialect } from './open.ts';
 import type { Db } from './tables.ts';
 
@@ -8,6 +9,7 @@ import type { Db } from './tables.ts';
 const MIGRATIONS: Record<string, (db: Db, dialect: Dialect) => Promise<void>> = {
   '001-accounts': createAccounts,
   '002-field-work': createFieldWork,
+  '006-office-lists': indexOfficeLists,
 };
 
 export async function migrate(db: Db, dialect: Dialect): Promise<void> {

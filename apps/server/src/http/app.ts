@@ -6,9 +6,14 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { authRoutes } from '../auth/routes.ts';
 import { authenticate } from '../auth/sessions.ts';
 import { fileRoutes } from '../files/routes.ts';
+import { jobRoutes } from '../jobs/job-routes.ts';
+import { equipmentRoutes } from '../outlets/equipment-routes.ts';
+import { outletRoutes } from '../outlets/outlet-routes.ts';
+import { regionRoutes } from '../outlets/region-routes.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { syncRoutes } from '../sync/routes.ts';
+import { userRoutes } from '../users/user-routes.ts';
 import { answerErrors } from './errors.ts';
 import { describeApi } from './openapi.ts';
 import { servePages } from './pages.ts';
@@ -18,6 +23,11 @@ const FEATURES: ((app: FastifyInstance, services: Services) => void | Promise<vo
   authRoutes,
   fileRoutes,
   syncRoutes,
+  regionRoutes,
+  outletRoutes,
+  equipmentRoutes,
+  userRoutes,
+  jobRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {

@@ -60,3 +60,16 @@ export async function cancelJob(tx: Tx, actorId: string | null, job: JobRow): Pr
   await audit(tx, [{ outletId: job.outletId, actorId, action: 'job.cancelled', targetId: job.id }]);
   return saveJob(tx, job, { ...job, status: 'cancelled', decidedAt: tx.now, updatedAt: tx.now });
 }
+
+export async function rescheduleJob(
+  tx: Tx,
+  actorId: string | null,
+  job: JobRow,
+  scheduledDate: string,
+): Promise<JobRow> {
+  if (job.scheduledDate === scheduledDate) return job;
+  requireOpen(job, 'rescheduled');
+  const detail = { from: job.scheduledDate, to: scheduledDate };
+  await audit(tx, [{ outletId: job.outletId, actorId, action: 'job.rescheduled', targetId: job.id, detail }]);
+  return saveJob(tx, job, { ...job, scheduledDate, updatedAt: tx.now });
+}

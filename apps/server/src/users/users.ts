@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
-import type { UserRow } from '../database/tables.ts';
+import type { Db, UserRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 
@@ -21,4 +21,24 @@ export async function addUser(tx: Tx, actorId: string | null, { locale = 'en', .
     .execute();
   await audit(tx, [{ actorId, action: 'user.created', targetId: user.id, detail: given }]);
   return user;
+}
+
+/** Everyone who can be given a job. */
+export async function findTechnicians(db: Db): Promise<User[]> {
+  const rows = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('role', '=', 'technician')
+    .where('active', '=', 1)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  return rows.map(toUser);
+}
+
+export async function requireTechnicians(db: Db, ids: readonly string[]): Promise<User[]> {
+  const wanted = new Set(ids);
+  const found = (await findTechnicians(db)).filter(({ id }) => wanted.has(id));
+  if (found.length < wanted.size) throw new Refusal(400, 'not_a_technician', 'Jobs can go only to active technicians.');
+  return found;
 }

@@ -1,0 +1,76 @@
+import {
+  BulkOutcome,
+  JobChange,
+  JobFilter,
+  JobPlan,
+  ListedJob,
+  listPageOf,
+  type Role,
+  Setup,
+} from '@field-service/domain';
+import type { FastifyInstance } from 'fastify';
+import { readPage } from '../database/lists.ts';
+import { route } from '../http/route.ts';
+import type { Services } from '../services.ts';
+import { changeJobs } from './bulk-changes.ts';
+import { queryJobs, todayOf } from './job-list.ts';
+import { rollOut } from './rollout.ts';
+
+export function jobRoutes(app: FastifyInstance, services: Services): void {
+  const { db } = services;
+
+  route(app, {
+    method: 'GET',
+    url: '/api/jobs',
+    summary: 'List jobs',
+    access: ['ops'],
+    query: JobFilter,
+    reply: listPageOf(ListedJob),
+    handle: ({ query }) => readPage(db, queryJobs(db, query, todayOf(services)), query.page),
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/api/jobs',
+    summary: 'Create a job at each chosen outlet, spread over technicians and dates',
+    access: ['ops'],
+    body: JobPlan,
+    reply: BulkOutcome,
+    handle: ({ body, user }) => rollOut(services, user.id, body),
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/api/jobs/changes',
+    summary: 'Reassign, reschedule or cancel jobs',
+    access: ['ops'],
+    body: JobChange,
+    reply: BulkOutcome,
+    handle: ({ body, user }) => changeJobs(services, user.id, body),
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/api/setup',
+    summary: 'Which steps towards the first job are done',
+    access: ['ops'],
+    reply: Setup,
+    async handle() {
+      const hasAny = async (table: 'regions' | 'outlets' | 'form_templates' | 'jobs') =>
+        Boolean(await db.selectFrom(table).select('id').limit(1).executeTakeFirst());
+      const roles = await db.selectFrom('users').select('role').distinct().where('active', '=', 1).execute();
+      const hasRole = (wanted: Role) => roles.some(({ role }) => role === wanted);
+      return {
+        today: todayOf(services),
+        done: {
+          regions: await hasAny('regions'),
+          outlets: await hasAny('outlets'),
+          technicians: hasRole('technician'),
+          supervisors: hasRole('supervisor'),
+          templates: await hasAny('form_templates'),
+          jobs: await hasAny('jobs'),
+        },
+      };
+    },
+  });
+}

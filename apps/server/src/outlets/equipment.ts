@@ -1,0 +1,79 @@
+import { type Equipment, isFinished } from '@field-service/domain';
+import { type AuditEntry, audit } from '../audit/audit-log.ts';
+import { differencesOf } from '../audit/differences.ts';
+import { chunksOf } from '../database/chunks.ts';
+import type { Db, EquipmentRow } from '../database/tables.ts';
+import type { Tx } from '../database/writer.ts';
+import { saveJob } from '../jobs/job-rows.ts';
+import { Refusal } from '../refusal.ts';
+import { recordDeparture } from '../sync/departures.ts';
+
+/** A unit is in its outlet's region, and in none while it stands in no outlet. */
+async function withRegions(db: Db, units: Equipment[]): Promise<Omit<EquipmentRow, 'seq'>[]> {
+  const ids = units.flatMap((unit) => unit.outletId ?? []);
+  const outlets =
+    ids.length > 0 ? await db.selectFrom('outlets').select(['id', 'regionId']).where('id', 'in', ids).execute() : [];
+  const regions = new Map(outlets.map((outlet) => [outlet.id, outlet.regionId]));
+  return units.map((unit) => {
+    const regionId = unit.outletId === null ? null : regions.get(unit.outletId);
+    if (regionId === undefined) throw new Refusal(404, 'unknown_outlet', 'There is no such outlet.');
+    return { ...unit, regionId };
+  });
+}
+
+/** Stores a change to a unit, and has it sent to its region and with its open jobs. The caller audits it. */
+export async function saveUnit(
+  tx: Tx,
+  before: EquipmentRow,
+  change: Partial<Omit<EquipmentRow, 'id' | 'seq'>>,
+): Promise<void> {
+  const { id } = before;
+  if (before.regionId && before.regionId !== { ...before, ...change }.regionId)
+    await recordDeparture(tx, `region:${before.regionId}`, 'equipment', id);
+  await tx.db
+    .updateTable('equipment')
+    .set({ ...change, seq: tx.nextSeq() })
+    .where('id', '=', id)
+    .execute();
+  for (const job of await tx.db.selectFrom('jobs').selectAll().where('equipmentId', '=', id).execute()) {
+    if (!isFinished(job)) await saveJob(tx, job, job);
+  }
+}
+
+export async function createEquipment(tx: Tx, actorId: string | null, units: readonly Equipment[]): Promise<void> {
+  for (const chunk of chunksOf(units)) {
+    const rows = await withRegions(tx.db, chunk);
+    await tx.db
+      .insertInto('equipment')
+      .values(rows.map((row) => ({ ...row, seq: tx.nextSeq() })))
+      .execute();
+  }
+  await audit(
+    tx,
+    units.map(({ id, ...detail }) => ({
+      outletId: detail.outletId ?? undefined,
+      actorId,
+      action: 'equipment.created',
+      targetId: id,
+      detail,
+    })),
+  );
+}
+
+/** Stores the units that differ, and returns how many did. Phones wait meanwhile: give it a few hundred a write. */
+export async function updateEquipment(tx: Tx, actorId: string | null, units: readonly Equipment[]): Promise<number> {
+  const entries: AuditEntry[] = [];
+  for (const chunk of chunksOf(units)) {
+    for (const { id, ...columns } of await withRegions(tx.db, chunk)) {
+      const before = await tx.db.selectFrom('equipment').selectAll().where('id', '=', id).executeTakeFirst();
+      if (!before) throw new Refusal(404, 'unknown_equipment', 'There is no such unit.');
+      const detail = differencesOf(before, columns);
+      if (!detail) continue;
+      await saveUnit(tx, before, columns);
+      const outletId = columns.outletId ?? before.outletId ?? undefined;
+      entries.push({ outletId, actorId, action: 'equipment.changed', targetId: id, detail });
+    }
+  }
+  await audit(tx, entries);
+  return entries.length;
+}

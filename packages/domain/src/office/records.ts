@@ -1,0 +1,98 @@
+import * as v from 'valibot';
+import { Profile } from '../api/auth.ts';
+import {
+  CalendarDate,
+  Count,
+  Email,
+  EQUIPMENT_STATUSES,
+  Id,
+  Latitude,
+  Longitude,
+  orNull,
+  ROLES,
+  Time,
+  text,
+} from '../records/basics.ts';
+
+export const ById = v.object({ id: Id });
+
+export const RecordName = v.pipe(text(200), v.trim(), v.nonEmpty('must not be empty'));
+
+/** An id that a form picks from a list. */
+export const ChosenId = v.message(Id, 'must be chosen');
+
+export const RegionInput = v.object({ name: RecordName });
+
+export const ListedRegion = v.object({ id: Id, name: v.string(), outlets: Count });
+export type ListedRegion = v.InferOutput<typeof ListedRegion>;
+
+const outletEntries = {
+  name: RecordName,
+  /** Left empty, it is made for a new outlet and kept for a known one. */
+  code: v.optional(v.pipe(text(64), v.trim()), ''),
+  regionId: ChosenId,
+  lat: orNull(v.message(Latitude, 'must be a number from -90 to 90')),
+  lng: orNull(v.message(Longitude, 'must be a number from -180 to 180')),
+  addressText: v.optional(v.pipe(text(1000), v.trim()), ''),
+};
+
+export const OutletInput = v.pipe(
+  v.object(outletEntries),
+  v.forward(
+    v.check(({ lat, lng }) => (lat === null) === (lng === null), 'needs both latitude and longitude, or neither'),
+    ['lng'],
+  ),
+);
+export type OutletInput = v.InferOutput<typeof OutletInput>;
+
+export const ListedOutlet = v.object({ id: Id, ...outletEntries, regionName: v.string() });
+export type ListedOutlet = v.InferOutput<typeof ListedOutlet>;
+
+export const UserInput = v.object({
+  name: RecordName,
+  email: Email,
+  role: v.picklist(ROLES, 'must be chosen'),
+  regionIds: v.pipe(
+    v.array(Id),
+    v.maxLength(500),
+    v.transform((ids) => [...new Set(ids)]),
+  ),
+  active: v.boolean(),
+});
+export type UserInput = v.InferOutput<typeof UserInput>;
+
+export const ListedUser = v.object({ ...Profile.entries, active: v.boolean(), lastSeenAt: v.nullable(Time) });
+export type ListedUser = v.InferOutput<typeof ListedUser>;
+
+export const ListedSession = v.object({ id: Id, deviceName: v.string(), createdAt: Time, lastSeenAt: Time });
+export type ListedSession = v.InferOutput<typeof ListedSession>;
+
+export const EquipmentInput = v.object({
+  serial: orNull(
+    v.pipe(
+      text(100),
+      v.trim(),
+      v.transform((serial) => serial || null),
+    ),
+  ),
+  model: RecordName,
+  status: v.picklist(EQUIPMENT_STATUSES, 'must be chosen'),
+  outletId: orNull(Id),
+});
+export type EquipmentInput = v.InferOutput<typeof EquipmentInput>;
+
+export const ListedEquipment = v.object({
+  id: Id,
+  ...EquipmentInput.entries,
+  serial: v.nullable(v.string()),
+  outletName: v.nullable(v.string()),
+  regionName: v.nullable(v.string()),
+});
+export type ListedEquipment = v.InferOutput<typeof ListedEquipment>;
+
+/** Which steps from an empty install to the first job are done, and the date in the server's time zone. */
+export const Setup = v.object({
+  today: CalendarDate,
+  done: v.record(v.picklist(['regions', 'outlets', 'technicians', 'supervisors', 'templates', 'jobs']), v.boolean()),
+});
+export type Setup = v.InferOutput<typeof Setup>;
