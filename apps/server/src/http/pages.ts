@@ -19,6 +19,8 @@ export async function servePages(app: FastifyInstance): Promise<void> {
       async (page) => {
         await page.register(fastifyStatic, { root, cacheControl: false, preCompressed: true });
         page.addHook('onSend', async (request, reply) => {
+          // Lets the worker serve `/app` as well as what lies under `/app/`.
+          reply.header('service-worker-allowed', `/${name}`);
           reply.header(
             'cache-control',
             reply.statusCode < 400 && HASHED.test(request.url) ? 'public, max-age=31536000, immutable' : 'no-cache',

@@ -1,0 +1,53 @@
+import type { RemoteFile } from '@field-service/client';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFileUri } from '../../session';
+import { Icon, size, themedStyles, useColors } from '../../ui';
+
+type Props = {
+  file: RemoteFile;
+  label: string;
+  fit?: 'cover' | 'contain' /** Gives it its size. */;
+  style: StyleProp<ViewStyle>;
+};
+
+export function Photo({ file, label, fit = 'cover', style }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { t } = useTranslation();
+  const uri = useFileUri(file);
+  return (
+    <View style={[styles.frame, style]}>
+      {/* Kept out of the image cache, which would outlive a sign-out. */}
+      {uri.state === 'ready' && (
+        <Image
+          source={uri.value}
+          alt={label}
+          accessibilityLabel={label}
+          contentFit={fit}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {uri.state === 'loading' && <ActivityIndicator aria-label={t('loading')} color={colors.ink} />}
+      {uri.state === 'failed' && (
+        <View role="img" aria-label={t('photoUnavailable')}>
+          <Icon glyph={ImageOff} color="quiet" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.desk,
+    borderRadius: size.radius,
+  },
+}));

@@ -1,0 +1,144 @@
+import { filterJobs, JOB_TABS, type JobListItem, type JobTab, observeJobList, TAB_OF } from '@field-service/client';
+import { JOB_TYPES, type JobType } from '@field-service/domain';
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLive, usePhoneStatus } from '../../session';
+import {
+  BandTabs,
+  Button,
+  Empty,
+  Filter,
+  IconButton,
+  Loaded,
+  Loading,
+  Screen,
+  space,
+  TextField,
+  themedStyles,
+} from '../../ui';
+import { Notices } from '../sync/notices';
+import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
+import { JobRow } from './job-row';
+
+function byTab(jobs: JobListItem[]): Record<JobTab, JobListItem[]> {
+  const tabs: Record<JobTab, JobListItem[]> = { assigned: [], drafts: [], submitted: [], returned: [] };
+  for (const job of jobs) tabs[TAB_OF[job.status]].push(job);
+  // Work that is handed in is looked up by how lately it changed, not by when it was due.
+  tabs.submitted.sort((one, other) => other.updatedAt - one.updatedAt);
+  return tabs;
+}
+
+function NoJobs({ tab, onShowAll }: { tab: JobTab; onShowAll: (() => void) | null }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const firstSync = usePhoneStatus((status) => status.lastSyncAt === null && status.syncing);
+  if (firstSync) return <Loading />;
+  if (!onShowAll)
+    return <Empty icon={ClipboardList} title={t(`empty.${tab}.title`)} message={t(`empty.${tab}.message`)} />;
+  return (
+    <Empty
+      icon={Search}
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={<Button kind="secondary" label={t('noMatch.reset')} onPress={onShowAll} />}
+    />
+  );
+}
+
+const renderJob = ({ item }: { item: JobListItem }): ReactElement => <JobRow job={item} />;
+const keyOf = (job: JobListItem): string => job.id;
+
+export function JobListScreen(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('jobs');
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = JOB_TABS.find((name) => name === params.tab) ?? 'assigned';
+  const [typed, setTyped] = useState('');
+  const [jobType, setJobType] = useState<JobType | null>(null);
+  const search = useDeferredValue(typed);
+  const jobs = useLive(observeJobList);
+  const refresh = useSyncRefresh();
+  const tabs = useMemo(
+    () => byTab(filterJobs(jobs.state === 'ready' ? jobs.value : [], { search, jobType })),
+    [jobs, search, jobType],
+  );
+
+  function showAll(): void {
+    setTyped('');
+    setJobType(null);
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<SyncButton />}
+      bandContent={
+        <BandTabs
+          tabs={JOB_TABS.map((key) => ({ key, label: t(`tab.${key}`), count: tabs[key].length }))}
+          chosen={tab}
+          onChange={(key) => router.setParams({ tab: key })}
+        />
+      }
+    >
+      <View style={styles.tools}>
+        <View style={styles.search}>
+          <TextField
+            label={t('search')}
+            hideLabel
+            placeholder={t('search')}
+            icon={Search}
+            value={typed}
+            onChangeText={setTyped}
+            autoCorrect={false}
+            enterKeyHint="search"
+            end={typed ? <IconButton label={t('clearSearch')} icon={X} onPress={() => setTyped('')} /> : null}
+          />
+        </View>
+        <Filter<JobType | null>
+          label={t('filter')}
+          icon={ListFilter}
+          value={jobType}
+          onChange={setJobType}
+          options={[
+            { value: null, label: t('allTypes') },
+            ...JOB_TYPES.map((value) => ({ value, label: t(`common:jobType.${value}`) })),
+          ]}
+        />
+      </View>
+      <Notices />
+      <Loaded from={jobs}>
+        {() => (
+          <FlashList
+            key={tab}
+            {...refresh}
+            data={tabs[tab]}
+            renderItem={renderJob}
+            keyExtractor={keyOf}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={<NoJobs tab={tab} onShowAll={search || jobType ? showAll : null} />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tools: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  search: { flex: 1 },
+}));

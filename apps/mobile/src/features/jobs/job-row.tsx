@@ -1,0 +1,57 @@
+import type { JobListItem } from '@field-service/client';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { today, useFormats } from '../../locales/formats';
+import { Row, StatusStamp, SyncBadge, space, Text } from '../../ui';
+
+export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduledDate'> }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const date = useFormats().day(job.scheduledDate);
+  const now = today();
+  const overdue = job.scheduledDate < now && (job.status === 'assigned' || job.status === 'draft');
+  return (
+    <Text variant="small" color={overdue ? 'bad' : 'quiet'} style={overdue && styles.overdue}>
+      {overdue ? t('overdue', { date }) : job.scheduledDate === now ? t('today') : date}
+    </Text>
+  );
+}
+
+export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): ReactElement {
+  const { t } = useTranslation();
+  const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' ? job.problem : null;
+  return (
+    <Row onPress={() => router.navigate(`/jobs/${job.id}`)} end={null}>
+      <Text variant="heading" numberOfLines={2}>
+        {job.outletName}
+      </Text>
+      <View style={styles.line}>
+        <Text variant="strong" color="ink">
+          {t(`jobType.${job.jobType}`)}
+        </Text>
+        <Schedule job={job} />
+      </View>
+      {note ? (
+        <Text variant="small" color="bad" numberOfLines={2}>
+          {note}
+        </Text>
+      ) : null}
+      <View style={styles.line}>
+        <StatusStamp status={job.status} />
+        <SyncBadge state={job.syncState} />
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+  overdue: { fontWeight: '600' },
+});

@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { i18n } from '../../locales/i18n';
+import { useAppSession } from '../../session';
+import { resumeSession } from '../../session/session';
+import { Failed, Loading, useColors } from '../../ui';
+
+function Routes(): ReactElement {
+  const { starting, failure } = useAppSession();
+  if (starting) return <Loading />;
+  if (failure) return <Failed error={failure} onRetry={resumeSession} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export function RootLayout(): ReactElement {
+  useEffect(() => void resumeSession(), []);
+  return (
+    <I18nextProvider i18n={i18n}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().desk }}>
+        <StatusBar barStyle="light-content" />
+        <Routes />
+      </GestureHandlerRootView>
+    </I18nextProvider>
+  );
+}

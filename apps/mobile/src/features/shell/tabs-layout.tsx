@@ -1,0 +1,92 @@
+import { ROLES, type Role } from '@field-service/domain';
+import { router } from 'expo-router';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useUser } from '../../session';
+import { type Glyph, Icon, size, space, Text, themedStyles } from '../../ui';
+
+/** `Badge` is drawn on the icon's corner. */
+type Tab = { name: string; icon: Glyph; roles: readonly Role[]; Badge?: ComponentType };
+
+const TABS: Tab[] = [
+  { name: 'jobs', icon: ClipboardList, roles: ['technician'] },
+  { name: 'qc', icon: ClipboardCheck, roles: ['supervisor'] },
+  { name: 'settings', icon: Settings, roles: ROLES },
+];
+
+function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { role } = useUser();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.filter((tab) => tab.roles.includes(role)).map(({ name, icon, Badge }) => {
+          const chosen = state.routes[state.index]?.name === name;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => router.navigate(`/${name}`)}
+              style={({ pressed }) => [styles.tab, chosen && styles.chosen, pressed && styles.pressed]}
+            >
+              <View>
+                <Icon glyph={icon} color={chosen ? 'ink' : 'quiet'} />
+                <View style={styles.badge}>{Badge && <Badge />}</View>
+              </View>
+              <Text
+                variant="caption"
+                color={chosen ? 'ink' : 'quiet'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={!chosen && styles.unchosen}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactElement {
+  const { role } = useUser();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, roles }) => (
+        <Tabs.Protected key={name} guard={roles.includes(role)}>
+          <Tabs.Screen name={name} />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.sheet, borderTopWidth: 1, borderColor: colors.rule, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.touch,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: space.xs,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.ink },
+  pressed: { backgroundColor: colors.wash },
+  unchosen: { fontWeight: '400' },
+  badge: { position: 'absolute', top: -space.xs, left: space.l },
+}));

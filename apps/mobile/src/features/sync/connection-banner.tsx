@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhoneStatus } from '../../session';
+import { Banner, Button } from '../../ui';
+
+export function ConnectionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const offline = usePhoneStatus((status) => !status.online || status.failure?.code === 'unreachable');
+  const signedOut = usePhoneStatus((status) => status.failure?.status === 401);
+  if (offline) return <Banner tone="neutral" icon={CloudOff} message={t('offline')} />;
+  if (!signedOut) return null;
+  return (
+    <Banner
+      tone="waiting"
+      message={t('sessionEnded')}
+      end={<Button kind="plain" label={t('signIn')} onPress={() => router.push('/sign-in?again=1')} />}
+    />
+  );
+}

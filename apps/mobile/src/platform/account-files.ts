@@ -1,0 +1,28 @@
+import type { FileStore } from '@field-service/client';
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** An address that an image or audio view can show, until it is released. */
+export type FileUri = { uri: string; release(): void };
+
+export type AccountFiles = FileStore & { uriOf(name: string): Promise<FileUri | null>; wipe(): Promise<void> };
+
+/** In the documents folder, which the system never empties. Its path is asked anew at each start, since an update may move it. */
+export function openAccountFiles(account: string): AccountFiles {
+  const folder = new Directory(Paths.document, 'evidence', account);
+  folder.create({ intermediates: true, idempotent: true });
+  const existing = (name: string): File | null => {
+    const file = new File(folder, name);
+    return file.exists ? file : null;
+  };
+  return {
+    write: (name, bytes) => new File(folder, name).write(bytes),
+    read: async (name) => (await existing(name)?.bytes()) ?? null,
+    remove: async (name) => existing(name)?.delete(),
+    list: async () => folder.list().map((entry) => entry.name),
+    async uriOf(name) {
+      const file = existing(name);
+      return file && { uri: file.uri, release() {} };
+    },
+    wipe: async () => folder.delete(),
+  };
+}

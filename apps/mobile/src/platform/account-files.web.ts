@@ -1,0 +1,34 @@
+import { MEDIA_EXTENSIONS } from '@field-service/domain';
+import { clear, createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
+import type { AccountFiles } from './account-files';
+
+const mimeOf = (name: string): string | undefined =>
+  Object.entries(MEDIA_EXTENSIONS).find(([, extension]) => name.endsWith(`.${extension}`))?.[0];
+
+export function openAccountFiles(account: string): AccountFiles {
+  const store = createStore(`evidence-${account}`, 'files');
+  return {
+    write: (name, bytes) =>
+      store('readonly', ({ transaction: { db } }) => {
+        // By default a browser reports success before the bytes are on disk.
+        const transaction = db.transaction('files', 'readwrite', { durability: 'strict' });
+        transaction
+          .objectStore('files')
+          .put(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeOf(name) }), name);
+        return promisifyRequest(transaction);
+      }),
+    async read(name) {
+      const blob = await get<Blob>(name, store);
+      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    },
+    remove: (name) => del(name, store),
+    list: () => keys<string>(store),
+    async uriOf(name) {
+      const blob = await get<Blob>(name, store);
+      if (!blob) return null;
+      const uri = URL.createObjectURL(blob);
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+    wipe: () => clear(store),
+  };
+}

@@ -1,0 +1,29 @@
+import { Failure } from '@field-service/client';
+import type { HOST as NativeHost } from './host';
+
+export const HOST: typeof NativeHost = { client: 'web', deviceName: 'Browser', serverUrl: location.origin };
+
+/** Lets the page start with no network, and asks the browser not to evict what it stores. */
+export async function prepareHost(): Promise<void> {
+  if (!isSecureContext) throw new Failure('needs_https', 'This page is not secure.');
+  // Offline the registration fails, and the worker that is already installed carries on.
+  if (!__DEV__) navigator.serviceWorker.register('/app/service-worker.js', { scope: '/app' }).catch(() => {});
+  void navigator.storage.persist();
+}
+
+/** Long enough for a page that is being reloaded to let go. */
+const CLAIM_WAIT_MS = 3000;
+
+let claimed = false;
+
+/** SQLite's files can be open in one tab only. The lock lasts as long as the page. */
+export async function claimStorage(): Promise<void> {
+  if (claimed) return;
+  await new Promise<void>((resolve, reject) => {
+    const hold = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request('field-service.storage', { signal: AbortSignal.timeout(CLAIM_WAIT_MS) }, hold)
+      .catch(() => reject(new Failure('open_elsewhere', 'Open in another tab.')));
+  });
+  claimed = true;
+}

@@ -1,0 +1,101 @@
+import { createSignal, endSession, getUnsentCount } from '@field-service/client';
+import type { Session } from '@field-service/domain';
+import { HOST, prepareHost } from '../platform/host';
+import { readPreference, writePreference } from '../platform/preferences';
+import { type Account, openAccount } from './account';
+import { startSyncing } from './sync-triggers';
+
+export type AppSession = {
+  starting: boolean /** Why the saved account could not be opened. */;
+  failure: unknown;
+  serverUrl: string;
+  account: Account | null;
+};
+
+export const appSession = createSignal<AppSession>({
+  starting: true,
+  failure: null,
+  serverUrl: HOST.serverUrl,
+  account: null,
+});
+
+let stopFollowing = (): void => {};
+
+const save = (session: Session | null): Promise<void> => writePreference('session', session && JSON.stringify(session));
+
+async function open(serverUrl: string, session: Session): Promise<void> {
+  const account = await openAccount(serverUrl, session);
+  const { status, connection } = account.phone;
+  let saved = session.user;
+  // Syncing finds out about a changed role or regions, which the next offline start must know too.
+  const stopSaving = status.subscribe(() => {
+    if (status.get().user === saved) return;
+    saved = status.get().user;
+    void save({ serverId: session.serverId, token: connection.token ?? session.token, user: saved });
+  });
+  const stopSyncing = startSyncing(account.phone);
+  stopFollowing = () => {
+    stopSaving();
+    stopSyncing();
+  };
+  appSession.update({ serverUrl, account });
+}
+
+async function close({ phone }: Account): Promise<void> {
+  stopFollowing();
+  await phone.close();
+}
+
+/** Opens the last user's work straight from the phone, without asking the server. */
+export async function resumeSession(): Promise<void> {
+  if (appSession.get().account) return;
+  appSession.update({ starting: true, failure: null });
+  try {
+    await prepareHost();
+    const serverUrl = (await readPreference('server')) ?? HOST.serverUrl;
+    appSession.update({ serverUrl });
+    const saved = await readPreference('session');
+    if (saved) await open(serverUrl, JSON.parse(saved));
+    appSession.update({ starting: false });
+  } catch (failure) {
+    appSession.update({ starting: false, failure });
+  }
+}
+
+/**
+ * Resolves with true if the user whose work is open has only signed in again, and carries on where they were.
+ * Whatever another user left unsent stays in their own storage, until they return.
+ */
+export async function beginSession(serverUrl: string, session: Session): Promise<boolean> {
+  const { account } = appSession.get();
+  await writePreference('server', serverUrl);
+  await save(session);
+  if (account?.serverId === session.serverId && account.phone.status.get().user.id === session.user.id) {
+    Object.assign(account.phone.connection, { serverUrl, token: session.token });
+    account.phone.status.update({ user: session.user, failure: null });
+    account.phone.sync.request();
+    appSession.update({ serverUrl });
+    return true;
+  }
+  if (account) {
+    // Takes every screen down, so that nothing of the earlier user stays on one.
+    appSession.update({ account: null, starting: true });
+    await close(account);
+  }
+  await open(serverUrl, session).catch((failure: unknown) => appSession.update({ failure }));
+  appSession.update({ starting: false });
+  return false;
+}
+
+/** Wipes the user's data only if the server has confirmed all of it. */
+export async function signOut(): Promise<void> {
+  const { account } = appSession.get();
+  if (!account) return;
+  const unsent = await getUnsentCount(account.phone);
+  await save(null);
+  // Offline, the server's side of the session is left to expire; its token is gone from this phone either way.
+  endSession(account.phone.connection).catch(() => {});
+  await close(account);
+  if (unsent === 0) await account.wipe();
+  appSession.update({ account: null });
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView } from 'react-native';
+import { Text } from './text';
+import { size, space, themedStyles } from './theme';
+
+type Props<Key> = { tabs: { key: Key; label: string; count: number }[]; chosen: Key; onChange(key: Key): void };
+
+/** Index tabs at the foot of a screen's band. They scroll sideways when long words need it. */
+export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<Key>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      {tabs.map(({ key, label, count }) => (
+        <Pressable
+          key={key}
+          role="tab"
+          aria-selected={key === chosen}
+          onPress={() => onChange(key)}
+          style={({ pressed }) => [styles.tab, pressed && styles.pressed, key === chosen && styles.chosen]}
+        >
+          <Text variant="strong" color={key === chosen ? 'ink' : 'onBand'} maxFontSizeMultiplier={1.4}>
+            {count}
+          </Text>
+          <Text variant="caption" color={key === chosen ? 'ink' : 'onBandQuiet'} maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tabs: { flexGrow: 1, paddingHorizontal: space.xs },
+  tab: {
+    flexGrow: 1,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderTopLeftRadius: size.radius,
+    borderTopRightRadius: size.radius,
+  },
+  pressed: { backgroundColor: colors.bandPressed },
+  chosen: { backgroundColor: colors.desk },
+}));

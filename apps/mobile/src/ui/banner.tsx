@@ -1,0 +1,63 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { space, type Tone, useColors } from './theme';
+
+type Props = {
+  tone: Tone;
+  icon?: Glyph;
+  title?: string;
+  message: string /** A plain button with the next step. */;
+  action?: ReactNode;
+  end?: ReactNode;
+};
+
+/** A full-width notice. */
+export function Banner({
+  tone,
+  icon = tone === 'bad' ? CircleAlert : Info,
+  title,
+  message,
+  action,
+  end,
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors.tones[tone].fill, borderColor: colors.rule }]}
+    >
+      <View style={styles.icon}>
+        <Icon glyph={icon} color={tone} size={20} />
+      </View>
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="strong" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'body' : 'small'} color={tone}>
+          {message}
+        </Text>
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </View>
+      {end}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+  },
+  icon: { paddingTop: 2 },
+  body: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginLeft: -space.s - 2 },
+});

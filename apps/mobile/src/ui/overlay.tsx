@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, ScreenNotices, type ScreenProps } from './screen';
+import { Text } from './text';
+import { size, space, themedStyles } from './theme';
+
+/** A whole screen over the present one. Mount it to open it. */
+export function Sheet(props: ScreenProps & { onClose: () => void }): ReactElement {
+  return (
+    <Modal aria-label={props.title} statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <ScreenNotices value={null}>
+          <Screen {...props} />
+        </ScreenNotices>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+type DialogProps = {
+  title: string;
+  message?: string;
+  onClose(): void /** Buttons, one under another. */;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
+
+/** A question or a short list, within the thumb's reach. Mount it to open it. */
+export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + size.touch }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.block}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text>{message}</Text> : null}
+            </View>
+            {children}
+            {actions ? <View style={styles.block}>{actions}</View> : null}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    backgroundColor: colors.sheet,
+    borderTopWidth: 4,
+    borderColor: colors.ink,
+  },
+  block: { padding: space.l, gap: space.m },
+}));

@@ -1,0 +1,15 @@
+import { spawnSync } from 'node:child_process';
+import { dirname } from 'node:path';
+
+export const ROOT = dirname(import.meta.dirname);
+
+/** Runs a program, and ends this script if it fails. */
+export function run(command: string, args: string[], { cwd = ROOT, env = {} } = {}): void {
+  const { status, error } = spawnSync(command, args, {
+    cwd,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+  if (error) console.error(error.message);
+  if (status !== 0) process.exit(status ?? 1);
+}
