@@ -13,11 +13,11 @@ export function anyContains(columns: string[], search: string): Expression<SqlBo
 export async function readPage<Schema, From extends keyof Schema, Row>(
   db: Db,
   query: SelectQueryBuilder<Schema, From, Row>,
-  page: number,
+  page: string,
 ): Promise<ListPage<Row>> {
   const rows = await query
     .limit(LIST_PAGE_SIZE)
-    .offset((page - 1) * LIST_PAGE_SIZE)
+    .offset((Number(page) - 1) * LIST_PAGE_SIZE)
     .execute();
   const counted = query
     .clearSelect()

@@ -48,7 +48,12 @@ function spread(
       const next = team.reduce((least, load) => (load.jobs < least.jobs ? load : least));
       const scheduledDate = days[Math.floor(next.jobs++ / plan.perDay)] as string;
       // The id follows from the request and the outlet, which is what makes a repeat harmless.
-      visits.push({ id: `${request}-${digest(id)}`, outletId: id, assigneeId: next.id, scheduledDate });
+      visits.push({
+        id: `${request}-${id.slice(0, 8)}${digest(id)}`,
+        outletId: id,
+        assigneeId: next.id,
+        scheduledDate,
+      });
     }
   }
   return { visits, skipped };
@@ -100,10 +105,10 @@ export async function rollOut({ db, write }: Services, actorId: string, plan: Jo
   const outlets = await ('ids' in plan.outlets
     ? readSelection(queryOutlets(db, v.parse(OutletFilter, {})).where('id', 'in', plan.outlets.ids), plan.outlets.ids)
     : readSelection(queryOutlets(db, plan.outlets.filter), null));
+  // Job ids, dates and audit chains then all rise together, so that a write touches few pages of their indexes.
+  outlets.sort((one, other) => (one.id < other.id ? -1 : 1));
   const { visits, skipped } = spread(plan, outlets, technicians);
-  // In the order of the outlet index and the audit chains, so that a write touches few of their pages.
-  visits.sort((one, other) => (one.outletId < other.outletId ? -1 : 1));
   let done = 0;
-  for (const chunk of chunksOf(visits, 1000)) done += await write((tx) => createMissing(tx, actorId, template, chunk));
+  for (const chunk of chunksOf(visits)) done += await write((tx) => createMissing(tx, actorId, template, chunk));
   return { done, unchanged: visits.length - done, skipped };
 }

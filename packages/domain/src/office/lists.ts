@@ -1,4 +1,4 @@
-// What the back office's lists accept. A filter is all text, so it reads the same from a URL and from a body.
+// What the back office's lists accept. A filter is all text, even once parsed, so it can travel in a URL or a body.
 import * as v from 'valibot';
 import { CalendarDate, Count, EQUIPMENT_STATUSES, Id, JOB_TYPES, ROLES, STATUSES, text } from '../records/basics.ts';
 
@@ -11,9 +11,7 @@ const PAGE_HINT = `must be a number from 1 to ${LAST_PAGE}; narrow the list to s
 const PageNumber = v.pipe(
   v.string(),
   v.digits(PAGE_HINT),
-  v.transform(Number),
-  v.minValue(1, PAGE_HINT),
-  v.maxValue(LAST_PAGE, PAGE_HINT),
+  v.check((page) => Number(page) >= 1 && Number(page) <= LAST_PAGE, PAGE_HINT),
 );
 
 /** Strict, since a misspelt filter that was ignored would widen a bulk change. */
