@@ -1,0 +1,29 @@
+import { ListedRegion, Profile, Setup } from '@field-service/domain';
+import { keepPreviousData, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import * as v from 'valibot';
+import { call } from './call.ts';
+import { onSessionChange } from './session.ts';
+
+// Left to pause while offline, a save would go out unannounced later; a failure is shown at once instead.
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
+onSessionChange(() => queryClient.clear());
+
+/** Reads a path. While a new path loads, the last one's data stays, so that a list does not flicker. */
+export function useApi<Reply extends v.GenericSchema>(reply: Reply, path: string) {
+  return useQuery<v.InferOutput<Reply>>({
+    queryKey: [path],
+    queryFn: ({ signal }) => call(reply, path, { signal }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Makes a change, and then reads all that is on show again: even a failed bulk change may have altered some. */
+export function useChange<Input, Result>(mutationFn: (input: Input) => Promise<Result>) {
+  return useMutation({ mutationFn, onSettled: () => void queryClient.invalidateQueries() });
+}
+
+export const useRegions = () => useApi(v.array(ListedRegion), '/api/regions');
+export const useTechnicians = () => useApi(v.array(Profile), '/api/technicians');
+export const useSetup = () => useApi(Setup, '/api/setup');

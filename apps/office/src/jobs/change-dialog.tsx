@@ -1,0 +1,46 @@
+import { BulkOutcome, JobChange } from '@field-service/domain';
+import { Select, Text, TextInput } from '@mantine/core';
+import { call } from '../api/call.ts';
+import { useChange, useTechnicians } from '../api/queries.ts';
+import type { Selection } from '../lists/list-page.tsx';
+import { FormDialog } from '../ui/form-dialog.tsx';
+import { useSchemaForm } from '../ui/schema-form.ts';
+import { recordOptions } from '../ui/wording.ts';
+import { OutcomeDialog } from './outcome-dialog.tsx';
+
+export const CHANGES = {
+  reassign: { label: 'Reassign', verb: 'reassigned', effect: 'The new technician starts with an empty form.' },
+  reschedule: { label: 'Reschedule', verb: 'rescheduled', effect: 'Answers given so far stay.' },
+  cancel: { label: 'Cancel', verb: 'cancelled', effect: 'This cannot be undone.' },
+} as const;
+
+export type PlannedChange = { action: JobChange['action']; jobs: Selection };
+
+export function ChangeDialog({ action, jobs, onClose }: PlannedChange & { onClose(): void }) {
+  const { label, verb, effect } = CHANGES[action];
+  const technicians = recordOptions(useTechnicians().data);
+  const change = useChange((body: JobChange) => call(BulkOutcome, '/api/jobs/changes', { body }));
+  const { form, submit } = useSchemaForm(JobChange, { assigneeId: null, scheduledDate: '' }, (values) => ({
+    ...values,
+    action,
+    jobs: jobs.rows,
+  }));
+  if (change.data) return <OutcomeDialog outcome={change.data} verb={verb} onClose={onClose} />;
+  const title = `${label} ${jobs.summary}`;
+  return (
+    <FormDialog
+      title={title}
+      action={title}
+      dirty={form.isDirty()}
+      state={change}
+      onSubmit={submit(change.mutate)}
+      onClose={onClose}
+    >
+      <Text>{effect} Submitted, approved and cancelled jobs are left as they are.</Text>
+      {action === 'reassign' && (
+        <Select label="Technician" searchable data={technicians} {...form.getInputProps('assigneeId')} />
+      )}
+      {action === 'reschedule' && <TextInput label="New date" type="date" {...form.getInputProps('scheduledDate')} />}
+    </FormDialog>
+  );
+}

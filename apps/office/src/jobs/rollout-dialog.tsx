@@ -1,0 +1,77 @@
+import { BulkOutcome, JobPlan } from '@field-service/domain';
+import { Button, Checkbox, Group, MultiSelect, NumberInput, Select, TextInput } from '@mantine/core';
+import { useState } from 'react';
+import { call } from '../api/call.ts';
+import { useChange, useTechnicians } from '../api/queries.ts';
+import type { Selection } from '../lists/list-page.tsx';
+import { FormDialog } from '../ui/form-dialog.tsx';
+import { Failure } from '../ui/page.tsx';
+import { useSchemaForm } from '../ui/schema-form.ts';
+import { JOB_TYPE_NAMES, optionsOf, recordOptions } from '../ui/wording.ts';
+import { OutcomeDialog } from './outcome-dialog.tsx';
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+export function RolloutDialog({ outlets, today, onClose }: { outlets: Selection; today: string; onClose(): void }) {
+  // One for the dialog's life, so that trying again after a lost reply doubles nothing. `randomUUID` needs HTTPS.
+  const [requestId] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
+  const technicians = useTechnicians();
+  const options = recordOptions(technicians.data);
+  const create = useChange((body: JobPlan) => call(BulkOutcome, '/api/jobs', { body }));
+  const { form, submit } = useSchemaForm(
+    JobPlan,
+    {
+      jobType: null,
+      assigneeIds: [] as string[],
+      firstDate: today,
+      perDay: 8,
+      weekdays: ['1', '2', '3', '4', '5', '6'],
+    },
+    (values) => ({ ...values, weekdays: values.weekdays.map(Number), requestId, outlets: outlets.rows }),
+  );
+  if (create.data) return <OutcomeDialog outcome={create.data} verb="created" onClose={onClose} />;
+  return (
+    <FormDialog
+      title={`Create jobs at ${outlets.summary}`}
+      action="Create jobs"
+      dirty={form.isDirty()}
+      state={create}
+      onSubmit={submit(create.mutate)}
+      onClose={onClose}
+    >
+      <Select label="Job type" data={optionsOf(JOB_TYPE_NAMES)} {...form.getInputProps('jobType')} />
+      <MultiSelect
+        label="Technicians"
+        description="Each region's outlets are shared among those chosen who work there."
+        searchable
+        data={options}
+        styles={{ input: { maxHeight: 140, overflowY: 'auto' } }}
+        {...form.getInputProps('assigneeIds')}
+      />
+      <Button
+        variant="default"
+        mr="auto"
+        onClick={() =>
+          form.setFieldValue(
+            'assigneeIds',
+            options.map(({ value }) => value),
+          )
+        }
+      >
+        Choose all technicians
+      </Button>
+      <Failure error={technicians.error} />
+      <Group grow align="flex-start">
+        <TextInput label="First day" type="date" {...form.getInputProps('firstDate')} />
+        <NumberInput label="Jobs a day for each" allowDecimal={false} hideControls {...form.getInputProps('perDay')} />
+      </Group>
+      <Checkbox.Group label="Working days" {...form.getInputProps('weekdays')}>
+        <Group my={8}>
+          {WEEKDAYS.map((day, number) => (
+            <Checkbox key={day} label={day} value={String(number)} />
+          ))}
+        </Group>
+      </Checkbox.Group>
+    </FormDialog>
+  );
+}

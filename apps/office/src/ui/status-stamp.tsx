@@ -1,0 +1,22 @@
+import type { Status } from '@field-service/domain';
+import { Ban, Check, CircleDashed, type LucideIcon, Pencil, Send, Undo2 } from 'lucide-react';
+import { STATUS_NAMES } from './wording.ts';
+
+const STAMPS: Record<Status, [icon: LucideIcon, text: string, fill: string]> = {
+  assigned: [CircleDashed, '#374151', '#F3F4F6'],
+  draft: [Pencil, '#713F12', '#FEF3C7'],
+  submitted: [Send, '#1E3A8A', '#DBEAFE'],
+  returned: [Undo2, '#7F1D1D', '#FEE2E2'],
+  approved: [Check, '#14532D', '#DCFCE7'],
+  cancelled: [Ban, '#374151', '#FFFFFF'],
+};
+
+export function StatusStamp({ status }: { status: Status }) {
+  const [Icon, color, background] = STAMPS[status];
+  return (
+    <span className="stamp" style={{ color, background }}>
+      <Icon size={14} />
+      {STATUS_NAMES[status]}
+    </span>
+  );
+}

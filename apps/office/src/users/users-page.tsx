@@ -1,0 +1,66 @@
+import { ListedUser } from '@field-service/domain';
+import { Anchor } from '@mantine/core';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { useRegionFilter } from '../lists/list-filters.tsx';
+import { ListPage } from '../lists/list-page.tsx';
+import { OpenRow } from '../lists/list-table.tsx';
+import { PageAction } from '../ui/page.tsx';
+import { optionsOf, ROLE_NAMES, showTime } from '../ui/wording.ts';
+import { UserDialog } from './user-dialog.tsx';
+
+function showPresence({ active, lastSeenAt }: ListedUser): string {
+  if (!active) return 'Deactivated';
+  return lastSeenAt ? showTime(lastSeenAt) : 'Not signed in';
+}
+
+export function UsersPage() {
+  const [edited, setEdited] = useState<Partial<ListedUser> | null>(null);
+  const regions = useRegionFilter();
+  return (
+    <>
+      <ListPage
+        title="Users"
+        noun="user"
+        path="/api/users"
+        row={ListedUser}
+        searchHint="Name or e-mail"
+        empty="No users yet."
+        actions={<PageAction onClick={() => setEdited({})}>Add user</PageAction>}
+        filters={[
+          regions,
+          { name: 'role', label: 'Role', options: optionsOf(ROLE_NAMES) },
+          { name: 'active', label: 'Account', options: optionsOf({ yes: 'Active', no: 'Deactivated' }) },
+        ]}
+        columns={[
+          {
+            title: 'Name',
+            sort: 'name',
+            cell: (user) => <OpenRow onClick={() => setEdited(user)}>{user.name}</OpenRow>,
+          },
+          { title: 'E-mail', sort: 'email', cell: (user) => user.email },
+          { title: 'Role', sort: 'role', cell: (user) => ROLE_NAMES[user.role] },
+          {
+            title: 'Regions',
+            cell: (user) =>
+              regions.options
+                .filter(({ value }) => user.regionIds.includes(value))
+                .map(({ label }) => label)
+                .join(', '),
+          },
+          { title: 'Last seen', cell: showPresence },
+          {
+            title: 'Jobs',
+            cell: ({ id, role }) =>
+              role === 'technician' && (
+                <Anchor component={Link} inherit to={`/jobs?assigneeId=${id}`}>
+                  See jobs
+                </Anchor>
+              ),
+          },
+        ]}
+      />
+      {edited && <UserDialog user={edited} onClose={() => setEdited(null)} />}
+    </>
+  );
+}
