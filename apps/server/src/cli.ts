@@ -1,12 +1,13 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { demoCommand } from './commands/demo.ts';
 import { serveCommand } from './commands/serve.ts';
 import { userCommand } from './commands/user.ts';
 import { Refusal } from './refusal.ts';
 
 const program = new Command('field-service').description('Offline-first field service for equipment in retail outlets');
 
-const COMMANDS = [serveCommand, userCommand];
+const COMMANDS = [demoCommand, serveCommand, userCommand];
 for (const command of COMMANDS) program.addCommand(command);
 
 try {

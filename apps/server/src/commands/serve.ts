@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { type RunningServer, startServer } from '../server.ts';
 import { openServices, type Services } from '../services.ts';
 import { readSettings } from '../settings.ts';
+import { publishStarters } from '../templates/starters/publish.ts';
 
 /** Serves until the process is told to stop, then lets requests under way finish. */
 export async function serveUntilStopped(services: Services): Promise<RunningServer> {
@@ -11,6 +12,8 @@ export async function serveUntilStopped(services: Services): Promise<RunningServ
 }
 
 export const serveCommand = new Command('serve').description('run the server on real data').action(async () => {
-  const { url } = await serveUntilStopped(await openServices(readSettings(process.env), { kind: 'real' }));
+  const services = await openServices(readSettings(process.env), { kind: 'real' });
+  await services.write(publishStarters);
+  const { url } = await serveUntilStopped(services);
   console.log(`Field Service is running at ${url}`);
 });

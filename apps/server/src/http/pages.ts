@@ -13,6 +13,7 @@ const HASHED = /[\\/](_expo|assets)[\\/]/;
 
 /** Serves the two single-page apps. */
 export async function servePages(app: FastifyInstance): Promise<void> {
+  app.get('/', (_request, reply) => reply.redirect('/app/'));
   for (const [name, root] of Object.entries(BUILDS)) {
     if (!existsSync(root)) continue;
     await app.register(

@@ -14,7 +14,9 @@ import { readSettings } from '../settings.ts';
 import { getLatestTemplate, publishTemplate } from '../templates/templates.ts';
 import { addUser } from '../users/users.ts';
 
+export { seedDemo } from '../demo/seed.ts';
 export { cancelJob, reassignJob } from '../jobs/assignment.ts';
+export { STARTER_FORMS } from '../templates/starters/forms.ts';
 
 /** A form small enough to read in a test. */
 export const SHORT_FORM: Step[] = [

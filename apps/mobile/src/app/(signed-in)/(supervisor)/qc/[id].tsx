@@ -1,0 +1,1 @@
+export { QcReviewScreen as default } from '../../../../features/qc/qc-review-screen';

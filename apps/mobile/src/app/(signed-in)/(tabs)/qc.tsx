@@ -1,0 +1,1 @@
+export { QcQueueScreen as default } from '../../../features/qc/qc-queue-screen';
