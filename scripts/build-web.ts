@@ -9,11 +9,11 @@ const SOURCES = [
   'package-lock.json',
   'scripts/build-web.ts',
   'packages/*/src/**/*.*',
-  'apps/mobile/*.*',
-  'apps/mobile/{src,public}/**/*.*',
+  'apps/{mobile,office}/*.*',
+  'apps/{mobile,office}/{src,public}/**/*.*',
 ];
 
-/** Exports the phone app for the web, unless nothing that goes into it has changed. */
+/** Builds the phone app for the web and the back office, unless nothing that goes into them has changed. */
 export async function buildWeb(): Promise<void> {
   const hash = createHash('sha256');
   for (const path of globSync(SOURCES, { cwd: ROOT }).sort()) hash.update(path).update(readFileSync(join(ROOT, path)));
@@ -23,6 +23,7 @@ export async function buildWeb(): Promise<void> {
 
   console.log('Building the app; the first time takes a minute or two…');
   run('expo', ['export', '--platform', 'web'], { cwd: MOBILE, env: { WEB_BASE_PATH: '/app' } });
+  run('vite', ['build', '--logLevel', 'warn'], { cwd: join(ROOT, 'apps/office') });
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: DIST,

@@ -27,9 +27,7 @@ export function answerErrors(app: FastifyInstance): void {
         .status(507)
         .send({ error: 'server_full', message: "The server's disk is full. Try again once space has been freed." });
     }
-    return reply
-      .status(500)
-      .send({ error: 'server_fault', message: 'The server failed. Nothing was changed; try again.' });
+    return reply.status(500).send({ error: 'server_fault', message: 'The server failed. Try again.' });
   });
   app.setNotFoundHandler((_request, reply) =>
     reply.status(404).send({ error: 'not_found', message: 'There is no such route.' }),

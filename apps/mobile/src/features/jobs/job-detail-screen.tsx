@@ -1,5 +1,5 @@
 import { type JobView, observeJobView, reopenJob } from '@field-service/client';
-import { canReopen, checkForm, isEditable, type Status } from '@field-service/domain';
+import { canReopen, checkForm, isEditable, pointOf, type Status } from '@field-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { type ReactElement, useState } from 'react';
@@ -25,6 +25,7 @@ import {
 } from '../../ui';
 import { JobNotices } from './job-notices';
 import { Schedule } from './job-row';
+import { OutletPin } from './outlet-pin';
 
 const ACTIONS: Record<Status, string> = {
   assigned: 'start',
@@ -97,6 +98,7 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
       <Section title={t('detail.outlet')}>
         {outlet.addressText ? <Fact label={t('detail.address')} value={outlet.addressText} /> : null}
         <Fact label={t('detail.code')} value={outlet.code} code />
+        <OutletPin pin={pointOf(outlet)} />
       </Section>
       <Section title={t('detail.equipment')}>
         {equipment?.serial ? <Fact label={t('detail.serial')} value={equipment.serial} code /> : null}
