@@ -39,7 +39,21 @@ async function openDevice(server, launchOptions, { email, permissions = ['camera
         .getByRole('button', { name, exact: typeof name === 'string' })
         .filter({ visible: true })
         .last(),
-    tap: (name) => device.button(name).click({ delay: 400 }),
+    /** The app takes two taps in quick succession as one, so this pauses as a person would. */
+    async press(control) {
+      await control.waitFor();
+      await device.page.waitForTimeout(400);
+      await control.click();
+    },
+    tap: (name) => device.press(device.button(name)),
+    async signIn(address) {
+      await device.page.getByLabel('Work e-mail').fill(address);
+      await device.tap('Send code');
+      await device.page.getByLabel('Six-digit code').waitFor();
+      await device.page.getByLabel('Six-digit code').fill(server.lastCode(address));
+      await device.tap('Sign in');
+      await expect(device.button('Sync now')).toBeVisible();
+    },
     tab: (name) => device.page.getByRole('tab', { name }).click(),
     async close() {
       await context.close();
@@ -47,12 +61,7 @@ async function openDevice(server, launchOptions, { email, permissions = ['camera
     },
   };
   await device.launch();
-  await device.page.getByLabel('Work e-mail').fill(email);
-  await device.tap('Send code');
-  await device.page.getByLabel('Six-digit code').waitFor();
-  await device.page.getByLabel('Six-digit code').fill(server.lastCode(email));
-  await device.tap('Sign in');
-  await expect(device.button('Sync now')).toBeVisible();
+  await device.signIn(email);
   return device;
 }
 

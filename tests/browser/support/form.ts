@@ -9,13 +9,13 @@ export async function startJob(device, outlet) {
 }
 
 async function capture(device, opener, ...buttons) {
-  await opener.click({ delay: 400 });
+  await device.press(opener);
   for (const name of buttons) await device.tap(name);
   await expect(device.button(buttons.at(-1))).toBeHidden();
 }
 
 async function sign(device, opener) {
-  await opener.click({ delay: 400 });
+  await device.press(opener);
   await device.page.getByLabel("Signer's name").fill('Shop owner');
   const pad = await device.page.getByLabel('Signature pad').boundingBox();
   await device.page.mouse.move(pad.x + 40, pad.y + 40);

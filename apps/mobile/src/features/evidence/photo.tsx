@@ -44,6 +44,8 @@ export function Photo({ file, label, fit = 'cover', style }: Props): ReactElemen
 
 const useStyles = themedStyles((colors) => ({
   frame: {
+    // A browser drops a tap whose target, such as the spinner, is replaced under the finger.
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

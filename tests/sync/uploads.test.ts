@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { addCapture, getJobView, setAnswer, submitJob, systemClock } from '@field-service/client';
+import { expect, test } from 'vitest';
+import { usePhone, useServer } from '../support/phones.ts';
+
+/** A submitted job with one photo, on a phone whose uploads go through `put`. */
+async function submittedWithPhoto(put) {
+  const server = await useServer();
+  await server.publish('amc');
+  const technician = await server.addUser('technician');
+  const jobId = await server.addJob(technician, await server.addOutlet());
+  const phone = await usePhone(server, technician, {
+    clock: { ...systemClock, now: () => Date.now() + server.clock.aheadMs },
+    fetch: (url, init) => (init.method === 'PUT' ? put(() => fetch(url, init), server) : fetch(url, init)),
+  });
+  await phone.sync.run();
+  await addCapture(phone, jobId, 'photo', {
+    kind: 'photo',
+    mime: 'image/jpeg',
+    bytes: new Uint8Array(randomBytes(60_000)),
+    place: null,
+  });
+  await setAnswer(phone, jobId, 'volts', 230);
+  await submitJob(phone, jobId);
+  return {
+    server,
+    phone,
+    state: async () => [(await getJobView(phone, jobId)).syncState, (await server.getJob(jobId)).frozenRound],
+  };
+}
+
+test('an upload backs off for 30 s, 2 min and 10 min, then waits for Retry', async () => {
+  let tries = 0;
+  const { server, phone, state } = await submittedWithPhoto((send) =>
+    ++tries <= 4 ? Promise.resolve(new Response('<html>Wi-Fi login')) : send(),
+  );
+  await phone.sync.run();
+  for (const [index, wait] of [30_000, 120_000, 600_000].entries()) {
+    server.clock.aheadMs += wait / 2;
+    await phone.sync.run();
+    expect([tries, ...(await state())]).toEqual([index + 1, 'pending', 0]);
+    server.clock.aheadMs += wait / 2;
+    await phone.sync.run();
+  }
+  await phone.sync.run();
+  expect([tries, ...(await state())]).toEqual([4, 'failed', 0]);
+  await phone.sync.retry();
+  expect(await state()).toEqual(['synced', 1]);
+});
+
+test('an expired upload URL is replaced within the pass', async () => {
+  const statuses = [];
+  const { phone, state } = await submittedWithPhoto(async (send, server) => {
+    server.clock.aheadMs = 16 * 60_000;
+    const response = await send();
+    statuses.push(response.status);
+    return response;
+  });
+  await phone.sync.run();
+  expect(statuses.slice(0, 2)).toEqual([403, 200]);
+  expect(await state()).toEqual(['synced', 1]);
+});
