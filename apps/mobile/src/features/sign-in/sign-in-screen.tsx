@@ -64,12 +64,12 @@ function CodeStage({ signIn }: { signIn: SignIn }): ReactElement {
         autoFocus
         style={styles.code}
         onChangeText={(text) => signIn.type('code', text)}
-        onSubmitEditing={() => signIn.submitCode()}
+        onSubmitEditing={signIn.submitCode}
       />
       <Text color="quiet" aria-live="polite">
         {signIn.resent ? t('resent') : t('codeHint', { email: signIn.fields.email.trim() })}
       </Text>
-      <Button label={t('submit')} onPress={() => signIn.submitCode()} />
+      <Button label={t('submit')} onPress={signIn.submitCode} />
       <View>
         <Button kind="plain" label={t('resend')} onPress={signIn.sendCode} />
         <Button kind="plain" label={t('otherEmail')} onPress={signIn.changeEmail} />

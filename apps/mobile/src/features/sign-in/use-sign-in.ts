@@ -26,7 +26,7 @@ export type SignIn = {
   resent: boolean;
   type(field: 'email' | 'code' | 'server', text: string): void;
   sendCode(): Promise<void>;
-  submitCode(code?: string): Promise<void>;
+  submitCode(): Promise<void>;
   submitLink(): Promise<void>;
   changeEmail(): void;
 };
@@ -83,9 +83,10 @@ export function useSignIn(linkToken: string | undefined): SignIn {
         setCodeSent(codeSent + 1);
       });
     },
-    async submitCode(code = fields.code) {
+    async submitCode() {
+      const { email, code } = fields;
       if (!v.safeParse(SignInCode, code).success) return setError({ field: 'code', message: t('codeInvalid') });
-      await attempt('code', () => verify({ email: fields.email, code }));
+      await attempt('code', () => verify({ email, code }));
     },
     submitLink: () =>
       attempt('email', () =>

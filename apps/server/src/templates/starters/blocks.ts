@@ -1,8 +1,7 @@
 import type { Condition, FieldDef, Step } from '@field-service/domain';
-import { choice, field, is, isNot, OPTIONAL, reading, when, yesNo } from './fields.ts';
+import { choice, FAILED_OUTCOMES, field, is, isNot, OPTIONAL, reading, when, yesNo } from './fields.ts';
 
 export function arrive(...first: FieldDef[]): Step {
-  const failed = ['shop_closed', 'owner_refused', 'shop_not_found', 'cooler_missing', 'unsafe'];
   const fields = [
     ...first,
     field('gps', 'gps', 'Your position'),
@@ -14,7 +13,7 @@ export function arrive(...first: FieldDef[]): Step {
       { role: 'outcome', flagOptions: ['cooler_missing', 'unsafe'] },
     ),
     ...when(
-      is('visit_outcome', ...failed),
+      is('visit_outcome', ...FAILED_OUTCOMES),
       field('text', 'outcome_note', 'What happened?', { input: 'multiline' }),
       field('voice', 'outcome_voice', 'Voice note', OPTIONAL),
     ),

@@ -6,6 +6,8 @@ type Bounds = [min?: number, max?: number];
 
 export const OPTIONAL: More = { required: false };
 
+export const FAILED_OUTCOMES = ['shop_closed', 'owner_refused', 'shop_not_found', 'cooler_missing', 'unsafe'];
+
 const keyOf = (label: string): string =>
   label
     .toLowerCase()
@@ -59,7 +61,7 @@ export function when(condition: Condition, ...fields: FieldDef[]): FieldDef[] {
 
 /** A step after the arrival, which a visit that cannot proceed skips. */
 export function step(en: string, fields: (FieldDef | FieldDef[])[], condition?: Condition): Step {
-  const proceeds = isNot('visit_outcome', 'shop_closed', 'owner_refused', 'shop_not_found', 'cooler_missing', 'unsafe');
+  const proceeds = isNot('visit_outcome', ...FAILED_OUTCOMES);
   return {
     id: keyOf(en),
     title: { en },
