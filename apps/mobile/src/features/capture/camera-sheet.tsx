@@ -2,7 +2,7 @@ import type { Capture } from '@field-service/client';
 import type { Point } from '@field-service/domain';
 import type { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
-import { Camera } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

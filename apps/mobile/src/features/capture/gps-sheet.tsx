@@ -1,6 +1,7 @@
 import { distanceM, LIMITS, type Point } from '@field-service/domain';
 import { getForegroundPermissionsAsync } from 'expo-location';
-import { Flag, MapPin } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';

@@ -1,4 +1,7 @@
-import { CameraOff, MapPinOff, MicOff, Settings } from 'lucide-react-native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';

@@ -1,5 +1,6 @@
 import { Camera, CameraView, type CameraViewProps } from 'expo-camera';
-import { Flashlight, FlashlightOff } from 'lucide-react-native';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';

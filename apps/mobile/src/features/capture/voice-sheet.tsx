@@ -1,5 +1,6 @@
 import { LIMITS } from '@field-service/domain';
-import { Mic, Square } from 'lucide-react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { type FieldDef, mediaIdsOf, optionLabel, readValue } from '@field-service/domain';
-import { Pencil } from 'lucide-react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

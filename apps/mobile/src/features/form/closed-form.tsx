@@ -1,6 +1,7 @@
 import { hasLostFiles, reopenJob } from '@field-service/client';
 import { canReopen } from '@field-service/domain';
-import { CircleAlert, Lock } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

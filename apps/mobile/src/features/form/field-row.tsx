@@ -1,5 +1,6 @@
 import { checkField, type FieldDef, type FieldKind } from '@field-service/domain';
-import { CircleAlert, MessageSquareWarning } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-exclamation-point';
 import { type ComponentType, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';

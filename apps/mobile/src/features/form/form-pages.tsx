@@ -1,6 +1,6 @@
 import { type FormPlace, hasLostFiles, openingPlace, submitJob } from '@field-service/client';
 import { checkForm } from '@field-service/domain';
-import { ListChecks } from 'lucide-react-native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';

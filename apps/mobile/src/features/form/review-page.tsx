@@ -1,6 +1,7 @@
 import { type FormPlace, fieldsWithLostFiles } from '@field-service/client';
 import { checkForm, type FieldDef } from '@field-service/domain';
-import { CircleAlert, CircleCheck } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

@@ -1,6 +1,8 @@
 import { furthestStep } from '@field-service/client';
 import { checkField, type Wording } from '@field-service/domain';
-import { ClipboardCheck, Square, SquareCheck } from 'lucide-react-native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';

@@ -1,5 +1,6 @@
 import { type FormPlace, notedFields } from '@field-service/client';
-import { CircleAlert, Undo2 } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';

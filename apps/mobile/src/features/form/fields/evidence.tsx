@@ -1,7 +1,7 @@
 import { addCapture, isLost, type JobCapture, type MediaView } from '@field-service/client';
 import type { FieldDef } from '@field-service/domain';
 import { Image } from 'expo-image';
-import { Trash2 } from 'lucide-react-native';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { healthyBand, missedBand, readTypedNumber } from '@field-service/domain';
-import { Diff } from 'lucide-react-native';
+import Diff from 'lucide-react-native/icons/diff';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

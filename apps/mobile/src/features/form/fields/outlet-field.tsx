@@ -1,5 +1,5 @@
 import { type Live, observeOutlet, observeOutletMatches } from '@field-service/client';
-import { Store } from 'lucide-react-native';
+import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

@@ -1,5 +1,8 @@
 import { answerByRole, pointOf } from '@field-service/domain';
-import { LocateFixed, type LucideIcon, Mic, Signature } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Mic from 'lucide-react-native/icons/mic';
+import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

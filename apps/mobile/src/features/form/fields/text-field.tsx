@@ -1,5 +1,5 @@
 import { LIMITS } from '@field-service/domain';
-import { ScanLine } from 'lucide-react-native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
