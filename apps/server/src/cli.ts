@@ -1,13 +1,15 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { demoCommand } from './commands/demo.ts';
+import { importCommand } from './commands/import.ts';
+import { backupCommand, restoreCommand, verifyCommand } from './commands/records.ts';
 import { serveCommand } from './commands/serve.ts';
 import { userCommand } from './commands/user.ts';
 import { Refusal } from './refusal.ts';
 
 const program = new Command('field-service').description('Offline-first field service for equipment in retail outlets');
 
-const COMMANDS = [demoCommand, serveCommand, userCommand];
+const COMMANDS = [demoCommand, serveCommand, userCommand, importCommand, backupCommand, restoreCommand, verifyCommand];
 for (const command of COMMANDS) program.addCommand(command);
 
 try {

@@ -1,15 +1,21 @@
 import type { FastifyInstance } from 'fastify';
+import type { Background } from './background.ts';
+import { startBackground } from './background.ts';
 import { buildApp } from './http/app.ts';
 import { publicUrlOf } from './http/public-url.ts';
 import { Refusal } from './refusal.ts';
 import type { Services } from './services.ts';
 
-export type RunningServer = { app: FastifyInstance; url: string; close(): Promise<void> };
+export type RunningServer = { app: FastifyInstance; url: string; background: Background; close(): Promise<void> };
 
 /** Listens until closed, and then closes the services too. */
 export async function startServer(services: Services): Promise<RunningServer> {
   const app = await buildApp(services);
-  app.addHook('onClose', () => services.close());
+  const background = startBackground(services, (err) => app.log.error({ err }, 'scheduled work failed'));
+  app.addHook('onClose', async () => {
+    await background.stop();
+    await services.close();
+  });
   const { LISTEN_HOST: host, PORT: port } = services.settings;
   try {
     await app.listen({ host, port });
@@ -18,5 +24,5 @@ export async function startServer(services: Services): Promise<RunningServer> {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new Refusal(400, 'bad_setting', `PORT: ${port} is already in use on ${host}. Choose another port.`);
   }
-  return { app, url: publicUrlOf(app, services.settings), close: () => app.close() };
+  return { app, background, url: publicUrlOf(app, services.settings), close: () => app.close() };
 }

@@ -13,5 +13,13 @@ export class Failure extends Error {
   }
 }
 
-export const asFailure = (error: unknown): Failure =>
-  error instanceof Failure ? error : new Failure('unexpected', error instanceof Error ? error.message : String(error));
+/** SQLite, Android, iOS and browsers each word a full disk their own way, and give it no common code. */
+const DISK_FULL = /disk is full|ENOSPC|no space|enough space|out of space|quota/i;
+
+export function asFailure(error: unknown): Failure {
+  if (error instanceof Failure) return error;
+  return new Failure(
+    DISK_FULL.test(String(error)) ? 'storage_full' : 'unexpected',
+    error instanceof Error ? error.message : String(error),
+  );
+}

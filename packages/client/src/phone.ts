@@ -1,6 +1,10 @@
+import type { AppConfig } from '@field-service/domain';
 import { LIMITS, MAX_PAGE_SIZE, type Session, type User } from '@field-service/domain';
 import type { Connection } from './api/http.ts';
 import { createPace, type Pace } from './api/pace.ts';
+import type { Chat } from './chat/chat.ts';
+import { createChat } from './chat/chat.ts';
+import { createServerTransport } from './chat/server-transport.ts';
 import type { Failure } from './failure.ts';
 import { removeStrayFiles } from './files/local-files.ts';
 import { createUploader } from './files/uploads.ts';
@@ -13,6 +17,12 @@ import { createSyncEngine, type SyncEngine } from './sync/engine.ts';
 export type PhoneStatus = {
   user: User;
   online: boolean;
+  /** On Wi-Fi, where files are fetched ahead. */
+  unmetered: boolean;
+  /** Whether the server can nudge this phone. */
+  live: boolean;
+  closed: boolean;
+  config: AppConfig;
   syncing: boolean;
   lastSyncAt: number | null;
   /** Why the last pass stopped short. Status 401 means that the user must sign in again. */
@@ -34,7 +44,7 @@ export type Device = {
 };
 
 /** One user's data on one server, open on this device. Queries and actions take it as their first argument. */
-export type Phone = Device & { sync: SyncEngine; close(): Promise<void> };
+export type Phone = Device & { sync: SyncEngine; chat: Chat; close(): Promise<void> };
 
 const KB = 1024;
 
@@ -49,6 +59,10 @@ export async function openPhone(platform: Platform, serverUrl: string, { token, 
     status: createSignal<PhoneStatus>({
       user,
       online: true,
+      unmetered: false,
+      live: false,
+      closed: false,
+      config: memory.current.config,
       syncing: false,
       lastSyncAt: memory.current.lastSyncAt,
       failure: null,
@@ -63,11 +77,19 @@ export async function openPhone(platform: Platform, serverUrl: string, { token, 
     now: () => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs)),
   };
   await removeStrayFiles(device);
-  const sync = createSyncEngine(device, createUploader(device));
+  const requestSync = (): void => sync.request();
+  const chat = createChat(
+    device,
+    platform.createChatTransport?.(device) ?? createServerTransport(device, requestSync),
+    requestSync,
+  );
+  const sync = createSyncEngine(device, createUploader(device), chat);
   return {
     ...device,
     sync,
+    chat,
     async close() {
+      device.status.update({ closed: true });
       await sync.stop();
       await store.close();
     },

@@ -1,4 +1,7 @@
-// What the client is handed, so that phones, browsers, tests and benchmarks all run the same code.
+import type { AppConfig } from '@field-service/domain';
+import type { ChatTransport } from './chat/transport.ts';
+import type { Device } from './phone.ts';
+import type { MonitoredEvent } from './store/schema.ts';
 
 export type SqlValue = string | number | null;
 
@@ -36,7 +39,23 @@ export const systemClock: Clock = {
 
 export type Network = { fetch: (url: string, init: RequestInit) => Promise<Response>; clock: Clock };
 
+/** The part of a WebSocket that the chat uses. */
+export type Socket = {
+  addEventListener(
+    type: 'open' | 'message' | 'close',
+    listener: (event: { data?: unknown; code?: number }) => void,
+  ): void;
+  send(text: string): void;
+  close(): void;
+};
+
 export type Platform = Network & {
+  /** Without it, messages are polled for. */
+  openSocket?(url: string): Socket;
+  /** Takes the place of the server's chat. */
+  createChatTransport?(device: Device): ChatTransport;
+  /** Uploads events to the monitoring service, once. */
+  monitor?(service: NonNullable<AppConfig['posthog']>, userId: string, events: MonitoredEvent[]): Promise<void>;
   sql: SqlConnection;
   files: FileStore;
   randomId(): string;

@@ -15,3 +15,14 @@ export function distanceM(from: Point, to: Point): number {
 export function pointOf(place: { lat: number | null; lng: number | null } | null | undefined): Point | null {
   return place && place.lat !== null && place.lng !== null ? { lat: place.lat, lng: place.lng } : null;
 }
+
+/** Five decimals are about a metre. */
+export const showPoint = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** How far east and north of `from` a nearby point lies, in metres. */
+export function offsetM(from: Point, to: Point): { east: number; north: number } {
+  return {
+    east: EARTH_RADIUS_M * radians(((to.lng - from.lng + 540) % 360) - 180) * Math.cos(radians(from.lat)),
+    north: EARTH_RADIUS_M * radians(to.lat - from.lat),
+  };
+}

@@ -12,6 +12,13 @@ export const LIMITS = {
   textLength: 4000,
   answerLength: 30_000,
   materialLines: 100,
+  materialQuantity: 1_000_000,
+  clockErrorMs: 10 * MINUTE,
+  /** A position must be this good to become an outlet's pin. */
+  pinAccuracyM: 30,
+  importBytes: 30 * 1024 * 1024,
+  importRows: 100_000,
+  reportsPerZip: 1000,
   mediaBytes: 10 * 1024 * 1024,
   documentBytes: 100 * 1024 * 1024,
   pushBytes: 4 * 1024 * 1024,
@@ -20,3 +27,6 @@ export const LIMITS = {
 
 /** How long decided work stays on a phone. */
 export const KEEP_DECIDED_MS = { technician: 30 * DAY, supervisor: 7 * DAY, ops: 0 } as const;
+
+/** How long the messages of a conversation that is no longer in use stay on a phone. */
+export const KEEP_MESSAGES_MS = 30 * DAY;

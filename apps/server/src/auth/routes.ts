@@ -10,7 +10,7 @@ import { endSession, startSession } from './sessions.ts';
 const LINK_PAGES = { web: '/app/sign-in?', phone: '/app/sign-in?open=phone&', office: '/office/sign-in?' };
 
 /** Generous, since a whole team may share one address; the strict limit is per e-mail. */
-const PER_IP = { max: 600, timeWindow: '1 minute' };
+const PER_IP = 600;
 
 export function authRoutes(app: FastifyInstance, services: Services): void {
   route(app, {
@@ -18,7 +18,7 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
     url: '/auth/request',
     summary: 'Mail a one-time code and link',
     access: 'public',
-    rateLimit: PER_IP,
+    perMinute: PER_IP,
     body: CodeRequest,
     reply: Done,
     async handle({ body, request }) {
@@ -45,7 +45,7 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
     url: '/auth/verify',
     summary: 'Exchange a code or link token for a session',
     access: 'public',
-    rateLimit: PER_IP,
+    perMinute: PER_IP,
     body: VerifyRequest,
     reply: Session,
     async handle({ body }) {

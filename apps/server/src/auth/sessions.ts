@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, type User } from '@field-service/domain';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { toUser } from '../users/users.ts';
@@ -18,7 +19,8 @@ export async function startSession(
   { deviceId, deviceName = '' }: Device = {},
 ): Promise<string> {
   const id = randomUUID();
-  await write(async ({ db, now }) => {
+  await write(async ({ db, now, notify }) => {
+    notify(`user:${userId}`, 'access');
     if (deviceId)
       await db.deleteFrom('sessions').where('userId', '=', userId).where('deviceId', '=', deviceId).execute();
     await db
@@ -30,7 +32,20 @@ export async function startSession(
 }
 
 export async function endSession({ write }: Services, sessionId: string): Promise<void> {
-  await write(({ db }) => db.deleteFrom('sessions').where('id', '=', sessionId).execute());
+  await write((tx) => deleteSession(tx, sessionId));
+}
+
+export async function deleteSession(
+  { db, notify }: Tx,
+  sessionId: string,
+): Promise<{ userId: string; deviceName: string }[]> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .returning(['userId', 'deviceName'])
+    .execute();
+  for (const { userId } of ended) notify(`user:${userId}`, 'access');
+  return ended;
 }
 
 /** Role and regions are read afresh each time, so a change holds from the next request. */

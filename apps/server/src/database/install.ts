@@ -8,11 +8,9 @@ export type InstallKind = 'real' | 'demo';
 /** What identifies this installation, whichever process or address serves it. */
 export type Install = {
   serverId: string;
-  /** Changes on a restore, which tells phones to send their work again. */
-  epoch: string;
+
   kind: InstallKind;
   secret: Uint8Array;
-  restored: boolean;
 };
 
 const WRONG_KIND = {
@@ -24,7 +22,7 @@ const WRONG_KIND = {
 export async function openInstall(write: Write, settings: Settings, kind?: InstallKind): Promise<Install> {
   const fresh = {
     serverId: randomUUID(),
-    epoch: randomUUID(),
+
     kind: kind ?? 'real',
     secret: randomBytes(32).toString('hex'),
   };
@@ -40,9 +38,8 @@ export async function openInstall(write: Write, settings: Settings, kind?: Insta
   if (kind && meta.kind !== kind) throw new Refusal(409, 'wrong_database', WRONG_KIND[meta.kind]);
   return {
     serverId: meta.serverId,
-    epoch: meta.epoch,
+
     kind: meta.kind,
     secret: Buffer.from(settings.SESSION_SECRET ?? meta.secret),
-    restored: 'restoredAt' in meta,
   };
 }

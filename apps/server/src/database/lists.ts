@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { LIST_COUNT_CAP, LIST_PAGE_SIZE, type ListPage } from '@field-service/domain';
-import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import type { Db } from './tables.ts';
 
 /** Whether any of the columns holds the text. `%` and `_` in it are plain characters. */
@@ -27,4 +28,33 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
   const count = await sql<{ total: number }>`select count(*) as total from ${counted} as counted`.execute(db);
   const total = count.rows[0]?.total ?? 0;
   return { rows: rows as Row[], total: Math.min(total, LIST_COUNT_CAP), capped: total > LIST_COUNT_CAP };
+}
+
+const BATCH_ROWS = 500;
+
+/**
+ * All rows of a query, in batches that each start where the last one ended, so that other requests get their turn.
+ * `key` and `id` are the columns to order by.
+ */
+export async function* readBatches<Schema, From extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  { key, id = 'id', order }: { key: RawBuilder<unknown>; id?: string; order: 'asc' | 'desc' },
+): AsyncGenerator<Row[]> {
+  const ordered = query
+    .clearOrderBy()
+    .orderBy(key, order)
+    .orderBy(sql.ref(id), order)
+    .select(key.as('sortKey'))
+    .limit(BATCH_ROWS);
+  const beyond = sql.raw(order === 'asc' ? '>' : '<');
+  for (let last: { id: string; sortKey?: unknown } | undefined; ; ) {
+    const rows = (await (last
+      ? ordered.where(sql<SqlBool>`(${key}, ${sql.ref(id)}) ${beyond} (${last.sortKey}, ${last.id})`)
+      : ordered
+    ).execute()) as unknown as Row[];
+    if (rows.length > 0) yield rows;
+    if (rows.length < BATCH_ROWS) return;
+    last = rows.at(-1);
+    await setImmediate();
+  }
 }

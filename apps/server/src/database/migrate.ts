@@ -1,7 +1,10 @@
 import { Migrator } from 'kysely/migration';
+import { Refusal } from '../refusal.ts';
 import { createAccounts } from './migrations/001-accounts.ts';
 import { createFieldWork } from './migrations/002-field-work.ts';
-import { indexOfficeLists } from './migrations/006-office-lists.ts';
+import { createMaterialsAndMessages } from './migrations/003-materials-and-messages.ts';
+import { createLifecycle } from './migrations/004-lifecycle.ts';
+import { prepareOffice } from './migrations/005-office.ts';
 import type { Dialect } from './open.ts';
 import type { Db } from './tables.ts';
 
@@ -9,13 +12,25 @@ import type { Db } from './tables.ts';
 const MIGRATIONS: Record<string, (db: Db, dialect: Dialect) => Promise<void>> = {
   '001-accounts': createAccounts,
   '002-field-work': createFieldWork,
-  '006-office-lists': indexOfficeLists,
+  '003-materials-and-messages': createMaterialsAndMessages,
+  '004-lifecycle': createLifecycle,
+  '005-office': prepareOffice,
 };
 
-export async function migrate(db: Db, dialect: Dialect): Promise<void> {
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+/** `upTo` stops at an earlier version, into which a backup of that version can be read. */
+export async function migrate(db: Db, dialect: Dialect, upTo = MIGRATION_NAMES.at(-1) as string): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, change]) => [name, { up: (target: Db) => change(target, dialect) }]),
   );
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateTo(upTo);
+  if (error instanceof Error && error.message.includes('is missing'))
+    throw new Refusal(
+      409,
+      'newer_database',
+      'This database was written by a later version of Field Service. Upgrade to open it.',
+    );
   if (error) throw error;
 }

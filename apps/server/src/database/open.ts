@@ -2,6 +2,7 @@
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect, type SqliteStatement, sql } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Db } from './tables.ts';
 
 export type Dialect = {
@@ -9,11 +10,16 @@ export type Dialect = {
   bytesType: 'blob' | 'bytea';
   /** Makes the database itself refuse to change or delete a table's rows. */
   makeAppendOnly(db: Db, table: string): Promise<void>;
+
+  /** Reads as of one moment, while others go on writing. */
+  snapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Promise<Result>;
 };
 
 const sqlite: Dialect = {
   name: 'sqlite',
   bytesType: 'blob',
+  snapshot: (db, read) => db.transaction().execute(read),
+
   async makeAppendOnly(db, table) {
     for (const change of ['update', 'delete']) {
       await sql`create trigger ${sql.id(`${table}_no_${change}`)} before ${sql.raw(change)} on ${sql.table(table)}
@@ -25,6 +31,8 @@ const sqlite: Dialect = {
 const postgres: Dialect = {
   name: 'postgres',
   bytesType: 'bytea',
+  snapshot: (db, read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
+
   async makeAppendOnly(db, table) {
     await sql`create or replace function refuse_change() returns trigger language plpgsql
       as $$ begin raise exception 'this table is append-only'; end $$`.execute(db);
@@ -72,13 +80,18 @@ function connectPostgres(connectionString: string): pg.Pool {
   const pool = new pg.Pool({ connectionString, types });
   // The pool drops an idle connection that fails; unheard, the event would end the process.
   pool.on('error', () => {});
+  // The same for one that is in use, whose query fails by itself.
+  pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
 }
 
 /** `location` is a postgres:// address, a SQLite file or `:memory:`. */
 export function openDatabase(location: string): { db: Db; dialect: Dialect } {
   if (/^postgres(ql)?:\/\//.test(location)) {
-    return { db: new Kysely({ dialect: new PostgresDialect({ pool: connectPostgres(location) }) }), dialect: postgres };
+    return {
+      db: new Kysely({ dialect: new PostgresDialect({ pool: connectPostgres(location), cursor: Cursor }) }),
+      dialect: postgres,
+    };
   }
   return { db: new Kysely({ dialect: new SqliteDialect({ database: connectSqlite(location) }) }), dialect: sqlite };
 }

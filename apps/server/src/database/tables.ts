@@ -1,14 +1,20 @@
 // Times are epoch milliseconds, yes/no is 1/0 and nested data is JSON text, which both databases store alike.
 // `seq` is the change counter's value at a row's last change; pulls are ranges of it.
 import type {
-  Equipment,
+  Conversation,
+  EffectSummary,
   FormTemplate,
   Job,
-  Outlet,
+  MaterialName,
+  MaterialSubmission,
+  Message,
   PulledMedia,
   QcDecision,
+  Records,
+  ReferenceDocument,
   Region,
   Role,
+  Unit,
 } from '@field-service/domain';
 import type { Kysely } from 'kysely';
 
@@ -23,9 +29,22 @@ export type UserRow = {
   createdAt: number;
 };
 
-export type OutletRow = Outlet & { createdAt: number; seq: number };
+export type OutletRow = Records['outlets'] & {
+  /** For an outlet added in the field, a known one that it may repeat. */
+  duplicateOf: string | null;
+  createdAt: number;
+  seq: number;
+};
 
-export type EquipmentRow = Equipment & { regionId: string | null; seq: number };
+export type EquipmentRow = Records['equipment'] &
+  Pick<Unit, 'movedAt' | 'visitedAt'> & {
+    regionId: string | null;
+    /** The serial as it is compared. */
+    serialKey: string | null;
+    /** JSON: `UnitFacts`. */
+    facts: string;
+    seq: number;
+  };
 
 export type JobRow = Omit<Job, 'assigneeName'> & {
   /** JSON: `StoredAnswers`. On the job's own row, since they are always read and written together. */
@@ -44,6 +63,51 @@ export type JobRow = Omit<Job, 'assigneeName'> & {
   /** `seq` at the last change that concerned supervisors, so that their pulls skip everything else. */
   reviewSeq: number | null;
 };
+
+export type MaterialRow = Omit<MaterialSubmission, 'submitterName'> & {
+  /** The edit that stands. */
+  deviceId: string;
+  rev: number;
+  editedAt: number;
+  /** JSON: the highest `rev` seen from each device. */
+  revs: string;
+  createdAt: number;
+  seq: number;
+  reviewSeq: number | null;
+};
+
+/** `memberId` is the job's assignee, or the user whose channel to operations this is. */
+export type ConversationRow = Conversation & { memberId: string; regionId: string | null };
+
+export type DocumentRow = ReferenceDocument & { sha256: string; createdAt: number; seq: number };
+
+/** What the approval of one job does to the equipment. */
+export type EffectRow = {
+  jobId: string;
+  outletId: string;
+  destinationId: string | null;
+  serialKey: string | null;
+  newSerialKey: string | null;
+  visitAt: number;
+  state: Exclude<EffectSummary['state'], 'planned'>;
+  /** JSON: the units and contracts before and after, which a reversal needs. */
+  changes: string;
+  /** Why it was reversed or dismissed. */
+  reason: string | null;
+};
+
+export type ContractRow = {
+  id: string;
+  equipmentId: string;
+  assigneeId: string;
+  intervalDays: number;
+  /** The first visit that has not been approved, and the first that has no job yet. */
+  nextDue: string;
+  nextJobOn: string;
+  endsOn: string | null;
+};
+
+export type Tally = { regionId: string; subject: string; status: string; period: string };
 
 export type LateWorkRow = {
   id: string;
@@ -78,7 +142,8 @@ export type AuditRow = {
 
 export type Tables = {
   meta: { key: string; value: string };
-  change_counter: { value: number };
+  /** One row. Every write and pull reads it, so it is where a running server learns of a restore. */
+  change_counter: { value: number; epoch: string; restored: 0 | 1 };
   departures: { audience: string; tableName: string; recordId: string; seq: number };
   users: UserRow;
   sessions: {
@@ -96,6 +161,26 @@ export type Tables = {
   form_templates: FormTemplate & { publishedAt: number; seq: number };
   jobs: JobRow;
   late_work: LateWorkRow;
+  material_submissions: MaterialRow;
+  material_names: MaterialName & { seq: number };
+  conversations: ConversationRow;
+  messages: Message & { seq: number };
+  documents: DocumentRow;
+  effects: EffectRow;
+  effect_units: { unitId: string; jobId: string };
+  contracts: ContractRow;
+  photo_checks: { jobId: string; queuedAt: number };
+  photo_prints: {
+    mediaId: string;
+    jobId: string;
+    ownerId: string;
+    outletId: string;
+    sha256: string;
+    print: string;
+    seenAt: number;
+  };
+  photo_matches: { jobId: string; fieldKey: string; mediaId: string; otherMediaId: string; otherJobId: string };
+  tallies: Tally & { count: number };
   media_items: MediaRow;
   upload_parts: { mediaId: string; offset: number; length: number; bytes: Uint8Array; receivedAt: number };
   qc_decisions: DecisionRow;

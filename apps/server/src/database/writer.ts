@@ -1,13 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Audience, Bus, Notice, Topic } from '../live/bus.ts';
-import type { Db } from './tables.ts';
+import { chunksOf } from './chunks.ts';
+import type { Db, Tables, Tally } from './tables.ts';
 
 export type Tx = {
   db: Db;
   now: number;
   /** A change-counter value of its own for one record. */
   nextSeq(): number;
+  /** Whether the database was ever restored, so that phones may know more than it does. */
+  restored: boolean;
+  timeZone: string;
+  /** Changes one of the dashboard's counts. Those of a whole commit are summed and written once. */
+  tally(of: Tally, by: number): void;
   /** Tells connected phones, once the change is committed. */
   notify(audience: Audience, topic?: Topic): void;
 };
@@ -22,43 +28,72 @@ type Task = { work(tx: Tx): Promise<unknown>; resolve(result: unknown): void; re
 
 const GROUP_SIZE = 64;
 
-export function createWriter(db: Db, bus: Bus, now: () => number): { write: Write; drained(): Promise<void> } {
+async function addTallies(db: Db, changes: Tables['tallies'][]): Promise<void> {
+  const sums = [...Map.groupBy(changes, (row) => `${row.regionId} ${row.subject} ${row.status} ${row.period}`).values()]
+    .map((rows) => ({ ...(rows[0] as Tally), count: rows.reduce((sum, row) => sum + row.count, 0) }))
+    .filter(({ count }) => count !== 0);
+  for (const chunk of chunksOf(sums)) {
+    await db
+      .insertInto('tallies')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['status', 'period', 'regionId', 'subject'])
+          .doUpdateSet({ count: sql`tallies.count + excluded.count` }),
+      )
+      .execute();
+  }
+}
+
+export function createWriter(
+  db: Db,
+  bus: Bus,
+  now: () => number,
+  timeZone: string,
+): { write: Write; drained(): Promise<void> } {
   const waiting: Task[] = [];
   let running: Promise<void> | null = null;
 
   /** Writes that wait together share one commit, and so one flush of the disk. */
   async function commit(group: Task[]): Promise<void> {
-    const notices: Notice[] = [];
+    const notices = new Map<string, Notice>();
+    const tallies: Tables['tallies'][] = [];
     const outcomes: (() => void)[] = [];
     await db.transaction().execute(async (transaction) => {
       // Locked until commit, the counter's values become visible in order, so that a pull can miss none.
       const locked = await transaction
         .updateTable('change_counter')
         .set({ value: sql.ref('value') })
-        .returning('value')
+        .returning(['value', 'restored'])
         .executeTakeFirstOrThrow();
       let last = locked.value;
       const nextSeq = (): number => {
         last = Math.max(last + 1, now());
         return last;
       };
-      const notify: Tx['notify'] = (audience, topic = 'sync') => void notices.push({ audience, topic });
+      const notify: Tx['notify'] = (audience, topic = 'sync') =>
+        void notices.set(`${audience} ${topic}`, { audience, topic });
+      const tally: Tx['tally'] = (of, count) => void tallies.push({ ...of, count });
+      const shared = { db: transaction, restored: locked.restored === 1, timeZone, nextSeq, notify, tally };
       for (const task of group) {
         await sql`savepoint task`.execute(transaction);
+        const talliedBefore = tallies.length;
         try {
-          const result = await task.work({ db: transaction, now: now(), nextSeq, notify });
+          const result = await task.work({ ...shared, now: now() });
           outcomes.push(() => task.resolve(result));
         } catch (error) {
           // A full disk ends the whole transaction, savepoint and all; its error is the one to report.
           await sql`rollback to savepoint task`.execute(transaction).catch(() => Promise.reject(error));
+          tallies.length = talliedBefore;
           outcomes.push(() => task.reject(error));
         }
         await sql`release savepoint task`.execute(transaction);
       }
+      await addTallies(transaction, tallies);
       if (last !== locked.value) await transaction.updateTable('change_counter').set({ value: last }).execute();
     });
     for (const settle of outcomes) settle();
-    if (notices.length > 0) bus.publish(notices);
+    if (notices.size > 0) bus.publish([...notices.values()]);
   }
 
   async function run(): Promise<void> {

@@ -1,15 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Readable } from 'node:stream';
-
-export type FileStore = {
-  /** Resolves once the whole file would survive a power cut. */
-  put(key: string, bytes: Uint8Array): Promise<void>;
-  /** The file from byte `start` to byte `end`, both included; null if there is no such file. */
-  read(key: string, range?: { start: number; end: number }): Promise<Readable | null>;
-  remove(key: string): Promise<void>;
-};
+import type { FileStore } from './file-store.ts';
 
 async function flushFolder(path: string): Promise<void> {
   await using folder = await open(path, 'r');

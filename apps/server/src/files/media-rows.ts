@@ -30,3 +30,15 @@ export async function declareMedia(tx: Tx, owner: User, items: readonly MediaIte
   }
   for (const chunk of chunksOf([...fresh.values()])) await tx.db.insertInto('media_items').values(chunk).execute();
 }
+
+/** What the audit chain holds of a file. */
+export type AuditedFile = Pick<MediaRow, 'id' | 'remoteKey' | 'sha256' | 'capturedAt' | 'lat' | 'lng'>;
+
+export const toAuditedFile = ({ id, remoteKey, sha256, capturedAt, lat, lng }: MediaRow): AuditedFile => ({
+  id,
+  remoteKey,
+  sha256,
+  capturedAt,
+  lat,
+  lng,
+});

@@ -10,10 +10,10 @@ import {
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { route } from '../http/route.ts';
+import { rawBodyOf, route, takeRawBodies } from '../http/route.ts';
 import { parseOrRefuse, Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import { canDownload, findStoredFile } from './downloads.ts';
+import { canDownload, findStoredFile, readScaled } from './downloads.ts';
 import { findMedia } from './media-rows.ts';
 import { checkSignedUrl, Signed, signedUrl } from './signed-urls.ts';
 import { getReceivedBytes, receiveUpload } from './uploads.ts';
@@ -64,8 +64,7 @@ function urlRoutes(app: FastifyInstance, services: Services): void {
 }
 
 function transferRoutes(app: FastifyInstance, services: Services): void {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  takeRawBodies(app);
   // Before the body is read, so that a stranger cannot make the server take in a large one.
   app.addHook('onRequest', async ({ method, params, query }) => {
     checkSignedUrl(
@@ -91,20 +90,27 @@ function transferRoutes(app: FastifyInstance, services: Services): void {
     async handle({ params, query, request }) {
       const [item] = await findMedia(services.db, [idOfKey(params['*'])]);
       if (item?.remoteKey !== params['*']) throw noSuchFile();
-      return receiveUpload(services, item, query.offset, (request.body as Buffer | undefined) ?? Buffer.alloc(0));
+      return receiveUpload(services, item, query.offset, rawBodyOf(request));
     },
   });
 
   route(app, {
     method: 'GET',
     url: '/files/*',
-    summary: 'Download a file, or one byte range of it',
+    summary: 'Download a file, one byte range of it, or with `thumbnail` a small copy of a picture',
     access: 'signed-url',
     params: FilePath,
-    query: Signed,
-    async handle({ params, request, reply }) {
+    query: v.object({ ...Signed.entries, thumbnail: v.optional(v.string()) }),
+    async handle({ params, query, request, reply }) {
       const file = await findStoredFile(services.db, params['*']);
       if (!file) throw noSuchFile();
+      // Whatever the bytes are, a browser must never run them as a page of this site.
+      reply.headers({ 'cache-control': 'private, no-store', 'content-security-policy': "sandbox; default-src 'none'" });
+      if (query.thumbnail !== undefined) {
+        const thumbnail = await readScaled(services.files, params['*']);
+        if (!thumbnail) throw new Refusal(422, 'not_a_picture', 'This file cannot be shown as a picture.');
+        return reply.type('image/jpeg').send(thumbnail);
+      }
       const [, first, last] = request.headers.range?.match(/^bytes=(\d+)-(\d*)$/) ?? [];
       const range = { start: Number(first ?? 0), end: Math.min(Number(last || Infinity), file.sizeBytes - 1) };
       if (range.start > range.end) throw new Refusal(416, 'bad_range', `This file has ${file.sizeBytes} bytes.`);
@@ -116,9 +122,6 @@ function transferRoutes(app: FastifyInstance, services: Services): void {
           'content-type': file.mime,
           'content-length': range.end - range.start + 1,
           'accept-ranges': 'bytes',
-          'cache-control': 'private, no-store',
-          // Whatever the bytes are, a browser must never run them as a page of this site.
-          'content-security-policy': "sandbox; default-src 'none'",
         })
         .send(stream);
     },

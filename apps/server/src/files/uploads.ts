@@ -5,6 +5,8 @@ import type { UploadProgress } from '@field-service/domain';
 import type { Db, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { onJobFileStored } from '../jobs/submission.ts';
+import { onMaterialsPhotoStored } from '../materials/material-push.ts';
+import { onClipStored } from '../messages/posting.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 
@@ -48,6 +50,8 @@ async function markStored(tx: Tx, item: MediaRow): Promise<void> {
     .execute();
   await dropParts(tx, item.id);
   if (item.jobId) await onJobFileStored(tx, item.jobId);
+  if (item.submissionId) await onMaterialsPhotoStored(tx, item.submissionId);
+  if (item.conversationId) await onClipStored(tx, item.conversationId);
 }
 
 export async function receiveUpload(

@@ -2,19 +2,31 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { Done } from '@field-service/domain';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { authRoutes } from '../auth/routes.ts';
 import { authenticate } from '../auth/sessions.ts';
+import { dashboardRoutes } from '../dashboard/dashboard.ts';
+import { documentRoutes } from '../documents/document-routes.ts';
+import { exportRoutes } from '../exports/list-exports.ts';
 import { fileRoutes } from '../files/routes.ts';
+import { importRoutes } from '../imports/import-routes.ts';
 import { jobRoutes } from '../jobs/job-routes.ts';
+import { lifecycleRoutes } from '../lifecycle/lifecycle-routes.ts';
+import { socketRoutes } from '../live/socket-routes.ts';
+import { materialRoutes } from '../materials/material-list.ts';
+import { messageRoutes } from '../messages/message-routes.ts';
 import { equipmentRoutes } from '../outlets/equipment-routes.ts';
 import { outletRoutes } from '../outlets/outlet-routes.ts';
 import { regionRoutes } from '../outlets/region-routes.ts';
 import { Refusal } from '../refusal.ts';
+import { reportRoutes } from '../reports/report-routes.ts';
 import type { Services } from '../services.ts';
 import { syncRoutes } from '../sync/routes.ts';
+import { templateRoutes } from '../templates/template-routes.ts';
 import { userRoutes } from '../users/user-routes.ts';
+import { contentPolicy } from './content-policy.ts';
 import { answerErrors } from './errors.ts';
+import { serveMetrics } from './metrics.ts';
 import { describeApi } from './openapi.ts';
 import { servePages } from './pages.ts';
 import { route } from './route.ts';
@@ -23,38 +35,51 @@ const FEATURES: ((app: FastifyInstance, services: Services) => void | Promise<vo
   authRoutes,
   fileRoutes,
   syncRoutes,
+  messageRoutes,
+  socketRoutes,
   regionRoutes,
   outletRoutes,
   equipmentRoutes,
   userRoutes,
   jobRoutes,
+  materialRoutes,
+  documentRoutes,
+  templateRoutes,
+  lifecycleRoutes,
+  dashboardRoutes,
+  importRoutes,
+  exportRoutes,
+  reportRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: {
-      level: services.settings.LOG_LEVEL,
-      // Query strings hold link tokens and URL signatures.
-      serializers: { req: (request) => ({ method: request.method, url: request.url.split('?')[0] }) },
-    },
+    logger: { level: services.settings.LOG_LEVEL },
+    // Fastify's own lines hold the query string, and with it link tokens and URL signatures.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.settings.TRUST_PROXY,
   });
+  app.addHook('onResponse', ({ log, method, routeOptions, signedIn }, { statusCode: status, elapsedTime }, done) => {
+    log[status < 400 ? 'debug' : 'info'](
+      { method, route: routeOptions.url, status, ms: Math.round(elapsedTime), userId: signedIn?.user.id },
+      'request',
+    );
+    done();
+  });
+  await serveMetrics(app, services);
   answerErrors(app);
+  // Whether a host is always to be reached by HTTPS is for the proxy that provides it to say.
   await app.register(helmet, {
-    // The proxy that provides HTTPS decides these two; on plain HTTP in a LAN they would break the pages.
     strictTransportSecurity: false,
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        workerSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        mediaSrc: ["'self'", 'blob:', 'data:'],
-      },
-    },
+    // A Google Maps key that is limited to this site is checked against the origin.
+    referrerPolicy: { policy: 'strict-origin' },
+    contentSecurityPolicy: { directives: contentPolicy(services.settings) },
   });
   await app.register(compress, { globalDecompression: false });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, {
+    global: false,
+    keyGenerator: (request) => request.signedIn?.sessionId ?? request.ip,
+  });
   await describeApi(app);
 
   app.decorateRequest('signedIn', null);

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { FRONT_PAGE } from './front-page.ts';
 
 const BUILDS = {
   app: join(import.meta.dirname, '../../../mobile/dist'),
@@ -13,7 +14,7 @@ const HASHED = /[\\/](_expo|assets)[\\/]/;
 
 /** Serves the two single-page apps. */
 export async function servePages(app: FastifyInstance): Promise<void> {
-  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  app.get('/', (_request, reply) => reply.type('text/html; charset=utf-8').send(FRONT_PAGE));
   for (const [name, root] of Object.entries(BUILDS)) {
     if (!existsSync(root)) continue;
     await app.register(

@@ -1,4 +1,6 @@
+import type { Readable } from 'node:stream';
 import type { Role } from '@field-service/domain';
+import { MINUTE } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import type { SignedIn } from '../auth/sessions.ts';
@@ -44,7 +46,8 @@ type Route<
   params?: Params;
   reply?: Reply;
   bodyLimit?: number;
-  rateLimit?: { max: number; timeWindow: string };
+  /** Requests allowed in a minute: for each session, or on a public route for each network address. */
+  perMinute?: number;
   handle(
     call: {
       body: Parsed<Body>;
@@ -56,6 +59,25 @@ type Route<
   ): Promise<Reply extends v.GenericSchema ? v.InferOutput<Reply> : unknown>;
 };
 
+/** Makes the routes of this scope take their body as bytes, whatever its type. */
+export function takeRawBodies(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+}
+
+export const rawBodyOf = (request: FastifyRequest): Buffer => (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+
+/** Sends a file for saving. Its name is the product's own, never a user's text. */
+export function sendAttachment(reply: FastifyReply, name: string, mime: string, body: Readable | Buffer): FastifyReply {
+  return reply
+    .headers({
+      'content-type': mime,
+      'content-disposition': `attachment; filename="${name}"`,
+      'cache-control': 'no-store',
+    })
+    .send(body);
+}
+
 /** Declares a route once: its access rule and schemas guard it, type its handler and describe it in OpenAPI. */
 export function route<
   Who extends Access,
@@ -65,13 +87,13 @@ export function route<
   Reply extends Schema = undefined,
 >(
   app: FastifyInstance,
-  { method, url, bodyLimit, rateLimit, handle, ...described }: Route<Who, Body, Query, Params, Reply>,
+  { method, url, bodyLimit, perMinute, handle, ...described }: Route<Who, Body, Query, Params, Reply>,
 ): void {
   app.route({
     method,
     url,
     bodyLimit,
-    config: { described, rateLimit },
+    config: { described, rateLimit: perMinute ? { max: perMinute, timeWindow: MINUTE } : undefined },
     handler: async (request, reply) =>
       handle({
         ...request.signedIn,

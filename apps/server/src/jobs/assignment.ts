@@ -4,6 +4,7 @@ import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import { recordDeparture } from '../sync/departures.ts';
+import { concernsReviewers } from '../sync/scope.ts';
 import { saveJob } from './job-rows.ts';
 import { keepLateWork } from './late-work.ts';
 import { readStoredAnswers } from './stored-answers.ts';
@@ -12,10 +13,21 @@ function requireOpen(job: JobRow, change: string): void {
   if (!canReassign(job)) throw new Refusal(409, 'job_closed', `A job that is ${job.status} cannot be ${change}.`);
 }
 
-/** The new assignee starts an empty round, so that nobody submits another's evidence. */
 export async function reassignJob(tx: Tx, actorId: string | null, job: JobRow, assigneeId: string): Promise<JobRow> {
   if (job.assigneeId === assigneeId) return job;
   requireOpen(job, 'reassigned');
+  return handOver(tx, actorId, job, assigneeId);
+}
+
+/** The new assignee starts an empty round, so that nobody submits another's evidence. */
+export async function handOver(
+  tx: Tx,
+  actorId: string | null,
+  job: JobRow,
+  assigneeId: string,
+  round = job.round + 1,
+): Promise<JobRow> {
+  if (concernsReviewers(job)) await recordDeparture(tx, `reviewers:${job.regionId}`, 'jobs', job.id);
   if (job.answers !== '{}')
     await keepLateWork(tx, job, {
       authorId: job.assigneeId,
@@ -24,7 +36,6 @@ export async function reassignJob(tx: Tx, actorId: string | null, job: JobRow, a
       submittedAt: null,
     });
   await recordDeparture(tx, `user:${job.assigneeId}`, 'jobs', job.id);
-  const round = job.round + 1;
   await audit(tx, [
     {
       outletId: job.outletId,
@@ -44,6 +55,8 @@ export async function reassignJob(tx: Tx, actorId: string | null, job: JobRow, a
     currentStep: 0,
     answers: '{}',
     returnedAnswers: null,
+    effect: null,
+    decidedAt: null,
     flags: '[]',
     fieldNotes: '{}',
     qcRemark: null,

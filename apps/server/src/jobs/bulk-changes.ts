@@ -1,5 +1,6 @@
 import { type BulkOutcome, type JobChange, JobFilter } from '@field-service/domain';
 import * as v from 'valibot';
+import { todayOf } from '../calendar.ts';
 import { chunksOf } from '../database/chunks.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -8,7 +9,7 @@ import type { Services } from '../services.ts';
 import { requireTechnicians } from '../users/users.ts';
 import { cancelJob, reassignJob, rescheduleJob } from './assignment.ts';
 import { readSelection } from './bulk-selection.ts';
-import { queryJobs, todayOf } from './job-list.ts';
+import { queryJobs } from './job-list.ts';
 import { findJob } from './job-rows.ts';
 
 function apply(tx: Tx, actorId: string, job: JobRow, change: JobChange): Promise<JobRow> {

@@ -1,14 +1,8 @@
 import { isEditable, type JobFilter, STATUSES } from '@field-service/domain';
 import { anyContains } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
-import type { Services } from '../services.ts';
 
-const NOT_HANDED_IN = STATUSES.filter((status) => isEditable({ status, round: 1, frozenRound: 0 }));
-
-/** The date in the server's time zone. Swedish writes dates as YYYY-MM-DD. */
-export function todayOf({ now, settings }: Pick<Services, 'now' | 'settings'>): string {
-  return new Date(now()).toLocaleDateString('sv', { timeZone: settings.TIME_ZONE });
-}
+export const NOT_HANDED_IN = STATUSES.filter((status) => isEditable({ status, round: 1, frozenRound: 0 }));
 
 /** Every job that the filter matches, in its order. Names are subqueries, so that counting reads only jobs. */
 export function queryJobs(db: Db, filter: JobFilter, today: string) {
@@ -41,6 +35,10 @@ export function queryJobs(db: Db, filter: JobFilter, today: string) {
         .where(anyContains(['name', 'code'], search)),
     );
   if (status === 'overdue') query = query.where('status', 'in', NOT_HANDED_IN).where('scheduledDate', '<', today);
+  else if (status === 'late')
+    query = query.where('id', 'in', db.selectFrom('late_work').select('jobId').where('state', '=', 'open'));
+  else if (status === 'held')
+    query = query.where('id', 'in', db.selectFrom('effects').select('jobId').where('state', '=', 'held'));
   else if (status) query = query.where('status', '=', status);
   if (from) query = query.where('scheduledDate', '>=', from);
   if (to) query = query.where('scheduledDate', '<=', to);

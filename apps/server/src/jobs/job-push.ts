@@ -1,20 +1,12 @@
-import {
-  Answer,
-  INVALID_SUBMISSION,
-  MediaItem,
-  PushedJob,
-  type Rejection,
-  SUPERSEDED,
-  type User,
-} from '@field-service/domain';
+import { Answer, INVALID_SUBMISSION, MediaItem, PushedJob, type Rejection, SUPERSEDED } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
-import type { JobRow, LateWorkRow } from '../database/tables.ts';
+import type { LateWorkRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { declareMedia } from '../files/media-rows.ts';
 import { Refusal } from '../refusal.ts';
 import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
 import { getSteps } from '../templates/templates.ts';
-import { createJobs, findJob } from './job-rows.ts';
+import { claimJob } from './adoption.ts';
 import { keepLateWork } from './late-work.ts';
 import { mergeEdits } from './merge.ts';
 import { settleJob } from './submission.ts';
@@ -25,53 +17,12 @@ const WHY_LATE: Record<LateWorkRow['reason'], string> = {
   in_review: 'Another version of this job stands. Yours is kept on the record.',
 };
 
-/** A job that the server has not heard of was started in the field, or lost in a restore. */
-async function adoptJob(tx: Tx, user: User, pushed: PushedJob | undefined): Promise<JobRow> {
-  if (!pushed?.outletId || !pushed.templateId || !pushed.scheduledDate)
-    throw new Refusal(404, 'unknown_job', 'The server does not know this job.');
-  const outlet = await tx.db
-    .selectFrom('outlets')
-    .select(['id', 'regionId'])
-    .where('id', '=', pushed.outletId)
-    .executeTakeFirst();
-  if (!outlet || user.role !== 'technician' || !user.regionIds.includes(outlet.regionId)) {
-    throw new Refusal(403, 'forbidden', 'You can start jobs only at the outlets of your regions.');
-  }
-  const template = await tx.db
-    .selectFrom('form_templates')
-    .select(['id', 'jobType', 'version'])
-    .where('id', '=', pushed.templateId)
-    .executeTakeFirst();
-  if (!template) throw new Refusal(404, 'unknown_template', "The server does not know this job's form.");
-  const unit = pushed.equipmentId
-    ? await tx.db
-        .selectFrom('equipment')
-        .select('id')
-        .where('id', '=', pushed.equipmentId)
-        .where('regionId', '=', outlet.regionId)
-        .executeTakeFirst()
-    : undefined;
-  const [job] = await createJobs(tx, user.id, [
-    {
-      id: pushed.id,
-      outlet,
-      template,
-      equipmentId: unit?.id ?? null,
-      assigneeId: user.id,
-      scheduledDate: pushed.scheduledDate,
-    },
-  ]);
-  return job as JobRow;
-}
-
 /** Takes in one job's pushed rows, all or none. */
 export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   const { user } = unit;
   const state = rowsOf(unit, 'jobs', PushedJob).at(-1);
   const answers = rowsOf(unit, 'answers', Answer);
-  const stored = (await findJob(tx.db, unit.id)) ?? (await adoptJob(tx, user, state));
-  if (stored.assigneeId !== user.id && !JSON.parse(stored.formerAssignees).includes(user.id))
-    throw new Refusal(403, 'forbidden', 'This job is not assigned to you.');
+  const stored = await claimJob(tx, unit, state);
 
   const keys = new Set(
     (await getSteps(tx.db, stored.templateId)).flatMap((step) => step.fields.map((field) => field.key)),
@@ -100,7 +51,10 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
         detail: { losers },
       },
     ]);
-  const saved = await settleJob(tx, stored, job, superseded.length > 0 && job.assigneeId === user.id);
+  // A phone keeps its unsent status against a pull, so whenever that is not what stands it must be sent the job again.
+  const outOfStep =
+    superseded.length > 0 || (state !== undefined && (state.status !== job.status || state.round !== job.round));
+  const saved = await settleJob(tx, stored, job, outOfStep && job.assigneeId === user.id);
 
   const rejected = superseded.map((row) => ({ ...row, error: SUPERSEDED, message: WHY_LATE[reason] }));
   if (state?.status === 'submitted' && saved.status === 'draft' && saved.problem && !wasReassigned) {

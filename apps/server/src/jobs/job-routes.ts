@@ -1,19 +1,25 @@
 import {
   BulkOutcome,
+  ById,
   JobChange,
   JobFilter,
   JobPlan,
+  JobRecord,
+  LateWorkChange,
   ListedJob,
   listPageOf,
   type Role,
   Setup,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
+import { todayOf } from '../calendar.ts';
 import { readPage } from '../database/lists.ts';
 import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
 import { changeJobs } from './bulk-changes.ts';
-import { queryJobs, todayOf } from './job-list.ts';
+import { queryJobs } from './job-list.ts';
+import { getJobRecord } from './job-record.ts';
+import { settleLateWork } from './late-sending.ts';
 import { rollOut } from './rollout.ts';
 
 export function jobRoutes(app: FastifyInstance, services: Services): void {
@@ -47,6 +53,27 @@ export function jobRoutes(app: FastifyInstance, services: Services): void {
     body: JobChange,
     reply: BulkOutcome,
     handle: ({ body, user }) => changeJobs(services, user.id, body),
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/api/jobs/:id',
+    summary: 'One job with its answers, evidence, conversation and audit trail',
+    access: ['ops'],
+    params: ById,
+    reply: JobRecord,
+    handle: ({ params }) => getJobRecord(services, params.id),
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/api/late-work/:id',
+    summary: 'Send late work to QC under its author, or set it aside; replies with its job',
+    access: ['ops'],
+    params: ById,
+    body: LateWorkChange,
+    reply: ById,
+    handle: async ({ user, params, body }) => ({ id: await settleLateWork(services, user.id, params.id, body.action) }),
   });
 
   route(app, {

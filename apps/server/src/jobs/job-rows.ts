@@ -1,9 +1,10 @@
-import { type Outlet, type VisibleForm, visibleForm } from '@field-service/domain';
+import { isEditable, type Outlet, type VisibleForm, visibleForm } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { chunksOf } from '../database/chunks.ts';
 import type { Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { concernsReviewers } from '../sync/scope.ts';
+import { followJob } from '../messages/conversations.ts';
+import { announce } from '../sync/work-source.ts';
 import { getSteps, type TemplateRef } from '../templates/templates.ts';
 import { readStoredAnswers, valuesOf } from './stored-answers.ts';
 
@@ -13,6 +14,12 @@ export function findJob(db: Db, id: string): Promise<JobRow | undefined> {
 
 export async function getForm(db: Db, job: JobRow): Promise<VisibleForm> {
   return visibleForm(await getSteps(db, job.templateId), valuesOf(readStoredAnswers(job)));
+}
+
+/** Open work is counted by day, so that what is overdue can be told; the rest by month. */
+function tallyJob(tx: Tx, job: JobRow, by: number): void {
+  const period = isEditable(job) ? job.scheduledDate : job.scheduledDate.slice(0, 7);
+  tx.tally({ regionId: job.regionId, subject: job.jobType, status: job.status, period }, by);
 }
 
 export type NewJob = {
@@ -49,6 +56,7 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       fieldNotes: '{}',
       answers: '{}',
       returnedAnswers: null,
+      effect: null,
       revs: '{}',
       formerAssignees: '[]',
       createdBy: actorId,
@@ -69,20 +77,29 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       detail: { jobType, templateVersion, assigneeId, scheduledDate },
     })),
   );
+  for (const job of rows) tallyJob(tx, job, 1);
   for (const assigneeId of new Set(rows.map((job) => job.assigneeId))) tx.notify(`user:${assigneeId}`);
   return rows;
 }
 
 /** Stores a changed job, and has it sent again to everyone whom it concerns, even if nothing differs. */
 export async function saveJob(tx: Tx, before: JobRow, changed: JobRow): Promise<JobRow> {
-  const seq = tx.nextSeq();
-  const forReviewers = concernsReviewers(before) || concernsReviewers(changed);
-  const after: JobRow = { ...changed, seq, reviewSeq: forReviewers ? seq : changed.reviewSeq };
+  if (
+    before.assigneeId !== changed.assigneeId ||
+    before.outletId !== changed.outletId ||
+    before.regionId !== changed.regionId
+  )
+    await followJob(tx, changed);
+  const after = announce(tx, before, changed, changed.assigneeId);
   const differences = Object.fromEntries(
     Object.entries(after).filter(([column, value]) => before[column as keyof JobRow] !== value),
   );
   await tx.db.updateTable('jobs').set(differences).where('id', '=', after.id).execute();
-  tx.notify(`user:${after.assigneeId}`);
-  if (forReviewers) tx.notify(`reviewers:${after.regionId}`);
+  tallyJob(tx, before, -1);
+  tallyJob(tx, after, 1);
   return after;
 }
+
+/** Whether a job is or ever was this user's. What they sent about it while offline is always taken in. */
+export const hasHeld = (job: Pick<JobRow, 'assigneeId' | 'formerAssignees'>, userId: string): boolean =>
+  job.assigneeId === userId || JSON.parse(job.formerAssignees).includes(userId);

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import {
   type BulkOutcome,
+  isForStandingUnit,
   type JobPlan,
-  type JobType,
   type ListedOutlet,
   OutletFilter,
   type User,
@@ -10,8 +10,8 @@ import {
 } from '@field-service/domain';
 import * as v from 'valibot';
 import { chunksOf } from '../database/chunks.ts';
-import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
+import { findSoleUnits } from '../outlets/equipment.ts';
 import { queryOutlets } from '../outlets/outlet-list.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
@@ -21,9 +21,6 @@ import { readSelection } from './bulk-selection.ts';
 import { createJobs } from './job-rows.ts';
 
 type Visit = { id: string; outletId: string; assigneeId: string; scheduledDate: string };
-
-/** These survey a place or bring a new unit to it, so a unit that already stands there is not theirs. */
-const WITHOUT_UNIT: JobType[] = ['recce', 'installation', 'deployment'];
 
 const digest = (text: string): string => hash('sha256', text).slice(0, 16);
 
@@ -59,19 +56,6 @@ function spread(
   return { visits, skipped };
 }
 
-/** By outlet, the unit that a job there must mean, as it is the only one. */
-async function findSoleUnits(db: Db, outletIds: string[]): Promise<Map<string | null, string>> {
-  const units = await db
-    .selectFrom('equipment')
-    .select(({ fn }) => ['outletId', fn.min('id').as('id')])
-    .where('outletId', 'in', outletIds)
-    .where('status', 'in', ['installed', 'in_service'])
-    .groupBy('outletId')
-    .having(({ fn }) => fn.countAll(), '=', 1)
-    .execute();
-  return new Map(units.map((unit) => [unit.outletId, unit.id]));
-}
-
 async function createMissing(tx: Tx, actorId: string, template: TemplateRef, visits: Visit[]): Promise<number> {
   const made = await tx.db
     .selectFrom('jobs')
@@ -87,7 +71,7 @@ async function createMissing(tx: Tx, actorId: string, template: TemplateRef, vis
   // Read again inside the write, since an outlet may have changed region after the plan was made.
   const outlets = await tx.db.selectFrom('outlets').select(['id', 'regionId']).where('id', 'in', outletIds).execute();
   const outletsById = new Map(outlets.map((outlet) => [outlet.id, outlet]));
-  const units = WITHOUT_UNIT.includes(template.jobType) ? null : await findSoleUnits(tx.db, outletIds);
+  const units = isForStandingUnit(template.jobType) ? await findSoleUnits(tx.db, outletIds) : null;
   const jobs = visits.flatMap(({ outletId, ...visit }) => {
     const outlet = outletsById.get(outletId);
     return outlet && !madeIds.has(visit.id)

@@ -14,8 +14,10 @@ import {
 import { audit } from '../audit/audit-log.ts';
 import type { Db, JobRow, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { findMedia } from '../files/media-rows.ts';
+import { findMedia, toAuditedFile } from '../files/media-rows.ts';
+import { previewEffect } from '../lifecycle/planning.ts';
 import { applyHeldDecision } from '../qc/decisions.ts';
+import { queuePhotoCheck } from '../qc/reused-photos.ts';
 import { findJob, getForm, saveJob } from './job-rows.ts';
 import { jobReview } from './review.ts';
 
@@ -42,13 +44,26 @@ async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFa
   const outlets = await db
     .selectFrom('outlets')
     .select(['id', 'lat', 'lng'])
+    .select(({ selectFrom }) =>
+      selectFrom('outlets as known')
+        .select('known.name')
+        .whereRef('known.id', '=', 'outlets.duplicateOf')
+        .where('outlets.visits', '=', '[]')
+        .as('duplicateOf'),
+    )
     .where('id', 'in', [job.outletId, destinationId ?? job.outletId])
     .execute();
   const unit = job.equipmentId
     ? await db.selectFrom('equipment').select('serial').where('id', '=', job.equipmentId).executeTakeFirst()
     : undefined;
   const pinOf = (id: string | null) => pointOf(outlets.find((outlet) => outlet.id === id));
-  return { outlet: pinOf(job.outletId), destination: pinOf(destinationId), serial: unit?.serial ?? null };
+  return {
+    outlet: pinOf(job.outletId),
+    destination: pinOf(destinationId),
+    serial: unit?.serial ?? null,
+    clockOffsetMs: job.clockOffsetMs,
+    duplicateOf: outlets.find(({ id }) => id === job.outletId)?.duplicateOf ?? null,
+  };
 }
 
 /** An invalid submission becomes a draft again; a valid one enters the QC Queue once its files are stored. */
@@ -61,14 +76,7 @@ async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
   if (media.filter((item) => item.storedAt !== null).length < needed.length) return job;
 
   const flags = flagsOf(form, await getFacts(tx.db, job, form));
-  const files = media.map(({ id, remoteKey, sha256, capturedAt, lat, lng }) => ({
-    id,
-    remoteKey,
-    sha256,
-    capturedAt,
-    lat,
-    lng,
-  }));
+  const files = media.map(toAuditedFile);
   // This entry is the lasting record of the round: later rounds overwrite the job's own answers.
   const detail = {
     round: job.round,
@@ -81,7 +89,9 @@ async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
   await audit(tx, [
     { outletId: job.outletId, actorId: job.assigneeId, action: 'job.queued', targetId: job.id, detail },
   ]);
-  return { ...job, frozenRound: job.round, queuedAt: tx.now, flags: JSON.stringify(flags), updatedAt: tx.now };
+  if (media.length > 0) await queuePhotoCheck(tx, job.id);
+  const effect = JSON.stringify(await previewEffect(tx, job, form));
+  return { ...job, effect, frozenRound: job.round, queuedAt: tx.now, flags: JSON.stringify(flags), updatedAt: tx.now };
 }
 
 /** Saves a job, first taking a submission as far towards QC as it can go. `resend` saves it even if unchanged. */

@@ -2,7 +2,8 @@ import type { User } from '@field-service/domain';
 
 /** `region:` is all field staff of a region, `reviewers:` its supervisors. */
 export type Audience = 'everyone' | 'ops' | `user:${string}` | `region:${string}` | `reviewers:${string}`;
-export type Topic = 'sync' | 'messages';
+/** `access`: a session, role or region has changed. `photos`: a job waits for the reused-photo check. */
+export type Topic = 'sync' | 'messages' | 'access' | 'photos';
 
 /** Says only that something changed. What changed is then read under the usual access rules. */
 export type Notice = { audience: Audience; topic: Topic };
@@ -10,6 +11,7 @@ export type Notice = { audience: Audience; topic: Topic };
 export type Bus = {
   publish(notices: Notice[]): void;
   subscribe(listener: (notices: Notice[]) => void): () => void;
+  close(): Promise<void>;
 };
 
 export function audiencesOf(user: User): Audience[] {
@@ -33,5 +35,6 @@ export function createLocalBus(): Bus {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    close: async () => listeners.clear(),
   };
 }

@@ -9,7 +9,6 @@ import {
   normalSerial,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import { readPage } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
 import { route } from '../http/route.ts';
@@ -23,7 +22,7 @@ async function requireFreeSerial(db: Db, { id, serial }: Equipment): Promise<voi
   const holder = await db
     .selectFrom('equipment')
     .select('serial')
-    .where(sql`replace(replace(upper(serial), ' ', ''), '-', '')`, '=', normalSerial(serial))
+    .where('serialKey', '=', normalSerial(serial))
     .where('id', '!=', id)
     .executeTakeFirst();
   if (holder) throw new Refusal(409, 'serial_taken', `Another unit has the serial ${holder.serial}.`);

@@ -1,4 +1,4 @@
-import { type Equipment, isFinished } from '@field-service/domain';
+import { type Equipment, isFinished, normalSerial } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
 import { chunksOf } from '../database/chunks.ts';
@@ -8,8 +8,17 @@ import { saveJob } from '../jobs/job-rows.ts';
 import { Refusal } from '../refusal.ts';
 import { recordDeparture } from '../sync/departures.ts';
 
+export const serialKeyOf = (serial: string | null): string | null => serial && normalSerial(serial);
+
+export function findUnit(db: Db, id: string): Promise<EquipmentRow | undefined> {
+  return db.selectFrom('equipment').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 /** A unit is in its outlet's region, and in none while it stands in no outlet. */
-async function withRegions(db: Db, units: Equipment[]): Promise<Omit<EquipmentRow, 'seq'>[]> {
+export async function withRegions(
+  db: Db,
+  units: Equipment[],
+): Promise<(Equipment & Pick<EquipmentRow, 'regionId' | 'serialKey'>)[]> {
   const ids = units.flatMap((unit) => unit.outletId ?? []);
   const outlets =
     ids.length > 0 ? await db.selectFrom('outlets').select(['id', 'regionId']).where('id', 'in', ids).execute() : [];
@@ -17,7 +26,7 @@ async function withRegions(db: Db, units: Equipment[]): Promise<Omit<EquipmentRo
   return units.map((unit) => {
     const regionId = unit.outletId === null ? null : regions.get(unit.outletId);
     if (regionId === undefined) throw new Refusal(404, 'unknown_outlet', 'There is no such outlet.');
-    return { ...unit, regionId };
+    return { ...unit, regionId, serialKey: serialKeyOf(unit.serial) };
   });
 }
 
@@ -45,7 +54,7 @@ export async function createEquipment(tx: Tx, actorId: string | null, units: rea
     const rows = await withRegions(tx.db, chunk);
     await tx.db
       .insertInto('equipment')
-      .values(rows.map((row) => ({ ...row, seq: tx.nextSeq() })))
+      .values(rows.map((row) => ({ ...row, facts: '{}', visits: '[]', movedAt: 0, visitedAt: 0, seq: tx.nextSeq() })))
       .execute();
   }
   await audit(
@@ -65,7 +74,7 @@ export async function updateEquipment(tx: Tx, actorId: string | null, units: rea
   const entries: AuditEntry[] = [];
   for (const chunk of chunksOf(units)) {
     for (const { id, ...columns } of await withRegions(tx.db, chunk)) {
-      const before = await tx.db.selectFrom('equipment').selectAll().where('id', '=', id).executeTakeFirst();
+      const before = await findUnit(tx.db, id);
       if (!before) throw new Refusal(404, 'unknown_equipment', 'There is no such unit.');
       const detail = differencesOf(before, columns);
       if (!detail) continue;
@@ -76,4 +85,18 @@ export async function updateEquipment(tx: Tx, actorId: string | null, units: rea
   }
   await audit(tx, entries);
   return entries.length;
+}
+
+/** By outlet, the unit that a job there must mean, as it is the only one. */
+export async function findSoleUnits(db: Db, outletIds: string[]): Promise<Map<string | null, string>> {
+  if (outletIds.length === 0) return new Map();
+  const units = await db
+    .selectFrom('equipment')
+    .select(({ fn }) => ['outletId', fn.min('id').as('id')])
+    .where('outletId', 'in', outletIds)
+    .where('status', 'in', ['installed', 'in_service'])
+    .groupBy('outletId')
+    .having(({ fn }) => fn.countAll(), '=', 1)
+    .execute();
+  return new Map(units.map((unit) => [unit.outletId, unit.id]));
 }

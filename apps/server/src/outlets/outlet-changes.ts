@@ -1,16 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { isFinished, type Outlet } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
 import { chunksOf } from '../database/chunks.ts';
 import type { Tx } from '../database/writer.ts';
 import { saveJob } from '../jobs/job-rows.ts';
+import { saveMaterials } from '../materials/material-rows.ts';
 import { Refusal } from '../refusal.ts';
 import { recordDeparture } from '../sync/departures.ts';
 import { concernsReviewers } from '../sync/scope.ts';
 import { saveUnit } from './equipment.ts';
-
-export const makeOutletCode = (): string => `OUT-${randomBytes(5).toString('hex').toUpperCase()}`;
 
 /** Units and jobs follow their outlet. Jobs come last, so that a phone that holds one gets the outlet back. */
 async function carryAlong(tx: Tx, before: Outlet, outlet: Outlet): Promise<void> {
@@ -19,6 +17,15 @@ async function carryAlong(tx: Tx, before: Outlet, outlet: Outlet): Promise<void>
   if (moved) {
     for (const unit of await tx.db.selectFrom('equipment').selectAll().where('outletId', '=', id).execute())
       await saveUnit(tx, unit, { regionId });
+    for (const sheet of await tx.db
+      .selectFrom('material_submissions')
+      .selectAll()
+      .where('outletId', '=', id)
+      .execute()) {
+      if (concernsReviewers(sheet))
+        await recordDeparture(tx, `reviewers:${sheet.regionId}`, 'material_submissions', sheet.id);
+      await saveMaterials(tx, sheet, { ...sheet, regionId });
+    }
   }
   for (const job of await tx.db.selectFrom('jobs').selectAll().where('outletId', '=', id).execute()) {
     if (moved && concernsReviewers(job)) await recordDeparture(tx, `reviewers:${job.regionId}`, 'jobs', job.id);

@@ -1,10 +1,27 @@
 import type { Records } from '@field-service/domain';
 import { sql } from 'kysely';
+import type { Db } from '../database/tables.ts';
+import type { Page } from '../sync/page.ts';
 import { loneSource, type PullSource } from '../sync/page.ts';
 import { fieldRegionsOf } from '../sync/scope.ts';
 
-export const OUTLET_COLUMNS = ['id', 'name', 'code', 'regionId', 'lat', 'lng', 'addressText'] as const;
-export const EQUIPMENT_COLUMNS = ['id', 'outletId', 'serial', 'model', 'status'] as const;
+const OUTLET_COLUMNS = ['id', 'name', 'code', 'regionId', 'lat', 'lng', 'addressText', 'visits'] as const;
+const EQUIPMENT_COLUMNS = ['id', 'outletId', 'serial', 'model', 'status', 'visits'] as const;
+
+/** Work brings its outlet and unit along, since they may lie outside the regions of the one who holds it. */
+export async function addPlaces(
+  db: Db,
+  works: { outletId: string; equipmentId?: string | null }[],
+  page: Page,
+): Promise<void> {
+  const outletIds = works.map((work) => work.outletId);
+  for (const outlet of await db.selectFrom('outlets').select(OUTLET_COLUMNS).where('id', 'in', outletIds).execute())
+    page.add('outlets', outlet);
+  const unitIds = works.flatMap((work) => work.equipmentId ?? []);
+  if (unitIds.length === 0) return;
+  for (const unit of await db.selectFrom('equipment').select(EQUIPMENT_COLUMNS).where('id', 'in', unitIds).execute())
+    page.add('equipment', unit);
+}
 
 /** A table whose rows go to all field staff of the region that `regionColumn` names. */
 function regionalSource<Name extends 'regions' | 'outlets' | 'equipment'>(

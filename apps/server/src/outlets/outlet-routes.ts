@@ -6,15 +6,15 @@ import type { Db } from '../database/tables.ts';
 import { route } from '../http/route.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import { makeOutletCode, updateOutlets } from './outlet-changes.ts';
+import { updateOutlets } from './outlet-changes.ts';
 import { queryOutlets } from './outlet-list.ts';
-import { createOutlets } from './outlets.ts';
+import { createOutlets, makeOutletCode } from './outlets.ts';
 import { requireRegions } from './regions.ts';
 
-async function toOutlet(db: Db, id: string, input: OutletInput): Promise<Outlet> {
+async function checkOutlet(db: Db, id: string, input: OutletInput): Promise<Outlet> {
   await requireRegions(db, [input.regionId]);
   const outlets = db.selectFrom('outlets').select(['id', 'name', 'code']);
-  const code = input.code || (await outlets.where('id', '=', id).executeTakeFirst())?.code || makeOutletCode();
+  const code = input.code || (await outlets.where('id', '=', id).executeTakeFirst())?.code || makeOutletCode(id);
   const holder = await outlets.where('code', '=', code).where('id', '!=', id).executeTakeFirst();
   if (holder) throw new Refusal(409, 'code_taken', `${holder.name} already has the code ${code}.`);
   return { ...input, id, code };
@@ -40,7 +40,7 @@ export function outletRoutes(app: FastifyInstance, { db, write }: Services): voi
     reply: ById,
     async handle({ body, user }) {
       const id = randomUUID();
-      await write(async (tx) => createOutlets(tx, user.id, [await toOutlet(tx.db, id, body)]));
+      await write(async (tx) => createOutlets(tx, user.id, [await checkOutlet(tx.db, id, body)]));
       return { id };
     },
   });
@@ -54,7 +54,7 @@ export function outletRoutes(app: FastifyInstance, { db, write }: Services): voi
     body: OutletInput,
     reply: ById,
     async handle({ params, body, user }) {
-      await write(async (tx) => updateOutlets(tx, user.id, [await toOutlet(tx.db, params.id, body)]));
+      await write(async (tx) => updateOutlets(tx, user.id, [await checkOutlet(tx.db, params.id, body)]));
       return params;
     },
   });

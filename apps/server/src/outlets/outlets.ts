@@ -1,13 +1,35 @@
+import { hash } from 'node:crypto';
 import type { Outlet } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { chunksOf } from '../database/chunks.ts';
+import type { Db, OutletRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 
-export async function createOutlets(tx: Tx, actorId: string | null, outlets: readonly Outlet[]): Promise<void> {
+export const makeOutletCode = (seed: string): string => `OUT-${hash('sha256', seed).slice(0, 12).toUpperCase()}`;
+
+export function findOutlet(db: Db, id: string): Promise<OutletRow | undefined> {
+  return db.selectFrom('outlets').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export const toOutlet = ({ visits, duplicateOf, createdAt, seq, ...outlet }: OutletRow): Outlet => outlet;
+
+export async function createOutlets(
+  tx: Tx,
+  actorId: string | null,
+  outlets: readonly (Outlet & { duplicateOf?: string })[],
+): Promise<void> {
   for (const chunk of chunksOf(outlets)) {
     await tx.db
       .insertInto('outlets')
-      .values(chunk.map((outlet) => ({ ...outlet, createdAt: tx.now, seq: tx.nextSeq() })))
+      .values(
+        chunk.map((outlet) => ({
+          ...outlet,
+          duplicateOf: outlet.duplicateOf ?? null,
+          visits: '[]',
+          createdAt: tx.now,
+          seq: tx.nextSeq(),
+        })),
+      )
       .execute();
   }
   await audit(

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
-import { ensureRegion, renameRegion } from './regions.ts';
+import { ensureRegion, getRegionList, renameRegion } from './regions.ts';
 
 export function regionRoutes(app: FastifyInstance, { db, write }: Services): void {
   route(app, {
@@ -12,14 +12,7 @@ export function regionRoutes(app: FastifyInstance, { db, write }: Services): voi
     summary: 'All regions',
     access: ['ops'],
     reply: v.array(ListedRegion),
-    handle: () =>
-      db
-        .selectFrom('regions')
-        .leftJoin('outlets', 'outlets.regionId', 'regions.id')
-        .select(({ fn }) => ['regions.id', 'regions.name', fn.count<number>('outlets.regionId').as('outlets')])
-        .groupBy(['regions.id', 'regions.name'])
-        .orderBy('regions.name')
-        .execute(),
+    handle: () => getRegionList(db),
   });
 
   route(app, {

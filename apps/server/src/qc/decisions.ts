@@ -1,3 +1,4 @@
+import type { User } from '@field-service/domain';
 import {
   isWaitingForQc,
   type PushedDecision,
@@ -11,7 +12,6 @@ import type { Db, DecisionRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import type { Page } from '../sync/page.ts';
-import type { PushUnit } from '../sync/push-unit.ts';
 import { toUser } from '../users/users.ts';
 
 /** A kind of work that goes through QC. */
@@ -32,7 +32,7 @@ const decisionsFor = (db: Db, { targetType, targetId, round }: Pick<QcDecision, 
     .where('targetType', '=', targetType)
     .where('round', '=', round);
 
-function whyNotReviewer(reviewer: PushUnit['user'], regionId: string, authorId: string): string | null {
+function whyNotReviewer(reviewer: User, regionId: string, authorId: string): string | null {
   if (reviewer.id === authorId) return 'Nobody reviews their own work.';
   return reviewer.role === 'ops' || (reviewer.role === 'supervisor' && reviewer.regionIds.includes(regionId))
     ? null
@@ -64,11 +64,12 @@ async function record<Work extends Reviewed>(
 /** The first decision on a round stands; a second is kept, and its reviewer is told. */
 export async function acceptDecision<Work extends Reviewed>(
   tx: Tx,
-  { user, restored }: PushUnit,
+  user: User,
   target: ReviewTarget<Work>,
   pushed: PushedDecision,
 ): Promise<Rejection[]> {
-  const work = pushed.targetType === target.type ? await target.find(tx.db, pushed.targetId) : undefined;
+  const { restored } = tx;
+  const work = await target.find(tx.db, pushed.targetId);
   if (user.role === 'technician') throw new Refusal(403, 'forbidden', 'Only supervisors review work.');
   const reason = work && whyNotReviewer(user, work.regionId, target.authorOf(work));
   if (reason) throw new Refusal(403, 'forbidden', reason);

@@ -1,4 +1,6 @@
 import type { Changes, Records, Table, User } from '@field-service/domain';
+import { sql } from 'kysely';
+import type { Install } from '../database/install.ts';
 import type { Db } from '../database/tables.ts';
 
 /** One reply of a pull. It names each id once, and a record that is sent is not also deleted. */
@@ -33,24 +35,45 @@ export function createPage(): Page {
 }
 
 /** The changes wanted: those with `after < seq <= upTo`, oldest first, at most `limit`. */
-export type Range = { user: User; now: number; after: number; upTo: number; limit: number };
+export type PullRange = {
+  user: User;
+  install: Install;
+  now: number;
+  after: number;
+  upTo: number;
+  limit: number;
+  /** When the phone began with nothing, if this pull is part of that: it holds no work finished earlier. */
+  began: number | undefined;
+};
 
 type Source<Row extends { seq: number }> = {
   /** A record's rough size on the wire, a job with its answers being 1. */
   weight: number;
-  find(db: Db, range: Range): Promise<Row[]>;
-  add(db: Db, rows: Row[], page: Page, range: Range): Promise<void> | void;
+  find(db: Db, range: PullRange): Promise<Row[]>;
+  add(db: Db, rows: Row[], page: Page, range: PullRange): Promise<void> | void;
 };
 
 export type PullSource = Source<{ seq: number }>;
 
 export const pullSource = <Row extends { seq: number }>(source: Source<Row>): PullSource => source;
 
+/** A table whose rows go to everyone. */
+export const sharedSource = <Name extends 'documents' | 'material_names'>(
+  table: Name,
+  columns: (keyof Records[Name] & string)[],
+): PullSource =>
+  loneSource(table, 0.1, async (db, { after, upTo, limit }) => {
+    const { rows } = await sql<Records[Name] & { seq: number }>`
+      select ${sql.join(columns.map((column) => sql.ref(column)))}, seq from ${sql.table(table)}
+      where seq > ${after} and seq <= ${upTo} order by seq limit ${limit}`.execute(db);
+    return rows;
+  });
+
 /** A table whose rows travel by themselves. */
 export function loneSource<Name extends Table>(
   table: Name,
   weight: number,
-  find: (db: Db, range: Range) => Promise<(Records[Name] & { seq: number })[]>,
+  find: (db: Db, range: PullRange) => Promise<(Records[Name] & { seq: number })[]>,
 ): PullSource {
   return pullSource({
     weight,

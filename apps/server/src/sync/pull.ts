@@ -1,29 +1,53 @@
-import type { PullReply, User } from '@field-service/domain';
+import type { Changes, PullReply, SinceQuery, User } from '@field-service/domain';
+import type * as v from 'valibot';
 import { jobSource } from '../jobs/job-pull.ts';
+import { materialSource } from '../materials/material-rows.ts';
+import { messageSource } from '../messages/message-pull.ts';
 import { equipmentSource, outletSource, regionSource } from '../outlets/outlet-pull.ts';
 import type { Services } from '../services.ts';
+import { configOf } from '../settings.ts';
 import { templateSource } from '../templates/template-pull.ts';
 import { departureSource } from './departures.ts';
-import { createPage, type PullSource } from './page.ts';
+import type { PullRange, PullSource } from './page.ts';
+import { createPage, sharedSource } from './page.ts';
 import { scopeDigest } from './scope.ts';
 
 /** Jobs come last: they cost the most to read, and by then the others have narrowed the range. */
-const SOURCES: PullSource[] = [departureSource, regionSource, templateSource, outletSource, equipmentSource, jobSource];
+const SOURCES: PullSource[] = [
+  departureSource,
+  regionSource,
+  templateSource,
+  sharedSource('documents', ['id', 'title', 'mime', 'remoteKey', 'sizeBytes', 'jobTypes']),
+  sharedSource('material_names', ['id', 'name', 'unit']),
+  outletSource,
+  equipmentSource,
+  messageSource,
+  materialSource,
+  jobSource,
+];
 
-/** `size` is the most that a page holds of each kind of record, counted in jobs. */
+/** `pageSize` is the most that a page holds of each kind of record, counted in jobs. */
 export async function pull(
-  { db, install, now }: Services,
+  { db, install, settings, now }: Services,
   user: User,
-  since: number,
-  size: number,
-): Promise<PullReply> {
+  { since, pageSize, began }: v.InferOutput<typeof SinceQuery>,
+  sources = SOURCES,
+): Promise<PullReply & { changes: Changes }> {
   // Everything up to this value is committed, and whatever commits from here on gets a higher one.
-  const { value: head } = await db.selectFrom('change_counter').select('value').executeTakeFirstOrThrow();
+  const { value: head, epoch } = await db.selectFrom('change_counter').selectAll().executeTakeFirstOrThrow();
   const page = createPage();
-  const range = { user, now: now(), after: since, upTo: head, limit: 0 };
+  const range: PullRange = {
+    user,
+    install,
+    now: now(),
+    after: since,
+    upTo: head,
+    limit: 0,
+    began: since <= 1 ? now() : began,
+  };
   const found: [PullSource, { seq: number }[]][] = [];
-  for (const source of since < head ? SOURCES : []) {
-    const limit = Math.ceil(size / source.weight);
+  for (const source of since < head ? sources : []) {
+    const limit = Math.ceil(pageSize / source.weight);
     const rows = await source.find(db, { ...range, limit: limit + 1 });
     const firstLeftOut = rows[limit];
     if (firstLeftOut) range.upTo = firstLeftOut.seq - 1;
@@ -37,8 +61,9 @@ export async function pull(
     changes: page.changes(),
     timestamp: range.upTo,
     hasMore: range.upTo < head,
-    epoch: install.epoch,
+    epoch,
     scope: scopeDigest(user),
     now: now(),
+    config: configOf(settings),
   };
 }

@@ -1,5 +1,6 @@
 import type { LooseRow, User } from '@field-service/domain';
 import type * as v from 'valibot';
+import type { Install } from '../database/install.ts';
 import { parseOrRefuse } from '../refusal.ts';
 
 /** Pushed rows that are accepted or refused together: one job's, one material submission's, or a lone record. */
@@ -8,8 +9,7 @@ export type PushUnit = {
   rows: { table: string; row: LooseRow }[];
   user: User;
   clockOffsetMs: number;
-  /** Whether the database was ever restored, so that phones may know more than it does. */
-  restored: boolean;
+  install: Install;
 };
 
 export function rowsOf<Schema extends v.GenericSchema>(

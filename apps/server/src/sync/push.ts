@@ -1,34 +1,49 @@
+import type { PushReply, Reviewed } from '@field-service/domain';
 import { PushedDecision, type PushRequest, type Rejection, type User, unitOf } from '@field-service/domain';
 import type { Tx } from '../database/writer.ts';
 import { acceptJob } from '../jobs/job-push.ts';
 import { jobReview } from '../jobs/review.ts';
+import { acceptMaterials } from '../materials/material-push.ts';
+import { materialReview } from '../materials/material-rows.ts';
+import { acceptClip } from '../messages/posting.ts';
+import { acceptOutlet } from '../outlets/outlet-push.ts';
+import type { ReviewTarget } from '../qc/decisions.ts';
 import { acceptDecision } from '../qc/decisions.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { acceptTemplate } from '../templates/template-pull.ts';
 import { type PushUnit, rowsOf } from './push-unit.ts';
 
 type Accept = (tx: Tx, unit: PushUnit) => Promise<Rejection[]>;
 
 async function acceptDecisions(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   const rejected: Rejection[] = [];
-  for (const decision of rowsOf(unit, 'qc_decisions', PushedDecision))
-    rejected.push(...(await acceptDecision(tx, unit, jobReview, decision)));
+  for (const decision of rowsOf(unit, 'qc_decisions', PushedDecision)) {
+    const target: ReviewTarget<Reviewed> = decision.targetType === 'job' ? jobReview : materialReview;
+    rejected.push(...(await acceptDecision(tx, unit.user, target, decision)));
+  }
   return rejected;
 }
 
-/** By the table of the record that leads the unit. */
+/** By the table of the record that leads the unit, in the order in which later ones need earlier ones. */
 const ACCEPTORS = new Map<string, Accept>([
+  ['form_templates', acceptTemplate],
+  ['outlets', acceptOutlet],
   ['jobs', acceptJob],
+  ['material_submissions', acceptMaterials],
+  ['media_items', acceptClip],
   ['qc_decisions', acceptDecisions],
 ]);
 
 const refuseTable: Accept = () => Promise.reject(new Refusal(403, 'read_only', 'Phones cannot write to this table.'));
 
+const ORDER = [...ACCEPTORS.values()];
+
 export async function push(
-  { write, install }: Services,
+  { db, write, install }: Services,
   user: User,
   { changes, clockOffsetMs }: PushRequest,
-): Promise<Rejection[]> {
+): Promise<PushReply> {
   const deletions: Rejection[] = [];
   const units = new Map<string, PushUnit & { accept: Accept }>();
   for (const [table, { created, updated, deleted }] of Object.entries(changes)) {
@@ -43,7 +58,7 @@ export async function push(
       const { table: leader, id } = unitOf(table, row);
       const key = `${leader} ${id}`;
       const accept = ACCEPTORS.get(leader) ?? refuseTable;
-      const unit = units.get(key) ?? { id, rows: [], user, clockOffsetMs, restored: install.restored, accept };
+      const unit = units.get(key) ?? { id, rows: [], user, clockOffsetMs, install, accept };
       units.set(key, unit);
       unit.rows.push({ table, row });
     }
@@ -51,12 +66,15 @@ export async function push(
 
   // A write for each unit, so that a refusal undoes only its own; they still share a commit.
   const outcomes = await Promise.all(
-    [...units.values()].map((unit) =>
-      write((tx) => unit.accept(tx, unit)).catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
-        return unit.rows.map(({ table, row }) => ({ table, id: row.id, error: error.code, message: error.message }));
-      }),
-    ),
+    [...units.values()]
+      .sort((one, other) => ORDER.indexOf(one.accept) - ORDER.indexOf(other.accept))
+      .map((unit) =>
+        write((tx) => unit.accept(tx, unit)).catch((error: unknown) => {
+          if (!(error instanceof Refusal)) throw error;
+          return unit.rows.map(({ table, row }) => ({ table, id: row.id, error: error.code, message: error.message }));
+        }),
+      ),
   );
-  return [...deletions, ...outcomes.flat()];
+  const { epoch } = await db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow();
+  return { epoch, rejected: [...deletions, ...outcomes.flat()] };
 }

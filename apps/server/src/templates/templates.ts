@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { FormTemplate, JobType, Step } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { Db } from '../database/tables.ts';
@@ -28,8 +28,25 @@ export function getLatestTemplate(db: Db, jobType: JobType): Promise<TemplateRef
     .select(['id', 'jobType', 'version'])
     .where('jobType', '=', jobType)
     .orderBy('version', 'desc')
+    .orderBy('seq')
     .limit(1)
     .executeTakeFirst();
+}
+
+export async function storeTemplate(tx: Tx, actorId: string | null, template: FormTemplate): Promise<void> {
+  const { id, jobType, version, steps } = template;
+  await tx.db
+    .insertInto('form_templates')
+    .values({ ...template, publishedAt: tx.now, seq: tx.nextSeq() })
+    .execute();
+  await audit(tx, [
+    {
+      actorId,
+      action: 'template.published',
+      targetId: id,
+      detail: { jobType, version, sha256: hash('sha256', steps) },
+    },
+  ]);
 }
 
 export async function publishTemplate(
@@ -40,12 +57,6 @@ export async function publishTemplate(
 ): Promise<TemplateRef> {
   const latest = await getLatestTemplate(tx.db, jobType);
   const template = { id: randomUUID(), jobType, version: (latest?.version ?? 0) + 1 };
-  await tx.db
-    .insertInto('form_templates')
-    .values({ ...template, steps: JSON.stringify(steps), publishedAt: tx.now, seq: tx.nextSeq() })
-    .execute();
-  await audit(tx, [
-    { actorId, action: 'template.published', targetId: template.id, detail: { jobType, version: template.version } },
-  ]);
+  await storeTemplate(tx, actorId, { ...template, steps: JSON.stringify(steps) });
   return template;
 }

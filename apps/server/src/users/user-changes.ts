@@ -1,6 +1,8 @@
 import type { UserInput } from '@field-service/domain';
+import { generalConversationId } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
+import { deleteSession } from '../auth/sessions.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 
@@ -27,7 +29,12 @@ export async function updateUsers(
     if (!active || given.email !== before.email)
       await tx.db.deleteFrom('sign_in_codes').where('userId', '=', id).execute();
     touchedOps ||= before.role === 'ops';
-    tx.notify(`user:${id}`);
+    tx.notify(`user:${id}`, 'access');
+    await tx.db
+      .updateTable('conversations')
+      .set({ title: given.name })
+      .where('id', '=', generalConversationId(id))
+      .execute();
     entries.push({ actorId, action: 'user.changed', targetId: id, detail });
   }
   if (touchedOps && !(await accounts.where('role', '=', 'ops').where('active', '=', 1).executeTakeFirst()))
@@ -37,11 +44,7 @@ export async function updateUsers(
 }
 
 export async function revokeSession(tx: Tx, actorId: string, sessionId: string): Promise<void> {
-  const ended = await tx.db
-    .deleteFrom('sessions')
-    .where('id', '=', sessionId)
-    .returning(['userId', 'deviceName'])
-    .execute();
+  const ended = await deleteSession(tx, sessionId);
   await audit(
     tx,
     ended.map(({ userId, deviceName }) => ({

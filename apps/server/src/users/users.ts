@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
+import { lastingId } from '../database/lasting-id.ts';
 import type { Db, UserRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
@@ -14,7 +14,7 @@ export type NewUser = { email: string; name: string; role: Role; regionIds: stri
 export async function addUser(tx: Tx, actorId: string | null, { locale = 'en', ...given }: NewUser): Promise<User> {
   const taken = await tx.db.selectFrom('users').select('id').where('email', '=', given.email).executeTakeFirst();
   if (taken) throw new Refusal(409, 'email_taken', `${given.email} already has an account.`);
-  const user: User = { id: randomUUID(), locale, ...given };
+  const user: User = { id: await lastingId(tx.db, 'users', given.email), locale, ...given };
   await tx.db
     .insertInto('users')
     .values({ ...user, regionIds: JSON.stringify(user.regionIds), active: 1, createdAt: tx.now })

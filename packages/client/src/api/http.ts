@@ -13,6 +13,7 @@ export type Request = {
   json?: unknown;
   bytes?: Uint8Array;
   headers?: Record<string, string>;
+  timeoutMs?: number;
 };
 
 const unreachable = (why: string): Failure => new Failure('unreachable', why);
@@ -31,7 +32,7 @@ async function exchange<Body>(
   // A signed URL needs no token, and on 2G each header counts.
   if (token && !path.startsWith('/files/')) headers.authorization = `Bearer ${token}`;
   const abort = new AbortController();
-  const cancelTimeout = clock.after(TIMEOUT_MS, () => abort.abort());
+  const cancelTimeout = clock.after(request.timeoutMs ?? TIMEOUT_MS, () => abort.abort());
   try {
     const body =
       (bytes as Uint8Array<ArrayBuffer> | undefined) ?? (json === undefined ? undefined : JSON.stringify(json));
@@ -63,6 +64,19 @@ export function call<Reply extends v.GenericSchema>(
     const parsed = v.safeParse(reply, body);
     if (parsed.success && (response.ok || response.status === 409)) return parsed.output;
     throw failureOf(response.status, body);
+  });
+}
+
+export function fetchWhole(
+  connection: Connection,
+  path: string,
+  mime: string,
+  timeoutMs?: number,
+): Promise<Uint8Array> {
+  return exchange(connection, path, { timeoutMs }, async (response) => {
+    if (!response.ok || response.headers.get('content-type') !== mime)
+      throw failureOf(response.status, await response.json().catch(() => null));
+    return new Uint8Array(await response.arrayBuffer());
   });
 }
 

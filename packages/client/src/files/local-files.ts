@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
-import type { Edits } from '../store/store.ts';
+import type { Edits, Store } from '../store/store.ts';
 
 /** What a camera, signature pad or recorder hands over. */
 export type Capture = {
@@ -28,6 +28,8 @@ export function newLocalFile(
 ): LocalFile {
   return {
     id,
+    recordId: id,
+    absent: 0,
     name: remoteKey.slice(remoteKey.lastIndexOf('/') + 1),
     sizeBytes,
     uploadState,
@@ -73,6 +75,26 @@ export async function keepCapture(
     throw error;
   }
   return item;
+}
+
+/** A file that nothing lists any longer still goes to the server, last, but its work does not wait for it. */
+export async function unlistFile(store: Store, edits: Edits, id: string): Promise<void> {
+  const file = await store.get('files', id);
+  if (file)
+    edits.patch('files', id, {
+      unlisted: 1,
+      uploadState: file.uploadState === 'failed' ? 'pending' : file.uploadState,
+    });
+}
+
+/** Removes the files that an SQL condition picks. */
+export async function removeFiles({ store, platform }: Device, where: string): Promise<void> {
+  const files = await store.write(async (edits) => {
+    const found = await store.select<LocalFile>(`select id, name from files where ${where}`);
+    for (const { id } of found) edits.remove('files', id);
+    return found;
+  });
+  for (const { name } of files) await platform.files.remove(name);
 }
 
 /** Files are written before their rows and removed after them, so a crash can leave one without a row. */

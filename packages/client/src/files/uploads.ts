@@ -3,6 +3,7 @@ import { call } from '../api/http.ts';
 import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
+import { selectIds } from '../store/store.ts';
 
 /** The waits after a first, second and third failure. After the fourth, the file is marked failed. */
 export const BACKOFF_MS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE] as const;
@@ -108,7 +109,8 @@ export function createUploader(device: Device): Uploader {
       await noteFailure(file, failure, (ticket?.offset ?? 0) > from);
       return false;
     }
-    if (ticket.stored)
+    if (ticket.stored && file.absent) await store.write((edits) => edits.remove('files', file.id));
+    else if (ticket.stored)
       await store.write((edits) =>
         edits.patch('files', file.id, { uploadState: 'uploaded', failures: 0, problem: null }),
       );
@@ -147,7 +149,7 @@ export function createUploader(device: Device): Uploader {
   };
 }
 
-/** Makes every unsent file due now. `afresh` starts the backoff over; without it a failed file gets one try. */
+/** Makes every unsent file due now. `afresh` starts the backoff over, and tries refused messages again; without it a failed file gets one try. */
 export function reviveUploads({ store }: Device, afresh: boolean): Promise<void> {
   return store.write(async (edits) => {
     for (const { id, failures } of await store.select<LocalFile>(
@@ -155,5 +157,9 @@ export function reviveUploads({ store }: Device, afresh: boolean): Promise<void>
     )) {
       edits.patch('files', id, { uploadState: 'pending', nextTryAt: 0, failures: afresh ? 0 : failures });
     }
+    for (const id of afresh
+      ? await selectIds(store, 'select id from messages where position is null and problem is not null')
+      : [])
+      edits.patch('messages', id, { problem: null });
   });
 }

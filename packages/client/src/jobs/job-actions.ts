@@ -15,7 +15,8 @@ import {
 } from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
-import { type Capture, keepCapture } from '../files/local-files.ts';
+import { type Capture, keepCapture, unlistFile } from '../files/local-files.ts';
+import { noteEvent } from '../monitoring.ts';
 import type { Device, Phone } from '../phone.ts';
 import type { LocalJob } from '../store/schema.ts';
 import type { Edits } from '../store/store.ts';
@@ -82,14 +83,8 @@ async function editAnswer(
   changeJob(device, edits, job, { ...progress, currentStep });
 
   const listed = mediaIdsOf(field, after);
-  for (const mediaId of mediaIdsOf(field, before).filter((earlier) => !listed.includes(earlier))) {
-    const file = await store.get('files', mediaId);
-    if (file)
-      edits.patch('files', mediaId, {
-        unlisted: 1,
-        uploadState: file.uploadState === 'failed' ? 'pending' : file.uploadState,
-      });
-  }
+  for (const mediaId of mediaIdsOf(field, before).filter((earlier) => !listed.includes(earlier)))
+    await unlistFile(store, edits, mediaId);
 }
 
 /** Saves an answer; null clears it. A media answer is cleared or shortened the same way. */
@@ -140,6 +135,7 @@ export async function submitJob(phone: Phone, jobId: string): Promise<void> {
       submittedAt: phone.now(),
       problem: null,
     });
+    noteEvent(phone, edits, 'job_submitted');
   });
   phone.sync.request();
 }

@@ -1,3 +1,4 @@
+import type { EffectSummary, PastVisit } from '@field-service/domain';
 import {
   type Answer,
   type Answers,
@@ -35,6 +36,11 @@ export type JobView = {
   flags: Flag[];
   fieldNotes: FieldNotes;
   decisions: QcDecision[];
+  effect: EffectSummary | null;
+  /** The answers as they were when the job was last returned. */
+  earlierAnswers: Answers | null;
+  /** Approved visits to the job's unit, or if it has none to its outlet. */
+  pastVisits: PastVisit[];
   syncState: SyncState;
   /** Why the server will not take this job's changes. */
   refusal: Refusal | null;
@@ -62,6 +68,13 @@ export async function getAnswers(store: Store, job: Job): Promise<Answers> {
   return Object.fromEntries(rows.map(({ fieldKey, value }) => [fieldKey, JSON.parse(value)]));
 }
 
+export function selectMedia(store: Store, column: 'jobId' | 'media_items.id', id: string): Promise<MediaView[]> {
+  return store.select<MediaView>(
+    `select media_items.*, uploadState, problem as uploadProblem from media_items left join files on files.id = media_items.id where ${column} = ?`,
+    id,
+  );
+}
+
 /** Null if the job is not, or no longer, this user's to see. */
 export async function getJobView({ store }: Device, jobId: string): Promise<JobView | null> {
   const job = await store.get('jobs', jobId);
@@ -71,10 +84,7 @@ export async function getJobView({ store }: Device, jobId: string): Promise<JobV
     getSteps(store, job.templateId),
     getAnswers(store, job),
     job.equipmentId ? store.get('equipment', job.equipmentId) : undefined,
-    store.select<MediaView>(
-      'select media_items.*, uploadState, problem as uploadProblem from media_items left join files on files.id = media_items.id where jobId = ?',
-      jobId,
-    ),
+    selectMedia(store, 'jobId', jobId),
     store.select<QcDecision>('select * from qc_decisions where targetId = ? order by round', jobId),
     store.select<{ syncState: SyncState }>(`select syncState from (${UNSENT_WORK}) where id = ?`, jobId),
     store.select<Refusal>('select * from refusals where unitId = ? and not stored', jobId),
@@ -90,6 +100,9 @@ export async function getJobView({ store }: Device, jobId: string): Promise<JobV
     flags: JSON.parse(job.flags),
     fieldNotes: JSON.parse(job.fieldNotes),
     decisions,
+    effect: JSON.parse(job.effect ?? 'null'),
+    earlierAnswers: JSON.parse(job.returnedAnswers ?? 'null'),
+    pastVisits: (JSON.parse((equipment ?? outlet).visits) as PastVisit[]).filter((visit) => visit.jobId !== jobId),
     syncState: unsent?.syncState ?? 'synced',
     refusal: refusal ?? null,
   };

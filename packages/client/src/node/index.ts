@@ -4,6 +4,7 @@ import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
+import type { Socket } from '../platform.ts';
 import { type FileStore, type Platform, type SqlConnection, systemClock } from '../platform.ts';
 
 export function openNodeSql(file: string): SqlConnection {
@@ -51,6 +52,7 @@ export function nodePlatform(folder: string): Platform {
     files: openNodeFiles(join(folder, 'files')),
     sql: openNodeSql(join(folder, 'phone.sqlite')),
     fetch: (url, init) => fetch(url, init),
+    openSocket: (url) => new WebSocket(url) as Socket,
     clock: systemClock,
     randomId: randomUUID,
     sha256: async (bytes) => hash('sha256', bytes),

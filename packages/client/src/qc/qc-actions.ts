@@ -7,15 +7,17 @@ import {
 } from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
+import { noteEvent } from '../monitoring.ts';
 import type { Phone } from '../phone.ts';
 
 /** `round` is the one that the reviewer has been looking at. */
 export type Verdict = Pick<QcDecision, 'targetType' | 'targetId' | 'round' | 'decision' | 'remark'> & {
   fieldNotes?: FieldNotes;
+  movePin?: boolean;
 };
 
 /** Fails with `remark_needed` or `not_in_review`. */
-export async function decide(phone: Phone, { fieldNotes = {}, ...verdict }: Verdict): Promise<void> {
+export async function decide(phone: Phone, { fieldNotes = {}, movePin = false, ...verdict }: Verdict): Promise<void> {
   const { store } = phone;
   const { user } = phone.status.get();
   if (verdict.decision === 'returned' && verdict.remark.trim() === '')
@@ -24,11 +26,12 @@ export async function decide(phone: Phone, { fieldNotes = {}, ...verdict }: Verd
     ...verdict,
     id: phone.platform.randomId(),
     fieldNotes: JSON.stringify(fieldNotes),
+    movePin: Number(movePin),
     decidedAt: phone.now(),
   });
   if (!parsed.success) throw new Failure('invalid', describeIssues(parsed.issues));
   await store.write(async (edits) => {
-    const work = await store.get('jobs', verdict.targetId);
+    const work = await store.get(verdict.targetType === 'job' ? 'jobs' : 'material_submissions', verdict.targetId);
     const earlier = await store.select(
       'select id from qc_decisions where targetId = ? and round = ?',
       verdict.targetId,
@@ -42,6 +45,7 @@ export async function decide(phone: Phone, { fieldNotes = {}, ...verdict }: Verd
       reviewerId: user.id,
       reviewerName: user.name,
     });
+    noteEvent(phone, edits, 'qc_decided');
   });
   phone.sync.request();
 }

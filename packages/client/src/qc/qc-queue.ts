@@ -1,4 +1,5 @@
-import type { Flag, JobType, Region } from '@field-service/domain';
+import type { Clash, Flag, JobType, Region } from '@field-service/domain';
+import type { RemoteFile } from '../files/downloads.ts';
 import type { Device } from '../phone.ts';
 import type { Live } from '../store/store.ts';
 
@@ -12,23 +13,57 @@ export type QueueItem = {
   authorName: string;
   submittedAt: number;
   flags: Flag[];
+  /** For the list to show: the job's first photo, or the photo of the materials. */
+  photo: RemoteFile | null;
 };
+
+const photoWhere = (where: string): string =>
+  `(select json_object('id', id, 'remoteKey', remoteKey, 'sizeBytes', sizeBytes) from media_items where ${where} order by capturedAt limit 1)`;
+
+const waitingIn = (
+  table: string,
+  author: string,
+): string => `from ${table} as work join outlets on outlets.id = work.outletId
+  where status = 'submitted' and frozenRound = work.round and not work.hidden and ${author}Id != ?1
+    and not exists (select 1 from qc_decisions where targetId = work.id and qc_decisions.round = work.round)`;
 
 /** Work that waits for this reviewer, oldest first. A decision made offline takes it off at once. */
 export async function getQcQueue({ store, status }: Device): Promise<QueueItem[]> {
-  const rows = await store.select<Omit<QueueItem, 'flags'> & { flags: string }>(
-    `select 'job' as targetType, jobs.id, jobType, round, jobs.regionId, outlets.name as outletName, assigneeName as authorName, submittedAt, flags
-     from jobs join outlets on outlets.id = outletId
-     where status = 'submitted' and frozenRound = round and not jobs.hidden and assigneeId != ?
-       and not exists (select 1 from qc_decisions where targetId = jobs.id and qc_decisions.round = jobs.round)
-     order by submittedAt, jobs.id`,
+  const shared = 'work.id as id, work.round, work.regionId, outlets.name as outletName, submittedAt';
+  const rows = await store.select<Omit<QueueItem, 'flags' | 'photo'> & { flags: string; photo: string | null }>(
+    `select 'job' as targetType, ${shared}, jobType, assigneeName as authorName, flags, ${photoWhere("jobId = work.id and kind in ('photo', 'after')")} as photo ${waitingIn('jobs', 'assignee')}
+     union all
+     select 'material', ${shared}, null, submitterName, '[]', ${photoWhere('id = work.photoId')} ${waitingIn('material_submissions', 'submitter')}
+     order by submittedAt, id`,
     status.get().user.id,
   );
-  return rows.map((row) => ({ ...row, flags: JSON.parse(row.flags) }));
+  return rows.map((row) => ({ ...row, flags: JSON.parse(row.flags), photo: JSON.parse(row.photo ?? 'null') }));
 }
 
 export function observeQcQueue(device: Device): Live<QueueItem[]> {
-  return device.store.observe(['jobs', 'outlets', 'qc_decisions'], () => getQcQueue(device));
+  return device.store.observe(['jobs', 'material_submissions', 'outlets', 'qc_decisions'], () => getQcQueue(device));
+}
+
+/** `flag` is a flag's code, `any` for work with some flag, or null for all work. */
+export type QueueFilter = { regionId: string | null; flag: string | null };
+
+export const filterQueue = (items: readonly QueueItem[], { regionId, flag }: QueueFilter): QueueItem[] =>
+  items.filter(
+    (item) =>
+      (!regionId || item.regionId === regionId) &&
+      (!flag || item.flags.some(({ code }) => flag === 'any' || flag === code)),
+  );
+
+export type HeldJob = { id: string; jobType: JobType; outletName: string; clash: Clash };
+
+/** Approved jobs whose change to the equipment is held by a clash. */
+export function observeHeldJobs({ store }: Device): Live<HeldJob[]> {
+  return store.observe(['jobs'], () =>
+    store.select<HeldJob>(
+      `select jobs.id, jobType, outlets.name as outletName, effect ->> 'clash' as clash from jobs join outlets on outlets.id = outletId
+       where effect ->> 'state' = 'held' and not jobs.hidden order by decidedAt`,
+    ),
+  );
 }
 
 export function observeRegions({ store }: Device): Live<Region[]> {

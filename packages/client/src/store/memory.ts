@@ -1,3 +1,4 @@
+import type { AppConfig } from '@field-service/domain';
 import type { Store } from './store.ts';
 
 /** The few facts that a phone keeps about itself and its server. */
@@ -9,6 +10,9 @@ export type Remembered = {
   /** The scope that the local records are complete for. */
   scope: string | null;
   lastSyncAt: number | null;
+  /** The server's time when the pull from nothing began, until that pull has reached its end. */
+  firstPullBegan: number | null;
+  config: AppConfig;
 };
 
 export type Memory = {
@@ -28,6 +32,8 @@ export async function openMemory({ database }: Store, randomId: () => string): P
     epoch: null,
     scope: null,
     lastSyncAt: null,
+    firstPullBegan: null,
+    config: { mapsKey: null, posthog: null },
   };
   async function update(changes: Partial<Remembered>): Promise<void> {
     await database.localStorage.set(KEY, { ...current, ...changes });

@@ -1,17 +1,33 @@
-import type { Job, Records } from '@field-service/domain';
+import type { Conversation, MaterialSubmission, Message, Records, ReferenceDocument } from '@field-service/domain';
 import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb/Schema/index.js';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 
 /** 1 once the record has left the user's scope. It is purged when nothing of it waits to be sent. */
 type Hideable = { hidden: number };
 
-export type LocalJob = Job & Hideable & { deviceId: string | null; rev: number | null };
+/** The stamp of this phone's last edit. */
+type Stamped = { deviceId: string | null; rev: number | null };
+
+export type LocalJob = Records['jobs'] & Hideable & Stamped;
+export type LocalMaterials = MaterialSubmission & Hideable & Stamped;
+
+/** Until the server has given it a position, a message waits in the order of `localOrder`. */
+export type LocalMessage = Omit<Message, 'position'> & {
+  position: number | null;
+  localOrder: number;
+  problem: string | null;
+};
+
+export type MonitoredEvent = { id: string; name: 'job_submitted' | 'sync_failed' | 'qc_decided'; at: number };
 
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 
-/** A file on this phone, under the id of its media item or document. */
+/** A file on this phone. It has the id of its media item or document, unless it is a thumbnail of that. */
 export type LocalFile = {
   id: string;
+  recordId: string;
+  /** 1 if the phone lacks the bytes, and only has to ask a restored server whether it still has them. */
+  absent: number;
   name: string;
   sizeBytes: number;
   /** Null for a copy that was downloaded. */
@@ -35,8 +51,14 @@ export type Refusal = {
   stored: number;
 };
 
-export type Rows = Omit<Records, 'jobs' | 'outlets' | 'equipment' | 'regions'> & {
+export type Rows = Pick<Records, 'form_templates' | 'answers' | 'media_items' | 'qc_decisions' | 'material_names'> & {
   jobs: LocalJob;
+  material_submissions: LocalMaterials;
+  /** `readUpTo` is the position of the last message that the user has seen. */
+  conversations: Conversation & Hideable & { readUpTo: number };
+  messages: LocalMessage;
+  documents: ReferenceDocument & Hideable;
+  events: MonitoredEvent;
   outlets: Records['outlets'] & Hideable;
   equipment: Records['equipment'] & Hideable;
   regions: Records['regions'] & Hideable;
@@ -45,8 +67,10 @@ export type Rows = Omit<Records, 'jobs' | 'outlets' | 'equipment' | 'regions'> &
 };
 export type LocalTable = keyof Rows;
 
-/** Their rows are never dirty, so they never travel. */
-export const PHONE_ONLY: ReadonlySet<string> = new Set<LocalTable>(['files', 'refusals']);
+export const PHONE_ONLY: ReadonlySet<string> = new Set<LocalTable>(['files', 'refusals', 'events']);
+
+/** Their rows are never dirty. Messages go out one by one through the chat, which keeps their order. */
+export const NEVER_PUSHED: ReadonlySet<string> = new Set([...PHONE_ONLY, 'conversations', 'messages']);
 
 type Column = Omit<ColumnSchema, 'name'>;
 const text: Column = { type: 'string' };
@@ -80,10 +104,18 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     lat: maybe(number),
     lng: maybe(number),
     addressText: text,
+    visits: text,
     hidden: number,
   },
-  equipment: { outletId: indexed(maybe(text)), serial: maybe(text), model: text, status: text, hidden: number },
-  form_templates: { jobType: text, version: number, steps: text },
+  equipment: {
+    outletId: indexed(maybe(text)),
+    serial: maybe(text),
+    model: text,
+    status: text,
+    visits: text,
+    hidden: number,
+  },
+  form_templates: { jobType: text, version: number, steps: text, seal: maybe(text) },
   jobs: {
     ...reviewed,
     jobType: text,
@@ -98,7 +130,36 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     flags: text,
     fieldNotes: text,
     returnedAnswers: maybe(text),
+    effect: maybe(text),
+    seal: maybe(text),
   },
+  material_submissions: {
+    ...reviewed,
+    jobId: maybe(text),
+    submitterId: text,
+    submitterName: text,
+    lines: text,
+    note: text,
+    photoId: maybe(text),
+  },
+  material_names: { name: text, unit: text },
+  conversations: { jobId: maybe(text), jobType: maybe(text), title: text, readUpTo: number, hidden: number },
+  messages: {
+    conversationId: indexed(text),
+    authorId: text,
+    authorName: text,
+    text: maybe(text),
+    voiceMediaKey: maybe(text),
+    voiceId: maybe(text),
+    voiceBytes: maybe(number),
+    durationS: maybe(number),
+    sentAt: number,
+    position: indexed(maybe(number)),
+    localOrder: number,
+    problem: maybe(text),
+  },
+  documents: { title: text, mime: text, remoteKey: text, sizeBytes: number, jobTypes: text, hidden: number },
+  events: { name: text, at: number },
   answers: {
     jobId: indexed(text),
     fieldKey: text,
@@ -134,9 +195,12 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     remark: text,
     fieldNotes: text,
     decidedAt: number,
+    movePin: number,
   },
   files: {
     name: text,
+    recordId: text,
+    absent: number,
     sizeBytes: number,
     uploadState: indexed(maybe(text)),
     unlisted: number,
@@ -164,3 +228,16 @@ export const schema = appSchema({
 
 /** A change to a released schema raises its version and adds its steps here. */
 export const migrations = schemaMigrations({ migrations: [] });
+
+/** Work as it begins on this phone. */
+export const UNREVIEWED = {
+  status: 'draft',
+  round: 1,
+  frozenRound: 0,
+  submittedAt: null,
+  queuedAt: null,
+  decidedAt: null,
+  qcRemark: null,
+  problem: null,
+  hidden: 0,
+} as const;

@@ -1,7 +1,7 @@
 import { Database, Model, Q } from '@nozbe/watermelondb';
 import type { SqlConnection, SqlValue } from '../platform.ts';
 import { createAdapter, prepareDatabase } from './adapter.ts';
-import { type LocalTable, migrations, PHONE_ONLY, type Rows, schema, TABLES } from './schema.ts';
+import { type LocalTable, migrations, NEVER_PUSHED, type Rows, schema, TABLES } from './schema.ts';
 
 /** A value that follows the database. The listener hears it now and after each change, until unsubscribed. */
 export type Live<Value> = {
@@ -9,7 +9,7 @@ export type Live<Value> = {
 };
 
 export type Edits = {
-  /** Creates or changes a row, which then waits to be pushed unless its table is phone-only. */
+  /** Creates or changes a row, which then waits to be pushed unless its table never is. */
   put<Name extends LocalTable>(table: Name, row: Rows[Name]): void;
   /** The same for some columns of a row that exists. */
   patch<Name extends LocalTable>(table: Name, id: string, columns: Partial<Rows[Name]>): void;
@@ -36,7 +36,7 @@ function prepare(
   record: Model | undefined,
   { kind, columns = {} }: Edit,
 ): Model | null {
-  const quiet = kind === 'patchQuietly' || PHONE_ONLY.has(table);
+  const quiet = kind === 'patchQuietly' || NEVER_PUSHED.has(table);
   if (!record)
     return kind === 'put'
       ? database
@@ -68,6 +68,12 @@ async function save(database: Database, edited: Map<LocalTable, Map<string, Edit
     ),
   );
 }
+
+/** For `where id ${AMONG}`, with the ids bound as one JSON list. */
+export const AMONG = 'in (select value from json_each(?))';
+
+export const selectIds = async (store: Store, sql: string, ...values: SqlValue[]): Promise<string[]> =>
+  (await store.select<{ id: string }>(sql, ...values)).map((row) => row.id);
 
 export async function openStore(connection: SqlConnection): Promise<Store> {
   await prepareDatabase(connection, schema, migrations);

@@ -7,8 +7,8 @@ const OWN_COLUMNS = ['status', 'round', 'currentStep', 'submittedAt', 'problem',
 /** Settles a pulled row against a local one. `merged` has the server's columns over the phone's. */
 export const resolveConflict: SyncConflictResolver = (table, local, remote, merged) => {
   if (local._status === 'synced') return merged;
-  // The server, not the phone, chooses between an unsent answer and another device's.
-  if (table === 'answers') return local;
+  // The server, not the phone, chooses between an unsent edit and another device's.
+  if (table === 'answers' || (table === 'material_submissions' && !remote.hidden)) return local;
   if (table !== 'jobs' || remote.hidden) return merged;
   const qcWins = remote.round > local.round || isClosedTo(remote as Progress, local.round);
   return qcWins ? merged : { ...merged, ...Object.fromEntries(OWN_COLUMNS.map((column) => [column, local[column]])) };

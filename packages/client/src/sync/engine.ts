@@ -1,6 +1,9 @@
 import { MINUTE, SECOND } from '@field-service/domain';
+import type { Chat } from '../chat/chat.ts';
 import { asFailure } from '../failure.ts';
+import { prefetch } from '../files/prefetch.ts';
 import { reviveUploads, type Uploader } from '../files/uploads.ts';
+import { noteEvent, sendEvents } from '../monitoring.ts';
 import type { Device } from '../phone.ts';
 import { noticeEpoch } from './epoch.ts';
 import { createPuller } from './pull.ts';
@@ -25,7 +28,7 @@ export type SyncEngine = {
   stop(): Promise<void>;
 };
 
-export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine {
+export function createSyncEngine(device: Device, uploader: Uploader, chat: Chat): SyncEngine {
   const { status, memory } = device;
   const { clock } = device.platform;
   const puller = createPuller(device);
@@ -36,6 +39,8 @@ export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine
   let failedPasses = 0;
   let uploadsGoOn = false;
   let reconnected = false;
+  let prefetching = false;
+  let stopListening = (): void => {};
 
   function schedule(ms: number): void {
     cancelTimer();
@@ -68,14 +73,27 @@ export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine
     if (pushed.epoch && (await noticeEpoch(device, pushed.epoch))) return pass();
     // A server that cannot store may still have news, so only a dead link or session ends the pass here.
     if (pushed.failure && (pushed.failure.status ?? 0) < 500) throw pushed.failure;
+    const chatFailure = await chat.flush().catch(asFailure);
     await uploadForAWhile();
     const complete = await puller.run(() => {
       failedPasses = 0;
     });
     if (!complete) return pass();
     await purge(device);
-    if (pushed.failure) throw pushed.failure;
+    if (pushed.failure ?? chatFailure) throw pushed.failure ?? chatFailure;
     await memory.update({ lastSyncAt: clock.now() });
+    await sendEvents(device);
+  }
+
+  function fetchAhead(): void {
+    if (prefetching || uploadsGoOn || mode !== 'automatic') return;
+    prefetching = true;
+    // What is not fetched now is fetched after the next pass, or when it is opened.
+    void prefetch(device)
+      .catch(() => {})
+      .then(() => {
+        prefetching = false;
+      });
   }
 
   async function passAndReschedule(): Promise<void> {
@@ -88,7 +106,11 @@ export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine
       const uploadWait = uploadsGoOn ? null : await uploader.getWait();
       schedule(Math.min(INTERVAL_MS, Math.max(SECOND, uploadWait ?? INTERVAL_MS)));
       status.update({ syncing: false, failure: null, lastSyncAt: memory.current.lastSyncAt });
+      fetchAhead();
     } catch (error) {
+      // Once for each run of failures. On a full phone even this cannot be saved.
+      if (!status.get().failure && status.get().online)
+        await device.store.write((edits) => noteEvent(device, edits, 'sync_failed')).catch(() => {});
       schedule(RETRY_MS[failedPasses++] ?? INTERVAL_MS);
       status.update({ syncing: false, failure: asFailure(error) });
     }
@@ -112,7 +134,9 @@ export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine
       await run();
     },
     start() {
+      if (mode !== 'manual') return;
       mode = 'automatic';
+      stopListening = chat.listen();
       request();
     },
     setOnline(online) {
@@ -125,8 +149,10 @@ export function createSyncEngine(device: Device, uploader: Uploader): SyncEngine
     async stop() {
       mode = 'stopped';
       cancelTimer();
+      stopListening();
       await uploader.stop();
       await current;
+      await chat.flush().catch(() => {});
     },
   };
 }

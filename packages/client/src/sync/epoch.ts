@@ -1,23 +1,51 @@
+import type { PulledMedia } from '@field-service/domain';
+import { newLocalFile } from '../files/local-files.ts';
 import type { Device } from '../phone.ts';
+import type { LocalTable } from '../store/schema.ts';
+import { selectIds } from '../store/store.ts';
 
 /** Stands for "no scope yet" after a restore, so that the next pull starts from 0. */
 const STALE = 'stale';
 
+const OWN_JOBS = "from jobs where assigneeId = ?1 and status != 'assigned'";
+
+/** Rows that go again unchanged. Outlets and forms go too, since they may be newer than the backup. */
+const RESENT: [LocalTable, string][] = [
+  ['form_templates', `select distinct templateId as id ${OWN_JOBS}`],
+  [
+    'outlets',
+    `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1`,
+  ],
+  ['answers', `select id from answers where jobId in (select id ${OWN_JOBS})`],
+  ['qc_decisions', 'select id from qc_decisions where reviewerId = ?1'],
+];
+
 /** A restored server may lack anything that it once confirmed, so all of the user's own work goes again. */
 async function markOwnWorkUnsent({ store, memory, status }: Device): Promise<void> {
   const userId = status.get().user.id;
-  const ids = async (sql: string): Promise<string[]> =>
-    (await store.select<{ id: string }>(sql, userId)).map((row) => row.id);
   await store.write(async (edits) => {
-    for (const id of await ids("select id from jobs where assigneeId = ? and status != 'assigned'")) {
-      edits.patch('jobs', id, { deviceId: memory.current.deviceId, rev: memory.nextRev() });
+    for (const [table, sql] of RESENT) for (const id of await selectIds(store, sql, userId)) edits.patch(table, id, {});
+    for (const [table, sql] of [
+      ['jobs', `select id ${OWN_JOBS}`],
+      ['material_submissions', 'select id from material_submissions where submitterId = ?1'],
+    ] as const) {
+      for (const id of await selectIds(store, sql, userId))
+        edits.patch(table, id, { deviceId: memory.current.deviceId, rev: memory.nextRev() });
     }
-    for (const id of await ids('select answers.id from answers join jobs on jobs.id = jobId where assigneeId = ?'))
-      edits.patch('answers', id, {});
-    for (const id of await ids('select id from qc_decisions where reviewerId = ?')) edits.patch('qc_decisions', id, {});
-    for (const id of await ids('select id from media_items where ownerId = ?')) {
+    const sent = await selectIds(
+      store,
+      'select id from messages where authorId = ? and position is not null order by position',
+      userId,
+    );
+    for (const [index, id] of sent.entries())
+      edits.patch('messages', id, { position: null, problem: null, localOrder: index - sent.length });
+    for (const { id, remoteKey, sizeBytes } of await store.select<PulledMedia>(
+      'select * from media_items where ownerId = ?',
+      userId,
+    )) {
       edits.patch('media_items', id, {});
-      edits.patch('files', id, { uploadState: 'pending', failures: 0, nextTryAt: 0 });
+      const held = (await store.get('files', id)) ?? { ...newLocalFile(id, remoteKey, sizeBytes, null), absent: 1 };
+      edits.put('files', { ...held, uploadState: 'pending', failures: 0, nextTryAt: 0 });
     }
   });
 }

@@ -3,6 +3,7 @@ import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
 import type { Device } from '../phone.ts';
 import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.ts';
+import { AMONG, selectIds } from '../store/store.ts';
 import { resolveConflict } from './conflicts.ts';
 import { noticeEpoch } from './epoch.ts';
 
@@ -17,13 +18,7 @@ export type Puller = {
 const idsIn = (reply: PullReply, table: string): string[] => reply.changes[table]?.updated.map((row) => row.id) ?? [];
 
 async function existing({ store }: Device, table: LocalTable, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  return (
-    await store.select<{ id: string }>(
-      `select id from ${table} where id in (select value from json_each(?))`,
-      JSON.stringify(ids),
-    )
-  ).map((row) => row.id);
+  return ids.length === 0 ? [] : selectIds(store, `select id from ${table} where id ${AMONG}`, JSON.stringify(ids));
 }
 
 /** WatermelonDB would destroy a deleted record along with its unsent changes, so a deletion only hides it. */
@@ -43,10 +38,13 @@ async function toLocalChanges(device: Device, reply: PullReply): Promise<PullRep
   return changes;
 }
 
-/** A job comes whole, so a confirmed answer or decision that is not with it did not stand. */
+/** Work comes whole, so a confirmed answer or decision that is not with it did not stand. */
 async function dropOverruled(device: Device, reply: PullReply): Promise<void> {
   const { store } = device;
-  const jobIds = await existing(device, 'jobs', idsIn(reply, 'jobs'));
+  const jobIds = [
+    ...(await existing(device, 'jobs', idsIn(reply, 'jobs'))),
+    ...(await existing(device, 'material_submissions', idsIn(reply, 'material_submissions'))),
+  ];
   if (jobIds.length === 0) return;
   await store.write(async (edits) => {
     for (const [table, column] of [
@@ -55,7 +53,7 @@ async function dropOverruled(device: Device, reply: PullReply): Promise<void> {
     ] as const) {
       const standing = new Set(idsIn(reply, table));
       const held = await store.select<{ id: string }>(
-        `select id from ${table} where +_status = 'synced' and ${column} in (select value from json_each(?))`,
+        `select id from ${table} where +_status = 'synced' and ${column} ${AMONG}`,
         JSON.stringify(jobIds),
       );
       for (const { id } of held) if (!standing.has(id)) edits.remove(table, id);
@@ -78,23 +76,30 @@ function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
 export function createPuller(device: Device): Puller {
   const { connection, memory, pace, platform, status, store } = device;
   // A pull from 0 for a changed scope. Only the end is remembered, so after a crash it starts again.
-  let refetch: { scope: string; epoch: string; since: number; sent: Set<string> } | null = null;
+  let refetch: { scope: string; epoch: string; since: number; began: number; sent: Set<string> } | null = null;
 
   async function fetchPage(since: number): Promise<PullReply> {
     const started = platform.clock.now();
-    const reply = await call(connection, `/sync/pull?since=${since}&pageSize=${pace.pull.size}`, PullReply).catch(
-      (error: unknown) => {
-        // Twice, since each failure of a page that is too large costs a whole time-out.
-        pace.pull.failed();
-        pace.pull.failed();
-        throw error;
-      },
-    );
+    const began = refetch?.began ?? memory.current.firstPullBegan;
+    const reply = await call(
+      connection,
+      `/sync/pull?since=${since}&pageSize=${pace.pull.size}${began ? `&began=${began}` : ''}`,
+      PullReply,
+    ).catch((error: unknown) => {
+      // Twice, since each failure of a page that is too large costs a whole time-out.
+      pace.pull.failed();
+      pace.pull.failed();
+      throw error;
+    });
     const arrived = platform.clock.now();
     pace.pull.succeeded(pace.pull.size, arrived - started);
     const clockOffsetMs = Math.round(reply.now - arrived);
     if (Math.abs(clockOffsetMs - memory.current.clockOffsetMs) > CLOCK_TOLERANCE_MS)
       await memory.update({ clockOffsetMs });
+    if (JSON.stringify(reply.config) !== JSON.stringify(memory.current.config)) {
+      await memory.update({ config: reply.config });
+      status.update({ config: reply.config });
+    }
     return reply;
   }
 
@@ -112,14 +117,14 @@ export function createPuller(device: Device): Puller {
           outcome = 'restored';
           return nothing;
         }
-        if (memory.current.scope === null) await memory.update({ scope: reply.scope });
+        if (memory.current.scope === null) await memory.update({ scope: reply.scope, firstPullBegan: reply.now });
         if (
           refetch
             ? refetch.scope !== reply.scope || refetch.epoch !== reply.epoch
             : memory.current.scope !== reply.scope
         ) {
           status.update({ user: await call(connection, '/auth/me', Profile) });
-          refetch = { scope: reply.scope, epoch: reply.epoch, since: 0, sent: new Set() };
+          refetch = { scope: reply.scope, epoch: reply.epoch, since: 0, began: reply.now, sent: new Set() };
           return nothing;
         }
         await dropOverruled(device, reply);
@@ -141,6 +146,7 @@ export function createPuller(device: Device): Puller {
         if (page === 'restored') return false;
         onPage();
       }
+      if (memory.current.firstPullBegan) await memory.update({ firstPullBegan: null });
       if (refetch) {
         await hideUnsent(device, refetch.sent);
         await memory.update({ scope: refetch.scope });

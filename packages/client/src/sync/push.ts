@@ -12,6 +12,7 @@ import { call } from '../api/http.ts';
 import { asFailure, type Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { Refusal } from '../store/schema.ts';
+import { ALL_WORK } from './unsent.ts';
 
 type Pushed = { table: string; row: LooseRow };
 type Unit = { key: string; table: string; id: string; rows: Pushed[]; bytes: number };
@@ -28,12 +29,15 @@ const JOB_COLUMNS = [
   'equipmentId',
   'templateId',
   'scheduledDate',
+  'firstRound',
+  'seal',
 ];
 
 function toWire(table: string, { _status, _changed, hidden, ...row }: LooseRow): LooseRow {
-  if (table !== 'jobs') return row;
+  if (table !== 'jobs' && table !== 'material_submissions') return row;
   // Decided work is sent only to a restored server, which must hear of the submission and not of the decision.
   const status = row.status === 'approved' || row.status === 'returned' ? 'submitted' : row.status;
+  if (table !== 'jobs') return { ...row, status };
   return { id: row.id, status, ...Object.fromEntries(JOB_COLUMNS.map((column) => [column, row[column]])) };
 }
 
@@ -88,7 +92,7 @@ async function noteRefusals({ store }: Device, batch: Unit[], rejected: Rejectio
       if (rejection) {
         const workId = String(rows[0]?.row.targetId ?? id);
         const [outlet] = await store.select<{ name: string }>(
-          'select name from outlets join jobs on outletId = outlets.id where jobs.id = ?',
+          `select name from outlets where id in (select outletId from (${ALL_WORK}) where id = ?)`,
           workId,
         );
         edits.put('refusals', {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { Count } from '../records/basics.ts';
 import type { Records, Table } from '../records/pulled.ts';
+import { AppConfig } from './config.ts';
 
 export type TableChanges<Row> = { created: Row[]; updated: Row[]; deleted: string[] };
 export type Changes = { [Name in Table]?: TableChanges<Records[Name]> };
@@ -48,6 +49,8 @@ export const MAX_PAGE_SIZE = 250;
 
 export const SinceQuery = v.object({
   since: v.optional(WholeNumberText, '0'),
+  /** While paging through a pull from 0: the `now` of its first page, which spares it long-finished work. */
+  began: v.optional(WholeNumberText),
   /** Counted in jobs. A phone on a weak link asks for smaller pages. */
   pageSize: v.optional(v.pipe(WholeNumberText, v.minValue(1), v.maxValue(MAX_PAGE_SIZE)), String(MAX_PAGE_SIZE)),
 });
@@ -60,6 +63,7 @@ export const PullReply = v.object({
   scope: v.string(),
   /** The server's clock, from which phones correct their own. */
   now: Count,
+  config: AppConfig,
 });
 export type PullReply = v.InferOutput<typeof PullReply>;
 

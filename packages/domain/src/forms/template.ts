@@ -56,6 +56,11 @@ export const FIELD_ROLES = [
   'verdict',
   'destination',
   'destination_gps',
+  'pin_correct',
+  'brand',
+  'configuration',
+  'agreement',
+  'disposal',
 ] as const;
 export type FieldRole = (typeof FIELD_ROLES)[number];
 

@@ -37,7 +37,10 @@ export function visibleForm(steps: readonly Step[], given: Answers): VisibleForm
   return { steps: shown, fields: shown.flatMap((step) => step.fields), answers };
 }
 
+export const fieldByRole = (form: VisibleForm, role: FieldRole): FieldDef | undefined =>
+  form.fields.find((field) => field.role === role);
+
 export function answerByRole(form: VisibleForm, role: FieldRole): unknown {
-  const field = form.fields.find((candidate) => candidate.role === role);
+  const field = fieldByRole(form, role);
   return field ? form.answers[field.key] : null;
 }

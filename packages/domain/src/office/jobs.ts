@@ -22,13 +22,13 @@ export const ListedJob = v.object({
 export type ListedJob = v.InferOutput<typeof ListedJob>;
 
 /** Rows ticked one by one, or all that a list's filter matches. */
-const selectionOf = <Filter extends v.GenericSchema>(filter: Filter) =>
+export const selectionOf = <Filter extends v.GenericSchema>(filter: Filter) =>
   v.union([
     v.strictObject({ ids: v.pipe(v.array(Id), v.nonEmpty('must not be empty'), v.maxLength(1000)) }),
     v.strictObject({ filter }),
   ]);
 
-const PlannedDate = v.pipe(CalendarDate, v.regex(/^20/, 'must be in this century'));
+export const PlannedDate = v.pipe(CalendarDate, v.regex(/^20/, 'must be in this century'));
 
 export const JobPlan = v.object({
   /** Made by the caller. Sending the same one again creates nothing twice. */

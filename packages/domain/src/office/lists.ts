@@ -47,7 +47,7 @@ export type EquipmentFilter = v.InferOutput<typeof EquipmentFilter>;
 
 export const JobFilter = listFilter(
   {
-    status: v.optional(v.picklist([...STATUSES, 'overdue'])),
+    status: v.optional(v.picklist([...STATUSES, 'overdue', 'late', 'held'])),
     jobType: v.optional(v.picklist(JOB_TYPES)),
     regionId: v.optional(Id),
     assigneeId: v.optional(Id),
@@ -58,6 +58,21 @@ export const JobFilter = listFilter(
   ['scheduledDate'],
 );
 export type JobFilter = v.InferOutput<typeof JobFilter>;
+
+export const MaterialFilter = listFilter(
+  {
+    status: v.optional(v.picklist(['submitted', 'returned', 'approved'])),
+    regionId: v.optional(Id),
+    submitterId: v.optional(Id),
+    from: v.optional(CalendarDate),
+    to: v.optional(CalendarDate),
+  },
+  ['submittedAt'],
+);
+export type MaterialFilter = v.InferOutput<typeof MaterialFilter>;
+
+export const DocumentFilter = listFilter({ jobType: v.optional(v.picklist(JOB_TYPES)) }, ['title']);
+export type DocumentFilter = v.InferOutput<typeof DocumentFilter>;
 
 export const listPageOf = <Row extends v.GenericSchema>(row: Row) =>
   v.object({ rows: v.array(row), total: Count, capped: v.boolean() });

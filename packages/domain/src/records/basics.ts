@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DAY } from '../limits.ts';
 
 /** Ids become parts of file keys and of other ids, so they hold no dot or slash. */
 export const Id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits, - or _'));
@@ -61,3 +62,6 @@ export function describeIssues(issues: readonly [v.BaseIssue<unknown>, ...v.Base
   const message = issues[0].message.slice(0, 200);
   return path ? `${path}: ${message}` : message;
 }
+
+export const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);

@@ -17,6 +17,9 @@ export const ConversationId = v.pipe(
   v.regex(/^(job|general)\.[\w-]{1,64}$/, 'must be job.<jobId> or general.<userId>'),
 );
 
+/** A recorder stops a moment after it is told to. */
+export const Duration = v.pipe(v.number(), v.minValue(0), v.maxValue(LIMITS.voiceSeconds + 2));
+
 /** A captured file, declared before it is uploaded and never changed. */
 export const MediaItem = v.pipe(
   v.object({
@@ -32,8 +35,7 @@ export const MediaItem = v.pipe(
     capturedAt: Time,
     lat: orNull(Latitude),
     lng: orNull(Longitude),
-    // A recorder stops a moment after it is told to.
-    durationS: orNull(v.pipe(v.number(), v.minValue(0), v.maxValue(LIMITS.voiceSeconds + 2))),
+    durationS: orNull(Duration),
   }),
   v.check(
     (item) => [item.jobId, item.submissionId, item.conversationId].filter(Boolean).length === 1,

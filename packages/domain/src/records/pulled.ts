@@ -1,4 +1,7 @@
 // The records that the server sends to phones. Columns marked JSON hold JSON text.
+
+import type { Message } from '../api/messages.ts';
+import type { Wording } from '../forms/template.ts';
 import type { Progress } from '../work/status.ts';
 import type { EquipmentStatus, JobType, Role } from './basics.ts';
 import type { MediaItem } from './media.ts';
@@ -68,6 +71,8 @@ export type Job = Reviewed & {
   fieldNotes: string;
   /** JSON: `Answers` as they were when last returned, or null. */
   returnedAnswers: string | null;
+  /** JSON: `EffectSummary`, what approval will do or did to the equipment; null before QC. */
+  effect: string | null;
 };
 
 export type QcDecision = {
@@ -81,19 +86,59 @@ export type QcDecision = {
   remark: string;
   /** JSON: `FieldNotes`. */
   fieldNotes: string;
+  movePin: 0 | 1;
   decidedAt: number;
 };
 
 export type PulledMedia = MediaItem & { ownerId: string; remoteKey: string };
 
+export type MaterialSubmission = Reviewed & {
+  jobId: string | null;
+  submitterId: string;
+  submitterName: string;
+  /** JSON: `MaterialLine[]`. */
+  lines: string;
+  note: string;
+  photoId: string | null;
+};
+
+/** A name and unit from an approved submission, offered to everyone so that spellings agree. */
+export type MaterialName = { id: string; name: string; unit: string };
+
+export type Conversation = { id: string; jobId: string | null; jobType: JobType | null; title: string };
+
+export type ReferenceDocument = {
+  id: string;
+  title: string;
+  mime: string;
+  remoteKey: string;
+  sizeBytes: number;
+  /** JSON: the `JobType[]` that it is linked to. */
+  jobTypes: string;
+};
+
+/** What everyone in a region may know of an approved visit. */
+export type PastVisit = { jobId: string; at: number; jobType: JobType; result: Wording | null };
+
+/** JSON: the latest `PastVisit[]`, newest first. */
+type Visited = { visits: string };
+
+/** The server's signature, by which it recognises a record that a restore has lost. */
+type Sealed = { seal: string | null };
+
 export type Records = {
   regions: Region;
-  outlets: Outlet;
-  equipment: Equipment;
-  form_templates: FormTemplate;
-  jobs: Job;
+  outlets: Outlet & Visited;
+  equipment: Equipment & Visited;
+  form_templates: FormTemplate & Sealed;
+  jobs: Job & Sealed;
   answers: Answer;
+  material_submissions: MaterialSubmission;
+  material_names: MaterialName;
   media_items: PulledMedia;
   qc_decisions: QcDecision;
+  conversations: Conversation;
+  messages: Message;
+  documents: ReferenceDocument;
 };
 export type Table = keyof Records;

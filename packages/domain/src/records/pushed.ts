@@ -6,6 +6,7 @@ import {
   CalendarDate,
   Count,
   Id,
+  JOB_TYPES,
   jsonText,
   Latitude,
   Longitude,
@@ -55,6 +56,8 @@ export const PushedJob = v.object({
   equipmentId: orNull(Id),
   templateId: orNull(Id),
   scheduledDate: orNull(CalendarDate),
+  firstRound: v.optional(Round, 1),
+  seal: orNull(text(100)),
 });
 export type PushedJob = v.InferOutput<typeof PushedJob>;
 
@@ -64,9 +67,20 @@ export const PushedOutlet = v.object({
   regionId: Id,
   lat: orNull(Latitude),
   lng: orNull(Longitude),
-  addressText: v.optional(text(500), ''),
+  addressText: v.optional(text(1000), ''),
+  /** Read only by a restored server, which may have lost the outlet. */
+  code: v.optional(text(64), ''),
 });
 export type PushedOutlet = v.InferOutput<typeof PushedOutlet>;
+
+/** Sent only to a restored server, which takes it if the seal shows that it published this very form. */
+export const PushedTemplate = v.object({
+  id: Id,
+  jobType: v.picklist(JOB_TYPES),
+  version: Count,
+  steps: v.string(),
+  seal: text(100),
+});
 
 /** A reviewer's notes on single fields, by field key. */
 export const FieldNotes = v.record(FieldKey, v.pipe(text(1000), v.trim(), v.nonEmpty()));
@@ -81,6 +95,8 @@ export const PushedDecision = v.pipe(
     decision: v.picklist(['approved', 'returned']),
     remark: v.optional(v.pipe(text(LIMITS.textLength), v.trim()), ''),
     fieldNotes: v.nullish(jsonText(FieldNotes, LIMITS.answerLength), '{}'),
+    /** 1 to move the outlet's pin to the position that the visit captured. */
+    movePin: v.optional(v.picklist([0, 1]), 0),
     decidedAt: Time,
   }),
   v.check((decision) => decision.decision === 'approved' || decision.remark !== '', 'A return needs a remark.'),

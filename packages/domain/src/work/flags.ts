@@ -1,8 +1,9 @@
 import { missedBand } from '../forms/validation.ts';
+import type { GeoTag } from '../forms/values.ts';
 import { normalSerial, readValue } from '../forms/values.ts';
 import { answerByRole, type VisibleForm } from '../forms/visibility.ts';
 import { distanceM, type Point } from '../geo.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS, MINUTE } from '../limits.ts';
 
 /** Something that a reviewer should look at. A flag never blocks a submission. */
 export type Flag =
@@ -12,12 +13,32 @@ export type Flag =
   | { code: 'mocked_location'; fieldKey: string }
   | { code: 'serial_mismatch'; fieldKey: string; expected: string; found: string }
   | { code: 'out_of_band'; fieldKey: string; value: number; min?: number; max?: number }
-  | { code: 'flagged_option'; fieldKey: string; option: string };
+  | { code: 'flagged_option'; fieldKey: string; option: string }
+  | { code: 'wrong_clock'; fieldKey: null; minutes: number }
+  | { code: 'possible_duplicate'; fieldKey: null; outletName: string }
+  | { code: 'reused_photo'; fieldKey: string; mediaId: string; match: PhotoMatch };
+
+/** The earlier photo, on another job, that a photo repeats. */
+export type PhotoMatch = {
+  id: string;
+  remoteKey: string;
+  sizeBytes: number;
+  capturedAt: number;
+  jobId: string;
+  outletName: string;
+};
 
 export type FlagCode = Flag['code'];
 
 /** What the server knows about a visit besides its answers. */
-export type VisitFacts = { outlet: Point | null; destination: Point | null; serial: string | null };
+export type VisitFacts = {
+  outlet: Point | null;
+  destination: Point | null;
+  serial: string | null;
+  clockOffsetMs: number;
+  /** For an outlet added in the field, the name of a known one that it may repeat. */
+  duplicateOf: string | null;
+};
 
 function positionFlags(form: VisibleForm, facts: VisitFacts): Flag[] {
   const inWorkshop = answerByRole(form, 'place') === 'workshop';
@@ -63,5 +84,25 @@ function answerFlags({ fields, answers }: VisibleForm, facts: VisitFacts): Flag[
 }
 
 export function flagsOf(form: VisibleForm, facts: VisitFacts): Flag[] {
-  return [...positionFlags(form, facts), ...answerFlags(form, facts)];
+  const flags = [...positionFlags(form, facts), ...answerFlags(form, facts)];
+  const clockError = Math.abs(facts.clockOffsetMs);
+  if (clockError > LIMITS.clockErrorMs)
+    flags.push({ code: 'wrong_clock', fieldKey: null, minutes: Math.round(clockError / MINUTE) });
+  if (facts.duplicateOf) flags.push({ code: 'possible_duplicate', fieldKey: null, outletName: facts.duplicateOf });
+  return flags;
+}
+
+/** Where the technician stood on arrival. */
+export function arrivalFix(form: VisibleForm): GeoTag | null {
+  const field = form.fields.find(({ kind, role }) => kind === 'gps' && role !== 'destination_gps');
+  return field ? readValue('gps', form.answers[field.key]) : null;
+}
+
+/** The position to which a reviewer may move the outlet's pin: a good fix, when the pin is missing or in doubt. */
+export function offeredPin(form: VisibleForm, pin: Point | null): Point | null {
+  const fix = arrivalFix(form);
+  if (!fix || fix.mocked || fix.accuracyM > LIMITS.pinAccuracyM || answerByRole(form, 'place') === 'workshop')
+    return null;
+  const inDoubt = !pin || distanceM(pin, fix) > LIMITS.offSiteM || answerByRole(form, 'pin_correct') === 'no';
+  return inDoubt ? { lat: fix.lat, lng: fix.lng } : null;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Dialect } from '../open.ts';
 import type { Db } from '../tables.ts';
 import { addIndex, primary, required, unique } from './columns.ts';
@@ -5,8 +6,13 @@ import { addIndex, primary, required, unique } from './columns.ts';
 export async function createAccounts(db: Db, dialect: Dialect): Promise<void> {
   await db.schema.createTable('meta').addColumn('key', 'text', primary).addColumn('value', 'text', required).execute();
 
-  await db.schema.createTable('change_counter').addColumn('value', 'bigint', required).execute();
-  await db.insertInto('change_counter').values({ value: 1 }).execute();
+  await db.schema
+    .createTable('change_counter')
+    .addColumn('value', 'bigint', required)
+    .addColumn('epoch', 'text', required)
+    .addColumn('restored', 'integer', required)
+    .execute();
+  await db.insertInto('change_counter').values({ value: 1, epoch: randomUUID(), restored: 0 }).execute();
 
   await db.schema
     .createTable('users')

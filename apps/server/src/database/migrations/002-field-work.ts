@@ -28,6 +28,8 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('lat', 'double precision')
     .addColumn('lng', 'double precision')
     .addColumn('addressText', 'text', required)
+    .addColumn('visits', 'text', required)
+    .addColumn('duplicateOf', 'text')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('seq', 'bigint', required)
     .execute();
@@ -39,12 +41,18 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('outletId', 'text')
     .addColumn('regionId', 'text')
     .addColumn('serial', 'text')
+    .addColumn('serialKey', 'text')
     .addColumn('model', 'text', required)
+    .addColumn('facts', 'text', required)
+    .addColumn('visits', 'text', required)
+    .addColumn('movedAt', 'bigint', required)
+    .addColumn('visitedAt', 'bigint', required)
     .addColumn('status', 'text', required)
     .addColumn('seq', 'bigint', required)
     .execute();
   await addIndex(db, 'equipment', ['regionId', 'seq']);
   await addIndex(db, 'equipment', ['outletId']);
+  await addIndex(db, 'equipment', ['serialKey']);
 
   await db.schema
     .createTable('form_templates')
@@ -54,7 +62,7 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('steps', 'text', required)
     .addColumn('publishedAt', 'bigint', required)
     .addColumn('seq', 'bigint', required)
-    .addUniqueConstraint('form_templates_version', ['jobType', 'version'])
+
     .execute();
   await addIndex(db, 'form_templates', ['seq']);
 
@@ -87,6 +95,7 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('reviewSeq', 'bigint')
     .addColumn('qcRemark', 'text')
     .addColumn('problem', 'text')
+    .addColumn('effect', 'text')
     .addColumn('formerAssignees', 'text', required)
     .addColumn('flags', 'text', required)
     .addColumn('fieldNotes', 'text', required)
@@ -94,8 +103,8 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('answers', 'text', required)
     .addColumn('returnedAnswers', 'text')
     .execute();
-  await addIndex(db, 'jobs', ['assigneeId', 'seq']);
-  await addIndex(db, 'jobs', ['regionId', 'reviewSeq'], 'reviewSeq');
+  await addIndex(db, 'jobs', ['assigneeId', 'status', 'seq']);
+  await addIndex(db, 'jobs', ['regionId', 'status', 'reviewSeq'], 'reviewSeq');
   await addIndex(db, 'jobs', ['outletId']);
 
   await db.schema
@@ -110,6 +119,7 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('answers', 'text', required)
     .execute();
   await addIndex(db, 'late_work', ['jobId']);
+  await addIndex(db, 'late_work', ['state']);
 
   await db.schema
     .createTable('media_items')
@@ -152,6 +162,7 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('reviewerName', 'text', required)
     .addColumn('decision', 'text', required)
     .addColumn('outcome', 'text', required)
+    .addColumn('movePin', 'integer', required)
     .addColumn('decidedAt', 'bigint', required)
     .addColumn('receivedAt', 'bigint', required)
     .addColumn('remark', 'text', required)

@@ -45,7 +45,7 @@ export const STARTER_FORMS: Record<JobType, Step[]> = {
       field('text', 'contact_phone', 'Contact phone', { input: 'digits', min: 10, max: 10 }),
       count('cases_per_week', 'Cases sold a week', 500, OPTIONAL),
       count('competitor_coolers', "Competitors' coolers", 20),
-      yesNo('pin_correct', 'Is the map pin right?'),
+      yesNo('pin_correct', 'Is the map pin right?', { role: 'pin_correct' }),
     ]),
     step('Space', [
       reading('width_cm', 'Width', 'cm', [0, 1000], [70]),
@@ -116,7 +116,7 @@ export const STARTER_FORMS: Record<JobType, Step[]> = {
       yesNo('branding_ok', 'Is the branding right?'),
     ]),
     step('Handover', [
-      field('text', 'agreement_no', 'Agreement number'),
+      field('text', 'agreement_no', 'Agreement number', { role: 'agreement' }),
       field('photo', 'agreement_photo', 'The agreement', { min: 1, max: 4 }),
       reading('deposit_inr', 'Deposit', '₹', [0, 100_000], undefined, OPTIONAL),
       when({ field: 'deposit_inr', above: 0 }, field('text', 'receipt_no', 'Receipt number')),
@@ -157,8 +157,15 @@ export const STARTER_FORMS: Record<JobType, Step[]> = {
     arrive(),
     identifyStep,
     step('Scope', [
-      choice('change', 'What changes?', ['Branding', 'Header light', 'Shelves', 'Controller', 'Use'], MANY),
-      when(is('change', 'branding'), field('text', 'from_brand', 'Old brand'), field('text', 'to_brand', 'New brand')),
+      choice('change', 'What changes?', ['Branding', 'Header light', 'Shelves', 'Controller', 'Use'], {
+        ...MANY,
+        role: 'configuration',
+      }),
+      when(
+        is('change', 'branding'),
+        field('text', 'from_brand', 'Old brand'),
+        field('text', 'to_brand', 'New brand', { role: 'brand' }),
+      ),
       field('text', 'campaign_code', 'Campaign code', OPTIONAL),
       when(is('change', 'controller', 'use'), reading('setpoint_c', 'Set point', '°C', [-30, 15])),
     ]),
@@ -253,7 +260,7 @@ export const STARTER_FORMS: Record<JobType, Step[]> = {
       when(
         isNot('reason', 'stolen'),
         ...identify('old_'),
-        choice('old_goes_to', 'Where does it go?', ['Workshop', 'Depot', 'Scrap']),
+        choice('old_goes_to', 'Where does it go?', ['Workshop', 'Depot', 'Scrap'], { role: 'disposal' }),
       ),
       when(is('reason', 'stolen'), field('text', 'report_no', 'Police report number', OPTIONAL)),
     ]),

@@ -1,7 +1,7 @@
 import type { Db } from '../tables.ts';
-import { addIndex } from './columns.ts';
+import { addIndex, required } from './columns.ts';
 
-export async function indexOfficeLists(db: Db): Promise<void> {
+export async function prepareOffice(db: Db): Promise<void> {
   await addIndex(db, 'outlets', ['name', 'id']);
   await addIndex(db, 'equipment', ['serial', 'id']);
   await addIndex(db, 'jobs', ['equipmentId'], 'equipmentId');
@@ -9,4 +9,14 @@ export async function indexOfficeLists(db: Db): Promise<void> {
   await addIndex(db, 'jobs', ['scheduledDate', 'id']);
   for (const column of ['status', 'assigneeId', 'regionId', 'jobType'])
     await addIndex(db, 'jobs', [column, 'scheduledDate', 'id']);
+
+  await db.schema
+    .createTable('tallies')
+    .addColumn('regionId', 'text', required)
+    .addColumn('subject', 'text', required)
+    .addColumn('status', 'text', required)
+    .addColumn('period', 'text', required)
+    .addColumn('count', 'integer', required)
+    .addPrimaryKeyConstraint('tallies_key', ['status', 'period', 'regionId', 'subject'])
+    .execute();
 }

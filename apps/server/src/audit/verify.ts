@@ -1,0 +1,120 @@
+import type { AuditRow, Db } from '../database/tables.ts';
+import type { AuditedFile } from '../files/media-rows.ts';
+import { findMedia } from '../files/media-rows.ts';
+import { listStoredFiles, readChecked } from '../files/stored-files.ts';
+import { findJob } from '../jobs/job-rows.ts';
+import { findMaterials } from '../materials/material-rows.ts';
+import { findOutlet } from '../outlets/outlets.ts';
+import type { Services } from '../services.ts';
+import { hashEntry } from './audit-log.ts';
+import { differencesOf } from './differences.ts';
+
+export type Verification = { entries: number; files: number; faults: string[] };
+
+/** Whether the records that people are paid on still say what the chain says of them. */
+async function* compareWithRecords(
+  db: Db,
+  { action, targetId, actorId, detail: text }: AuditRow,
+): AsyncGenerator<string> {
+  const [kind, event] = action.split('.');
+  if ((kind !== 'job' && kind !== 'material') || !['queued', 'approved', 'returned'].includes(event ?? '')) return;
+  const detail = JSON.parse(text);
+  const name = `${kind === 'job' ? 'Job' : 'Material submission'} ${targetId}`;
+  const work = await (kind === 'job' ? findJob(db, targetId) : findMaterials(db, targetId));
+  if (!work) return yield `${name} is missing.`;
+  if (event !== 'queued') {
+    const row = await db.selectFrom('qc_decisions').selectAll().where('id', '=', detail.decisionId).executeTakeFirst();
+    if (row?.decision !== event || row?.remark !== detail.remark || row?.reviewerId !== actorId)
+      yield `${name}: the decision on round ${detail.round} is missing or has been changed.`;
+    if (work.round === detail.round && work.status !== event && work.status !== 'cancelled')
+      yield `${name} was ${event}, but is now ${work.status}.`;
+    return;
+  }
+  const files: AuditedFile[] = detail.files;
+  const rows = await findMedia(
+    db,
+    files.map(({ id }) => id),
+  );
+  for (const file of files) {
+    const row = rows.find(({ id }) => id === file.id);
+    if (!row?.storedAt || differencesOf(row, file))
+      yield `The record of file ${file.remoteKey} is missing or has been changed.`;
+  }
+  if (work.round !== detail.round) return;
+  const same =
+    'answers' in work
+      ? work.answers === JSON.stringify(detail.answers) && work.assigneeId === actorId
+      : work.lines === JSON.stringify(detail.lines) && work.note === detail.note && work.submitterId === actorId;
+  if (!same) yield `${name}: the answers or author of round ${detail.round} have been changed.`;
+}
+
+async function verifyChain(db: Db, chain: string, found: Verification): Promise<void> {
+  const outlet = await findOutlet(db, chain);
+  const name = outlet ? `Outlet ${outlet.code}` : `Chain ${chain}`;
+  const head = await db.selectFrom('audit_chains').selectAll().where('chain', '=', chain).executeTakeFirst();
+  let last = { position: 0, hash: '' };
+  for (;;) {
+    const entries = await db
+      .selectFrom('audit_log')
+      .selectAll()
+      .where('chain', '=', chain)
+      .where('position', '>', last.position)
+      .orderBy('position')
+      .limit(1000)
+      .execute();
+    if (entries.length === 0) break;
+    for (const entry of entries) {
+      if (entry.position !== last.position + 1)
+        found.faults.push(`${name}: entries ${last.position + 1} to ${entry.position - 1} are missing.`);
+      else if (hashEntry(last.hash, entry) !== entry.hash)
+        found.faults.push(`${name}: entry ${entry.position} (${entry.action} ${entry.targetId}) has been changed.`);
+      else found.faults.push(...(await Array.fromAsync(compareWithRecords(db, entry))));
+      found.entries += 1;
+      last = entry;
+    }
+  }
+  if (!head) found.faults.push(`${name}: the head of its chain is missing.`);
+  else if (head.length > last.position)
+    found.faults.push(`${name}: entries ${last.position + 1} to ${head.length} are missing.`);
+  else if (head.hash !== last.hash) found.faults.push(`${name}: its last entry is not the one that its head names.`);
+}
+
+/** Checks every audit chain, the records that the chains cover, and every stored file. */
+export async function verifyRecords({
+  db,
+  dialect,
+  files,
+}: Pick<Services, 'db' | 'dialect' | 'files'>): Promise<Verification> {
+  const found: Verification = { entries: 0, files: 0, faults: [] };
+  await dialect.snapshot(db, async (snapshot) => {
+    const chains = await snapshot
+      .selectFrom('audit_chains')
+      .select('chain')
+      .union(snapshot.selectFrom('audit_log').select('chain'))
+      .union(snapshot.selectFrom('outlets').select('id as chain'))
+      .execute();
+    for (const { chain } of chains) await verifyChain(snapshot, chain, found);
+    const unproven = await snapshot
+      .selectFrom('jobs')
+      .select('id')
+      .where('status', '=', 'approved')
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('audit_log')
+              .select('hash')
+              .whereRef('targetId', '=', 'jobs.id')
+              .where('action', '=', 'job.approved'),
+          ),
+        ),
+      )
+      .execute();
+    for (const { id } of unproven) found.faults.push(`Job ${id} is approved, but no chain holds its approval.`);
+  });
+  for await (const file of listStoredFiles(db)) {
+    const read = await readChecked(files, file);
+    if (typeof read === 'string') found.faults.push(read);
+    found.files += 1;
+  }
+  return found;
+}

@@ -1,0 +1,70 @@
+import { DAY, MINUTE } from '@field-service/domain';
+import { createDueJobs } from './lifecycle/contracts.ts';
+import { checkNextPhotos } from './qc/reused-photos.ts';
+import type { Services } from './services.ts';
+
+/** An upload that has not moved for this long starts again from its first byte. */
+const KEEP_PARTS_MS = 30 * DAY;
+
+export type Background = {
+  /** Does all that is due now. */
+  run(): Promise<void>;
+  stop(): Promise<void>;
+};
+
+/** Scheduled work. Every process does it; each piece is claimed in a write, so it happens once. */
+export function startBackground(services: Services, onError: (error: unknown) => void): Background {
+  let stopped = false;
+
+  /** One run at a time, and one more if asked meanwhile. */
+  function inTurn(work: () => Promise<void>): () => Promise<void> {
+    let current = Promise.resolve();
+    let queued = false;
+    return () => {
+      if (queued) return current;
+      queued = true;
+      current = current.then(() => {
+        queued = false;
+        return stopped ? undefined : work().catch(onError);
+      });
+      return current;
+    };
+  }
+
+  const checkPhotos = inTurn(async () => {
+    while (!stopped && (await checkNextPhotos(services)));
+  });
+  const keepHouse = inTurn(async () => {
+    await createDueJobs(services);
+    await services.write(({ db, now }) =>
+      db
+        .deleteFrom('upload_parts')
+        .where(
+          'mediaId',
+          'in',
+          db
+            .selectFrom('upload_parts')
+            .select('mediaId')
+            .groupBy('mediaId')
+            .having(({ fn }) => fn.max('receivedAt'), '<', now - KEEP_PARTS_MS),
+        )
+        .execute(),
+    );
+  });
+  const run = async (): Promise<void> => void (await Promise.all([checkPhotos(), keepHouse()]));
+
+  const unsubscribe = services.bus.subscribe((notices) => {
+    if (notices.some(({ topic }) => topic === 'photos')) void checkPhotos();
+  });
+  const timer = setInterval(run, 10 * MINUTE);
+  void run();
+  return {
+    run,
+    async stop() {
+      stopped = true;
+      clearInterval(timer);
+      unsubscribe();
+      await run();
+    },
+  };
+}

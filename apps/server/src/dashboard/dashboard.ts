@@ -1,0 +1,96 @@
+// Counts come from tallies that each write keeps up, so this costs the same however many jobs there are.
+
+import type { JobType, Status } from '@field-service/domain';
+import { DAY, Dashboard, DashboardQuery, STATUSES, UserFilter } from '@field-service/domain';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import { todayOf } from '../calendar.ts';
+import { route } from '../http/route.ts';
+import { NOT_HANDED_IN } from '../jobs/job-list.ts';
+import type { Services } from '../services.ts';
+import { queryUsers } from '../users/user-list.ts';
+
+const OLDEST_DAYS = 7;
+
+async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> {
+  const waiting = await db
+    .selectFrom('jobs')
+    .select('queuedAt')
+    .where('status', '=', 'submitted')
+    .whereRef('frozenRound', '=', 'round')
+    .execute();
+  const byDays = Map.groupBy(waiting, ({ queuedAt }) =>
+    Math.min(OLDEST_DAYS, Math.floor((now() - (queuedAt ?? 0)) / DAY)),
+  );
+  return Array.from({ length: OLDEST_DAYS + 1 }, (_, days) => ({ days, count: byDays.get(days)?.length ?? 0 }));
+}
+
+async function getDashboard(services: Services, month: string | undefined): Promise<Dashboard> {
+  const { db, now } = services;
+  const all = db.selectFrom('tallies').where('count', '>', 0);
+  const tallies = month ? all.where('period', 'like', `${month}%`) : all;
+  const total = db.fn.sum<number>('count').as('count');
+  const sumOf = (status: string) => sql<number>`sum(case when status = ${status} then count else 0 end)`;
+  const months = await all
+    .select(sql<string>`substr(period, 1, 7)`.as('month'))
+    .distinct()
+    .orderBy('month', 'desc')
+    .execute();
+  const staff = await queryUsers(db, v.parse(UserFilter, { active: 'yes' }))
+    .where('role', '!=', 'ops')
+    .execute();
+  const countOf = async (table: 'late_work' | 'effects', state: 'open' | 'held'): Promise<number> =>
+    (
+      await db
+        .selectFrom(table)
+        .select(sql<number>`count(distinct "jobId")`.as('count'))
+        .where('state', '=', state)
+        .executeTakeFirstOrThrow()
+    ).count;
+  return {
+    months: months.map((row) => row.month),
+    progress: await tallies
+      .select(['regionId', 'subject as jobType', 'status', total])
+      .where('status', 'in', STATUSES)
+      .groupBy(['regionId', 'subject', 'status'])
+      .$narrowType<{ jobType: JobType; status: Status }>()
+      .execute(),
+    overdue: await tallies
+      .select(['regionId', total])
+      .where('status', 'in', NOT_HANDED_IN)
+      .where('period', '<', todayOf(services))
+      .groupBy('regionId')
+      .execute(),
+    backlog: await getBacklog(services),
+    firstTime: await tallies
+      .innerJoin('users', 'users.id', 'subject')
+      .select([
+        'users.id',
+        'users.name',
+        sumOf('first_approved').as('approved'),
+        sumOf('first_returned').as('returned'),
+      ])
+      .where('status', 'in', ['first_approved', 'first_returned'])
+      .groupBy(['users.id', 'users.name'])
+      .orderBy('users.name')
+      .execute(),
+    silent: staff
+      .filter(({ lastSeenAt }) => now() - (lastSeenAt ?? 0) > DAY)
+      .map(({ id, name, lastSeenAt }) => ({ id, name, lastSeenAt })),
+    lateWork: await countOf('late_work', 'open'),
+    heldEffects: await countOf('effects', 'held'),
+  };
+}
+
+export function dashboardRoutes(app: FastifyInstance, services: Services): void {
+  route(app, {
+    method: 'GET',
+    url: '/api/dashboard',
+    summary: 'Progress, overdue work, the QC backlog and silent phones; `month` narrows by scheduled date',
+    access: ['ops'],
+    query: DashboardQuery,
+    reply: Dashboard,
+    handle: ({ query }) => getDashboard(services, query.month),
+  });
+}

@@ -1,0 +1,104 @@
+import type { FieldDef, Flag, JobFilter } from '@field-service/domain';
+import { answerText, mediaIdsOf, readValue, visibleForm } from '@field-service/domain';
+import { sql } from 'kysely';
+import { localTime, todayOf } from '../calendar.ts';
+import { readBatches } from '../database/lists.ts';
+import type { Db } from '../database/tables.ts';
+import { queryJobs } from '../jobs/job-list.ts';
+import { getOutletNames } from '../jobs/job-record.ts';
+import { readStoredAnswers, valuesOf } from '../jobs/stored-answers.ts';
+import type { Services } from '../services.ts';
+import { getSteps } from '../templates/templates.ts';
+import type { Batches, Cell } from './spreadsheets.ts';
+
+const HEADINGS = [
+  'Job',
+  'Outlet',
+  'Outlet code',
+  'Region',
+  'Job type',
+  'Date',
+  'Technician',
+  'Technician email',
+  'Serial',
+  'Status',
+  'Round',
+  'Form version',
+  'Submitted',
+  'Decided',
+  'QC remark',
+  'Flags',
+  'Equipment change',
+];
+
+/** Files are counted; they are in the job's report. */
+function cellOf(field: FieldDef, value: unknown, outletNames: Record<string, string>): Cell {
+  if (value === null) return null;
+  if (field.kind === 'number') return readValue('number', value);
+  if (field.kind === 'checkbox') return value === true ? 'Yes' : 'No';
+  if (field.kind === 'outlet') return outletNames[String(value)] ?? null;
+  return answerText(field, value, 'en') ?? (mediaIdsOf(field, value).length || null);
+}
+
+/** A column for each field key of the forms that these jobs use, headed as its newest version words it. */
+async function getAnswerColumns(db: Db, jobs: ReturnType<typeof queryJobs>): Promise<Map<string, string>> {
+  const columns = new Map<string, string>();
+  for (const { id } of await db
+    .selectFrom('form_templates')
+    .select('id')
+    .where('id', 'in', jobs.clearSelect().clearOrderBy().select('templateId'))
+    .orderBy('jobType')
+    .orderBy('version')
+    .execute()) {
+    for (const { key, label, unit } of (await getSteps(db, id)).flatMap((step) => step.fields))
+      columns.set(key, `${label.en}${unit ? `, ${unit}` : ''} [${key}]`);
+  }
+  return columns;
+}
+
+export async function* exportJobs(services: Services, filter: JobFilter): Batches {
+  const { db, settings } = services;
+  const jobs = queryJobs(db, filter, todayOf(services));
+  const columns = await getAnswerColumns(db, jobs);
+  const keys = [...columns.keys()];
+  const when = (time: number | null): Cell => (time === null ? null : localTime(time, settings.TIME_ZONE));
+  yield [[...HEADINGS, ...columns.values()]];
+
+  const whole = jobs
+    .select(['templateId', 'round', 'submittedAt', 'decidedAt', 'qcRemark', 'flags', 'effect', 'answers'])
+    .select(({ selectFrom }) => [
+      selectFrom('users').select('email').whereRef('users.id', '=', 'jobs.assigneeId').as('email'),
+      selectFrom('equipment').select('serial').whereRef('equipment.id', '=', 'jobs.equipmentId').as('serial'),
+    ]);
+  for await (const batch of readBatches(whole, { key: sql.ref('scheduledDate'), order: filter.order })) {
+    const rows: Cell[][] = [];
+    for (const job of batch) {
+      const steps = await getSteps(db, job.templateId);
+      const { fields, answers } = visibleForm(steps, valuesOf(readStoredAnswers(job)));
+      const outletNames = await getOutletNames(db, steps, [answers]);
+      const cells = new Map(fields.map((field) => [field.key, cellOf(field, answers[field.key], outletNames)]));
+      const flags = [...new Set((JSON.parse(job.flags) as Flag[]).map(({ code }) => code))].join('; ');
+      rows.push([
+        job.id,
+        job.outletName,
+        job.outletCode,
+        job.regionName,
+        job.jobType,
+        job.scheduledDate,
+        job.assigneeName,
+        job.email,
+        job.serial,
+        job.status,
+        job.round,
+        job.templateVersion,
+        when(job.submittedAt),
+        when(job.decidedAt),
+        job.qcRemark,
+        flags || null,
+        JSON.parse(job.effect ?? '{}').state ?? null,
+        ...keys.map((key) => cells.get(key) ?? null),
+      ]);
+    }
+    yield rows;
+  }
+}

@@ -1,0 +1,83 @@
+// Both formats are written as the rows come, so that memory stays flat.
+
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
+import { ZipFile } from 'yazl';
+
+export type Cell = string | number | null;
+/** Rows in batches; the first row holds the headings. */
+export type Batches = AsyncIterable<Cell[][]>;
+
+/** A spreadsheet would run such text as a formula. Numbers are not text, so a negative one stays a number. */
+const asPlainText = (text: string): string => (/^[\s]*[=+\-@＝＋－＠]|^[\t\r]/.test(text) ? `'${text}` : text);
+
+async function* toCsv(batches: Batches): AsyncGenerator<string> {
+  // Without the mark, Excel reads the file in a Western code page.
+  yield '\ufeff';
+  // Where a semicolon parts columns, an unquoted one could start a new cell with a formula.
+  for await (const rows of batches)
+    yield stringify(rows, { cast: { string: asPlainText }, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ });
+}
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const link = (type: string, target: string): string =>
+  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="r1" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/></Relationships>`;
+
+/** The least that makes a workbook of one sheet. */
+const WORKBOOK = {
+  '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Override PartName="/xl/workbook.xml" ContentType="${TYPES}.sheet.main+xml"/><Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPES}.worksheet+xml"/></Types>`,
+  '_rels/.rels': link('officeDocument', 'xl/workbook.xml'),
+  'xl/workbook.xml': `<workbook xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets><sheet name="Export" sheetId="1" r:id="r1"/></sheets></workbook>`,
+  'xl/_rels/workbook.xml.rels': link('worksheet', 'worksheets/sheet1.xml'),
+};
+
+const columnName = (index: number): string =>
+  (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+/** The format spells a character that XML forbids as `_x0000_`, so text of that shape is escaped too. */
+const escapeText = (text: string): string =>
+  text
+    .replace(
+      /_(?=x[\da-f]{4}_)|[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/giu,
+      (character) => `_x${character.charCodeAt(0).toString(16).padStart(4, '0')}_`,
+    )
+    .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+
+function cellXml(cell: Cell, name: string): string {
+  if (cell === null) return '';
+  return typeof cell === 'number'
+    ? `<c r="${name}"><v>${cell}</v></c>`
+    : `<c r="${name}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
+}
+
+async function* sheetXml(batches: Batches): AsyncGenerator<string> {
+  yield `<worksheet xmlns="${SCHEMAS}/spreadsheetml/2006/main"><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" state="frozen"/></sheetView></sheetViews><sheetFormatPr defaultColWidth="20" defaultRowHeight="15"/><sheetData>`;
+  let number = 0;
+  for await (const rows of batches)
+    yield rows
+      .map(
+        (cells) =>
+          `<row r="${++number}">${cells.map((cell, index) => cellXml(cell, columnName(index) + number)).join('')}</row>`,
+      )
+      .join('');
+  yield '</sheetData></worksheet>';
+}
+
+function toXlsx(batches: Batches): Readable {
+  const zip = new ZipFile();
+  for (const [name, xml] of Object.entries(WORKBOOK)) zip.addBuffer(Buffer.from(xml), name);
+  const output = zip.outputStream as Readable;
+  const sheet = Readable.from(sheetXml(batches), { objectMode: false }).on('error', (error) => output.destroy(error));
+  zip.addReadStream(sheet, 'xl/worksheets/sheet1.xml', { compressionLevel: 3 });
+  zip.end();
+  return output.on('close', () => sheet.destroy());
+}
+
+export const FORMATS = {
+  csv: {
+    mime: 'text/csv; charset=utf-8',
+    write: (batches: Batches): Readable => Readable.from(toCsv(batches), { objectMode: false }),
+  },
+  xlsx: { mime: `${TYPES}.sheet`, write: toXlsx },
+};

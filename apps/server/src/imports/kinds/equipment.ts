@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { Equipment, EquipmentStatus } from '@field-service/domain';
+import { EQUIPMENT_STATUSES, normalSerial, text } from '@field-service/domain';
+import * as v from 'valibot';
+import { createEquipment, serialKeyOf, updateEquipment } from '../../outlets/equipment.ts';
+import { parseOrRefuse } from '../../refusal.ts';
+import { isBlank, readCode, readKeyword } from '../cells.ts';
+import type { Importer } from '../importer.ts';
+import { findOutletsByCode, planRecord } from '../importer.ts';
+
+type Item = { serial: string; model: string; outletCode: string; status: EquipmentStatus | null };
+type Stored = Equipment & { outletCode: string | null };
+
+const toEquipment = ({ outletCode, ...unit }: Stored): Equipment => unit;
+
+export const equipmentImporter: Importer<'equipment', Item, Stored> = {
+  read: ({ serial, model, outlet, status }) => ({
+    serial: parseOrRefuse(
+      v.pipe(text(100), v.regex(/[\p{L}\p{N}]/u, 'must not be empty')),
+      readCode(serial, 'serial'),
+      'serial',
+    ),
+    model: parseOrRefuse(text(200), model, 'model'),
+    outletCode: isBlank(outlet) ? '' : outlet,
+    status: status ? readKeyword(status, 'status', EQUIPMENT_STATUSES) : null,
+  }),
+  keyOf: (item) => normalSerial(item.serial),
+  async planner(db, items) {
+    const outletOf = await findOutletsByCode(
+      db,
+      items.map(({ outletCode }) => outletCode),
+    );
+    const rows = await db
+      .selectFrom('equipment')
+      .leftJoin('outlets', 'outlets.id', 'outletId')
+      .select(['equipment.id', 'outletId', 'serial', 'model', 'status', 'code as outletCode'])
+      .where(
+        'serialKey',
+        'in',
+        items.map(({ serial }) => normalSerial(serial)),
+      )
+      .execute();
+    const bySerial = new Map(rows.map((row) => [serialKeyOf(row.serial), row]));
+    return ({ serial, model, outletCode, status }) => {
+      const before = bySerial.get(normalSerial(serial));
+      const place = outletCode
+        ? { outletId: outletOf(outletCode).id, outletCode }
+        : { outletId: before?.outletId ?? null, outletCode: before?.outletCode ?? null };
+      const unit: Stored = {
+        ...place,
+        id: before?.id ?? randomUUID(),
+        serial: before?.serial ?? serial,
+        model: model || (before?.model ?? ''),
+        status:
+          status ?? (before?.outletId === place.outletId ? before.status : place.outletId ? 'in_service' : 'removed'),
+      };
+      return planRecord<Stored>(serial, before, unit, (shown) => ({
+        serial: shown.serial,
+        model: shown.model,
+        outlet: shown.outletCode,
+        status: shown.status,
+      }));
+    };
+  },
+  create: (tx, actorId, units) => createEquipment(tx, actorId, units.map(toEquipment)),
+  update: (tx, actorId, units) => updateEquipment(tx, actorId, units.map(toEquipment)),
+};

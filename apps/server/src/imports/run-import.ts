@@ -1,0 +1,167 @@
+import { setImmediate } from 'node:timers/promises';
+import type { ImportKind, ImportOptions, ImportOutcome } from '@field-service/domain';
+import { IMPORT_FIELDS, plainName } from '@field-service/domain';
+import { chunksOf } from '../database/chunks.ts';
+import type { Db } from '../database/tables.ts';
+import { ensureRegion } from '../outlets/regions.ts';
+import { Refusal } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { badRow, provenDateOrder } from './cells.ts';
+import { matchColumns, squash, wantedHeadings } from './columns.ts';
+import type { Importer, RegionIds } from './importer.ts';
+import { equipmentImporter } from './kinds/equipment.ts';
+import { jobImporter } from './kinds/jobs.ts';
+import { outletImporter } from './kinds/outlets.ts';
+import { userImporter } from './kinds/users.ts';
+import type { Sheet } from './sheets.ts';
+import { readSheet } from './sheets.ts';
+
+const IMPORTERS = { outlets: outletImporter, users: userImporter, equipment: equipmentImporter, jobs: jobImporter };
+const PREVIEW_ROWS = 200;
+
+type AnyImporter = Importer<ImportKind, object, object>;
+type Read = { row: number; item: object };
+
+async function getRegionIds(db: Db): Promise<RegionIds> {
+  const regions = await db.selectFrom('regions').select(['id', 'name']).execute();
+  const ids = new Map(regions.map(({ id, name }) => [plainName(name), id]));
+  return (name) => ids.get(plainName(name)) ?? name;
+}
+
+/** Does one row's work, and notes a refusal against that row. */
+function forRow(outcome: ImportOutcome, row: number, work: () => void): void {
+  try {
+    work();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    outcome.errors.push({ row, message: error.message });
+    outcome.needsDateOrder ||= error.code === 'date_order';
+  }
+}
+
+async function readRows(
+  kind: ImportKind,
+  sheet: Sheet,
+  places: Map<string, number>,
+  options: ImportOptions,
+  outcome: ImportOutcome,
+): Promise<Read[]> {
+  const importer = IMPORTERS[kind] as AnyImporter;
+  const cellOf = (cells: string[], field: string): string => cells[places.get(field) ?? -1] ?? '';
+  const dateOrder = options.dateOrder ?? provenDateOrder(sheet.rows.map(({ cells }) => cellOf(cells, 'date')));
+  const fields = Object.keys(IMPORT_FIELDS[kind]);
+  const byKey = new Map<string, Read>();
+  for (const chunk of chunksOf(sheet.rows)) {
+    await setImmediate();
+    for (const { number: row, cells } of chunk) {
+      forRow(outcome, row, () => {
+        if (cells.slice(sheet.heading.cells.length).some(Boolean))
+          throw badRow(
+            'This row has more cells than there are headings. Put quotation marks around a cell that holds a comma.',
+          );
+        const item = importer.read(
+          Object.fromEntries(fields.map((field) => [field, cellOf(cells, field)])) as never,
+          dateOrder,
+        );
+        const key = importer.keyOf(item);
+        const first = byKey.get(key);
+        if (!first) byKey.set(key, { row, item });
+        else if (JSON.stringify(first.item).toLowerCase() === JSON.stringify(item).toLowerCase())
+          outcome.unchanged += 1;
+        else throw badRow(`Row ${first.row} names the same record, with other values.`);
+      });
+    }
+  }
+  return [...byKey.values()];
+}
+
+/** Plans every row against what is stored, changing nothing, and returns the rows that would change something. */
+async function preview(db: Db, importer: AnyImporter, rows: Read[], outcome: ImportOutcome): Promise<Read[]> {
+  const regionId = await getRegionIds(db);
+  const newRegions = new Map<string, string>();
+  const changing: Read[] = [];
+  for (const chunk of chunksOf(rows)) {
+    await setImmediate();
+    const planRow = await importer.planner(
+      db,
+      chunk.map(({ item }) => item),
+      regionId,
+    );
+    for (const read of chunk) {
+      forRow(outcome, read.row, () => {
+        const plan = planRow(read.item);
+        const count = outcome[
+          ({ create: 'created', update: 'updated', unchanged: 'unchanged' } as const)[plan.action]
+        ]++;
+        if (plan.action === 'unchanged') return;
+        changing.push(read);
+        if (count < PREVIEW_ROWS)
+          outcome.preview.push({ row: read.row, action: plan.action, name: plan.name, detail: plan.detail });
+        for (const name of plan.regions ?? [])
+          if (regionId(name) === name && !newRegions.has(plainName(name))) newRegions.set(plainName(name), name);
+      });
+    }
+  }
+  outcome.newRegions = [...newRegions.values()];
+  return changing;
+}
+
+/** In many short writes, so that phones sync in between. Each plans afresh, so a repeat finishes a cut-off import. */
+async function apply(
+  { write }: Services,
+  actorId: string | null,
+  importer: AnyImporter,
+  rows: Read[],
+  newRegions: string[],
+): Promise<void> {
+  for (const name of newRegions) await write((tx) => ensureRegion(tx, actorId, name));
+  for (const chunk of chunksOf(rows)) {
+    await write(async (tx) => {
+      const items = chunk.map(({ item }) => item);
+      const plans = items.map(await importer.planner(tx.db, items, await getRegionIds(tx.db)));
+      for (const action of ['create', 'update'] as const)
+        await importer[action](
+          tx,
+          actorId,
+          plans.flatMap((plan) => (plan.action === action ? plan.record : [])),
+        );
+    });
+  }
+}
+
+/** The one way in for a file, from the page and from the command line. */
+export async function runImport(
+  services: Services,
+  actorId: string | null,
+  kind: ImportKind,
+  bytes: Buffer,
+  options: ImportOptions,
+): Promise<ImportOutcome> {
+  const wanted = [...wantedHeadings(kind, options.map).values()];
+  const sheet = await readSheet(bytes, (cells) => {
+    const headings = new Set(cells.map(squash));
+    return wanted.filter((names) => names.some((name) => headings.has(name))).length;
+  });
+  const { number: row, cells: headings } = sheet.heading;
+  const { places, faults } = matchColumns(kind, options.map, headings);
+  const outcome: ImportOutcome = {
+    created: 0,
+    updated: 0,
+    unchanged: 0,
+    errors: faults.map((message) => ({ row, message })),
+    applied: false,
+    columns: [...new Set(headings.filter(Boolean))],
+    mapping: Object.fromEntries([...places].map(([field, place]) => [field, headings[place] as string])),
+    needsDateOrder: false,
+    newRegions: [],
+    preview: [],
+  };
+  if (faults.length > 0) return outcome;
+
+  const importer = IMPORTERS[kind] as AnyImporter;
+  const changing = await preview(services.db, importer, await readRows(kind, sheet, places, options, outcome), outcome);
+  outcome.errors.sort((one, other) => one.row - other.row);
+  outcome.applied = !options.dryRun && (outcome.errors.length === 0 || options.skipErrors);
+  if (outcome.applied) await apply(services, actorId, importer, changing, outcome.newRegions);
+  return outcome;
+}

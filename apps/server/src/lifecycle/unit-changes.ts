@@ -1,0 +1,68 @@
+import type { PastVisit, Unit } from '@field-service/domain';
+import { audit } from '../audit/audit-log.ts';
+import type { EquipmentRow } from '../database/tables.ts';
+import type { Tx } from '../database/writer.ts';
+import { cancelJob, reassignJob } from '../jobs/assignment.ts';
+import { saveJob } from '../jobs/job-rows.ts';
+import { createEquipment, findUnit, saveUnit, withRegions } from '../outlets/equipment.ts';
+import { findOutlet } from '../outlets/outlets.ts';
+import { findTechnicians } from '../users/users.ts';
+import { pickTechnician } from './contracts.ts';
+
+const VISITS_KEPT = 5;
+
+/** Adds a visit to the list that phones show, or with `visit` null takes the job's out of it. */
+export function withVisit(visits: string, jobId: string, visit: PastVisit | null): string {
+  const others = (JSON.parse(visits) as PastVisit[]).filter((past) => past.jobId !== jobId);
+  return JSON.stringify(
+    [...others, ...(visit ? [visit] : [])].sort((one, other) => other.at - one.at).slice(0, VISITS_KEPT),
+  );
+}
+
+export async function storeUnit(
+  tx: Tx,
+  actorId: string,
+  unit: Unit,
+  jobId: string,
+  visit: PastVisit | null,
+): Promise<void> {
+  const { facts, movedAt, visitedAt, ...equipment } = unit;
+  if (!(await findUnit(tx.db, unit.id))) await createEquipment(tx, actorId, [equipment]);
+  const before = (await findUnit(tx.db, unit.id)) as EquipmentRow;
+  const [placed] = await withRegions(tx.db, [equipment]);
+  await saveUnit(tx, before, {
+    ...placed,
+    facts: JSON.stringify(facts),
+    movedAt,
+    visitedAt,
+    visits: withVisit(before.visits, jobId, visit),
+  });
+}
+
+/**
+ * Sends the planned maintenance of one unit to where `to` now stands, or cancels it if that is nowhere.
+ * Jobs that someone has begun stay where the work was done.
+ */
+export async function redirectMaintenance(tx: Tx, actorId: string, unitId: string, to: Unit): Promise<void> {
+  const outlet = to.outletId ? await findOutlet(tx.db, to.outletId) : undefined;
+  const jobs = await tx.db.selectFrom('jobs').selectAll().where('equipmentId', '=', unitId).execute();
+  for (const job of jobs.filter(({ jobType, status }) => jobType === 'amc' && status === 'assigned')) {
+    if (!outlet) {
+      await cancelJob(tx, actorId, job);
+    } else if (job.outletId !== outlet.id || unitId !== to.id) {
+      const detail = {
+        from: { outletId: job.outletId, equipmentId: unitId },
+        to: { outletId: outlet.id, equipmentId: to.id },
+      };
+      await audit(tx, [{ outletId: outlet.id, actorId, action: 'job.moved', targetId: job.id, detail }]);
+      const moved = await saveJob(tx, job, { ...job, ...detail.to, regionId: outlet.regionId, updatedAt: tx.now });
+      if (job.regionId === outlet.regionId) continue;
+      await reassignJob(
+        tx,
+        actorId,
+        moved,
+        pickTechnician(await findTechnicians(tx.db), job.assigneeId, outlet.regionId),
+      );
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { ById, checkTemplate, ListedTemplate, Steps, TemplateDraft } from '@field-service/domain';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { route } from '../http/route.ts';
+import { Refusal } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { getLatestTemplate, getSteps, publishTemplate } from './templates.ts';
+
+export function templateRoutes(app: FastifyInstance, { db, write }: Services): void {
+  const versions = db.selectFrom('form_templates').select(['id', 'jobType', 'version', 'publishedAt']);
+
+  route(app, {
+    method: 'GET',
+    url: '/api/templates',
+    summary: 'Every published version of every form, newest first',
+    access: ['ops'],
+    reply: v.array(ListedTemplate),
+    handle: () => versions.orderBy('version', 'desc').orderBy('seq').execute(),
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/api/templates/:id',
+    summary: 'One version of a form',
+    access: ['ops'],
+    params: ById,
+    reply: v.object({ ...ListedTemplate.entries, steps: Steps }),
+    async handle({ params }) {
+      const template = await versions.where('id', '=', params.id).executeTakeFirst();
+      if (!template) throw new Refusal(404, 'not_found', 'There is no such form.');
+      return { ...template, steps: await getSteps(db, template.id) };
+    },
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/api/templates',
+    summary: 'Publish a new version of a form; jobs that exist keep theirs',
+    access: ['ops'],
+    body: TemplateDraft,
+    reply: ById,
+    async handle({ user, body: { jobType, basedOn, steps } }) {
+      const [fault] = checkTemplate(jobType, steps);
+      if (fault) throw new Refusal(400, 'invalid', `${fault.where}. ${fault.message}`);
+      const checked = v.parse(Steps, steps);
+      return write(async (tx) => {
+        const latest = await getLatestTemplate(tx.db, jobType);
+        if (latest && JSON.stringify(await getSteps(tx.db, latest.id)) === JSON.stringify(checked))
+          return { id: latest.id };
+        if (latest && latest.version !== basedOn)
+          throw new Refusal(
+            409,
+            'newer_version',
+            `Version ${latest.version} was published while you were editing. Export your draft, discard it, and make your changes to that version.`,
+          );
+        return { id: (await publishTemplate(tx, user.id, jobType, checked)).id };
+      });
+    },
+  });
+}
