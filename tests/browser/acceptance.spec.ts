@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
+import hindi from '../../apps/mobile/src/locales/hi/common.json' with { type: 'json' };
+import hindiJobs from '../../apps/mobile/src/locales/hi/jobs.json' with { type: 'json' };
 import { test } from './support/devices.ts';
 import { fillForm, startJob, submitForm } from './support/form.ts';
+import { sessionOf } from './support/work.ts';
 
 test('check 1: a draft resumes in airplane mode', async ({ signIn }) => {
   const tech = await signIn('tech');
@@ -40,7 +43,7 @@ test('check 3: an offline submission syncs on reconnect', async ({ signIn }) => 
   await supervisor.page.mouse.move(180, 400);
   await expect(async () => {
     await supervisor.page.mouse.wheel(0, 2000);
-    await expect(supervisor.button(/City Chemist/)).toBeVisible({ timeout: 1000 });
+    await expect(supervisor.button(/City Chemist.*AMC/)).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 20_000 });
 });
 
@@ -103,4 +106,76 @@ test('check 11: a denied camera is explained', async ({ signIn }) => {
   await expect(tech.text('The camera is not allowed')).toBeVisible();
   await tech.text('Open settings').click();
   await expect(tech.text(/tap the icon beside the address/)).toBeVisible();
+});
+
+test('check 8: an offline voice clip is queued, sent and played', async ({ signIn, server }) => {
+  const tech = await signIn('tech');
+  await tech.tap(/Sunrise Provisions/);
+  await tech.setOffline(true);
+  await tech.tap('Message about this job');
+  await tech.button('Hold to record').hover();
+  await tech.page.mouse.down();
+  await expect(tech.text('0:10')).toBeVisible();
+  await tech.page.mouse.up();
+  await expect(tech.page.getByTestId('message')).toContainText('Sending');
+  await tech.setOffline(false);
+  await expect(tech.page.getByTestId('message')).toContainText('Sent');
+
+  const ops = await signIn('ops');
+  await ops.tap(/Sunrise Provisions.*Voice clip/);
+  await ops.tap('Play');
+  await expect(ops.text(/^0:0[1-9] \/ 0:1[01]/)).toBeVisible();
+  const clip = await server.services.db
+    .selectFrom('media_items')
+    .selectAll()
+    .where('kind', '=', 'voice')
+    .executeTakeFirstOrThrow();
+  expect(clip).toMatchObject({ mime: 'audio/mpeg', lat: null });
+});
+
+test('check 9: a cached document opens offline', async ({ signIn }) => {
+  const supervisor = await signIn('supervisor');
+  const drawnPage = (name) => supervisor.page.getByRole('img', { name }).locator('canvas');
+  await supervisor.tab('Documents');
+  await supervisor.tap(/Cooler service guide/);
+  await expect(drawnPage('Page 1 of 3')).toBeVisible();
+  await supervisor.tap('Back');
+  await supervisor.setOffline(true);
+  await supervisor.restart();
+  await supervisor.tab('Documents');
+  await expect(supervisor.text(/Available when online/)).toBeVisible();
+  await supervisor.picture('documents');
+  await supervisor.tap(/Cooler service guide.*On this phone/);
+  await supervisor.tap('Next page');
+  await expect(drawnPage('Page 2 of 3')).toBeVisible();
+  await expect
+    .poll(() =>
+      drawnPage('Page 2 of 3').evaluate((canvas) => {
+        const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+        return data.filter((value) => value < 128).length;
+      }),
+    )
+    .toBeGreaterThan(1000);
+  await supervisor.picture('document');
+});
+
+test('check 10: a language switch falls back to English', async ({ signIn, server }) => {
+  const title = { en: 'Arrive', hi: 'पहुँचें' };
+  await server.publish('amc', [
+    { id: 'arrive', title, fields: [{ key: 'note', kind: 'text', label: { en: 'Not translated' }, required: false }] },
+  ]);
+  const session = await sessionOf(server, 'tech');
+  await server.addJob(session, await server.addOutlet({ name: 'Aaa Shop', region: 'Bengaluru' }), {
+    scheduledDate: '2020-01-01',
+  });
+  const tech = await signIn('tech');
+  await tech.tab('Settings');
+  await tech.tap(/English/);
+  await tech.page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await expect(tech.page.getByRole('heading', { name: hindi.tabs.settings })).toBeVisible();
+  await tech.restart();
+  await tech.tap(/Aaa Shop/);
+  await tech.tap(hindiJobs.detail.start);
+  await expect(tech.page.getByRole('heading', { name: title.hi })).toBeVisible();
+  await expect(tech.text('Not translated')).toBeVisible();
 });

@@ -5,19 +5,32 @@ import { seedDemo, startTestServer } from '@field-service/server/testing';
 import { type BrowserContext, test as base, chromium, expect } from '@playwright/test';
 
 /** Chromium at phone size with a profile on disk, so that it can be restarted. */
-async function openDevice(server, launchOptions, { email, permissions = ['camera', 'microphone', 'geolocation'] }) {
+async function openDevice(
+  server,
+  launchOptions,
+  {
+    email,
+    permissions = ['camera', 'microphone', 'geolocation'],
+    viewport = { width: 360, height: 640 },
+    args = [],
+    ...options
+  },
+) {
   const profile = await mkdtemp(join(tmpdir(), 'field-browser-'));
   let offline = false;
   let context: BrowserContext;
   const device = {
     page: null,
+    server,
     async launch() {
       context = await chromium.launchPersistentContext(profile, {
         ...launchOptions,
+        ...options,
+        args: [...launchOptions.args, ...args],
         channel: 'chromium',
         offline,
         permissions,
-        viewport: { width: 360, height: 640 },
+        viewport,
         geolocation: { latitude: 12.976, longitude: 77.59, accuracy: 10 },
       });
       device.page = await context.newPage();
@@ -54,6 +67,8 @@ async function openDevice(server, launchOptions, { email, permissions = ['camera
       await device.tap('Sign in');
       await expect(device.button('Sync now')).toBeVisible();
     },
+    /** Kept with the test's results, for a person to look at. */
+    picture: (name) => device.page.screenshot({ path: base.info().outputPath(`${name}.png`) }),
     tab: (name) => device.page.getByRole('tab', { name }).click(),
     async close() {
       await context.close();
@@ -65,17 +80,21 @@ async function openDevice(server, launchOptions, { email, permissions = ['camera
   return device;
 }
 
-/** `signIn` gives a device on a demo server of this test's own. */
+/** `signIn` gives a device on a demo server of this test's own, whose settings are `environment`. */
 export const test = base.extend({
-  async signIn({ launchOptions }, use) {
-    const server = await startTestServer();
+  environment: [{}, { option: true }],
+  async server({ environment }, use) {
+    const server = await startTestServer(environment);
     await seedDemo(server.services);
+    await use(server);
+    await server.close();
+  },
+  async signIn({ launchOptions, server }, use) {
     const devices = [];
     await use(async (name, options = {}) => {
       devices.push(await openDevice(server, launchOptions, { email: `${name}@example.com`, ...options }));
       return devices.at(-1);
     });
     for (const device of devices) await device.close();
-    await server.close();
   },
 });

@@ -9,6 +9,7 @@ export type Formats = {
   day(date: string): string;
   dateTime(time: number): string;
   number(value: number): string;
+  megabytes(bytes: number): string;
 };
 
 function createFormats(locale: string): Formats {
@@ -27,6 +28,7 @@ function createFormats(locale: string): Formats {
     day: (date) => day.format(new Date(date)),
     dateTime: (time) => dateTime.format(time),
     number: (value) => number.format(value),
+    megabytes: (bytes) => `${number.format(Math.ceil(bytes / 100_000) / 10)} MB`,
   };
 }
 

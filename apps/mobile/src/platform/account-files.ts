@@ -1,10 +1,14 @@
 import type { FileStore } from '@field-service/client';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** An address that an image or audio view can show, until it is released. */
 export type FileUri = { uri: string; release(): void };
 
-export type AccountFiles = FileStore & { uriOf(name: string): Promise<FileUri | null>; wipe(): Promise<void> };
+export type AccountFiles = FileStore & {
+  uriOf(name: string): Promise<FileUri | null>;
+  readPart(name: string, start: number, end: number): Promise<Uint8Array>;
+  wipe(): Promise<void>;
+};
 
 /** In the documents folder, which the system never empties. Its path is asked anew at each start, since an update may move it. */
 export function openAccountFiles(account: string): AccountFiles {
@@ -19,6 +23,15 @@ export function openAccountFiles(account: string): AccountFiles {
     read: async (name) => (await existing(name)?.bytes()) ?? null,
     remove: async (name) => existing(name)?.delete(),
     list: async () => folder.list().map((entry) => entry.name),
+    async readPart(name, start, end) {
+      const handle = new File(folder, name).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return await handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
     async uriOf(name) {
       const file = existing(name);
       return file && { uri: file.uri, release() {} };

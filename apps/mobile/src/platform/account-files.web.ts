@@ -23,6 +23,9 @@ export function openAccountFiles(account: string): AccountFiles {
     },
     remove: (name) => del(name, store),
     list: () => keys<string>(store),
+    async readPart(name, start, end) {
+      return new Uint8Array(await ((await get<Blob>(name, store)) ?? new Blob()).slice(start, end).arrayBuffer());
+    },
     async uriOf(name) {
       const blob = await get<Blob>(name, store);
       if (!blob) return null;

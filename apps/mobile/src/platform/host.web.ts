@@ -1,7 +1,20 @@
 import { Failure } from '@field-service/client';
 import type { HOST as NativeHost } from './host';
 
-export const HOST: typeof NativeHost = { client: 'web', deviceName: 'Browser', serverUrl: location.origin };
+export const HOST: typeof NativeHost = {
+  client: 'web',
+  deviceName: 'Browser',
+  serverUrl: location.origin,
+  mapsKey: (config) => config.mapsKey,
+  isUnmetered() {
+    // Chrome on Android names the link. A browser that does not is taken for a desk's, unless it is worked by touch.
+    const { type, saveData } = (navigator as { connection?: { type?: string; saveData?: boolean } }).connection ?? {};
+    return !saveData && (type ? type === 'wifi' || type === 'ethernet' : matchMedia('(pointer: fine)').matches);
+  },
+  showLanguage(language) {
+    document.documentElement.lang = language;
+  },
+};
 
 /** Lets the page start with no network, and asks the browser not to evict what it stores. */
 export async function prepareHost(): Promise<void> {

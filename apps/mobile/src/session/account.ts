@@ -1,4 +1,5 @@
-import { type Network, openPhone, type Phone, systemClock } from '@field-service/client';
+import type { Socket } from '@field-service/client';
+import { type Network, openPhone, type Phone, type Platform, systemClock } from '@field-service/client';
 import type { Session } from '@field-service/domain';
 import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openAccountDatabase, wipeAccountDatabase } from '../platform/account-database';
@@ -6,6 +7,12 @@ import { type AccountFiles, openAccountFiles } from '../platform/account-files';
 import { claimStorage } from '../platform/host';
 
 export const network: Network = { fetch: (url, init) => fetch(url, init), clock: systemClock };
+
+const services: Pick<Platform, 'openSocket' | 'monitor'> = {
+  openSocket: (url) => new WebSocket(url) as Socket,
+  // Loaded only once there is an event to send, which needs a key.
+  monitor: async (...upload) => (await import('../platform/posthog')).uploadEvents(...upload),
+};
 
 /** One user's storage for one server. */
 export type Account = { serverId: string; phone: Phone; files: AccountFiles; wipe(): Promise<void> };
@@ -25,7 +32,11 @@ export async function openAccount(serverUrl: string, session: Session): Promise<
   const files = openAccountFiles(name);
   const sql = await openAccountDatabase(name);
   try {
-    const phone = await openPhone({ ...network, sql, files, sha256, randomId: randomUUID }, serverUrl, session);
+    const phone = await openPhone(
+      { ...network, ...services, sql, files, sha256, randomId: randomUUID },
+      serverUrl,
+      session,
+    );
     async function wipe(): Promise<void> {
       await wipeAccountDatabase(name);
       await files.wipe();

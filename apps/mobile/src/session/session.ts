@@ -1,5 +1,6 @@
 import { createSignal, endSession, getUnsentCount } from '@field-service/client';
 import type { Session } from '@field-service/domain';
+import { restoreLanguage } from '../locales/language';
 import { HOST, prepareHost } from '../platform/host';
 import { readPreference, writePreference } from '../platform/preferences';
 import { type Account, openAccount } from './account';
@@ -46,11 +47,21 @@ async function close({ phone }: Account): Promise<void> {
   await phone.close();
 }
 
-/** Opens the last user's work straight from the phone, without asking the server. */
-export async function resumeSession(): Promise<void> {
+let resuming: Promise<void> | null = null;
+
+/** Opens the last user's work straight from the phone, without asking the server. The screens and the background task may both ask. */
+export function resumeSession(): Promise<void> {
+  resuming ??= resume().finally(() => {
+    resuming = null;
+  });
+  return resuming;
+}
+
+async function resume(): Promise<void> {
   if (appSession.get().account) return;
   appSession.update({ starting: true, failure: null });
   try {
+    await restoreLanguage();
     await prepareHost();
     const serverUrl = (await readPreference('server')) ?? HOST.serverUrl;
     appSession.update({ serverUrl });

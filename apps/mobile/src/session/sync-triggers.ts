@@ -1,11 +1,17 @@
 import type { Phone } from '@field-service/client';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { HOST } from '../platform/host';
 
 /** Syncs now, on reconnect and on coming to the foreground, until the returned function is called. */
-export function startSyncing({ sync }: Phone): () => void {
+export function startSyncing({ sync, status }: Phone): () => void {
   // Not `isInternetReachable`: the server may be on a local network with no way to the internet.
-  const follow = ({ isConnected }: NetworkState): void => sync.setOnline(isConnected !== false);
+  function follow(state: NetworkState): void {
+    const joinedWifi = HOST.isUnmetered(state) && !status.get().unmetered;
+    status.update({ unmetered: HOST.isUnmetered(state) });
+    sync.setOnline(state.isConnected !== false);
+    if (joinedWifi) sync.request();
+  }
   const network = addNetworkStateListener(follow);
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;

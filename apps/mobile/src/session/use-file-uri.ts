@@ -1,11 +1,21 @@
-import { ensureFile, Failure, type OnProgress, type RemoteFile } from '@field-service/client';
+import {
+  ensureFile,
+  ensureThumbnail,
+  Failure,
+  forgetCopy,
+  type OnProgress,
+  type RemoteFile,
+} from '@field-service/client';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FileUri } from '../platform/account-files';
 import type { Loadable } from '../ui';
 import { useAccount, usePhoneStatus } from './hooks';
 
 /** An address for showing or playing a file, which is downloaded first if the phone does not hold it. */
-export function useFileUri({ id, remoteKey, sizeBytes }: RemoteFile, onProgress?: OnProgress): Loadable<string> {
+export function useFileUri(
+  { id, remoteKey, sizeBytes }: RemoteFile,
+  { small = false, onProgress }: { small?: boolean; onProgress?: OnProgress } = {},
+): Loadable<string> {
   const { phone, files } = useAccount();
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ id: string; loadable: Loadable<string> }>();
@@ -23,7 +33,10 @@ export function useFileUri({ id, remoteKey, sizeBytes }: RemoteFile, onProgress?
     let wanted = true;
     let opened: FileUri | null = null;
     async function open(): Promise<Loadable<string>> {
-      opened = await files.uriOf(await ensureFile(phone, { id, remoteKey, sizeBytes }, report));
+      const locate = async (): Promise<FileUri | null> =>
+        files.uriOf(await (small ? ensureThumbnail : ensureFile)(phone, { id, remoteKey, sizeBytes }, report));
+      // A copy that has vanished from the phone is fetched again, if the server holds the file.
+      opened = (await locate()) ?? (await forgetCopy(phone, id).then(locate));
       if (!opened) throw new Failure('file_missing', 'The file is no longer on this phone.');
       return { state: 'ready', value: opened.uri };
     }
@@ -40,7 +53,7 @@ export function useFileUri({ id, remoteKey, sizeBytes }: RemoteFile, onProgress?
       wanted = false;
       opened?.release();
     };
-  }, [phone, files, id, remoteKey, sizeBytes, attempt]);
+  }, [phone, files, id, remoteKey, sizeBytes, small, attempt]);
 
   return result?.id === id ? result.loadable : { state: 'loading' };
 }

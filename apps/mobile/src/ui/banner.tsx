@@ -13,6 +13,7 @@ type Props = {
   message: string /** A plain button with the next step. */;
   action?: ReactNode;
   end?: ReactNode;
+  children?: ReactNode;
 };
 
 /** A full-width notice. */
@@ -23,6 +24,7 @@ export function Banner({
   message,
   action,
   end,
+  children,
 }: Props): ReactElement {
   const colors = useColors();
   return (
@@ -42,6 +44,7 @@ export function Banner({
         <Text variant={title ? 'body' : 'small'} color={tone}>
           {message}
         </Text>
+        {children}
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>
       {end}

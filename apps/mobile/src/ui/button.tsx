@@ -67,10 +67,24 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled = fals
   );
 }
 
-type IconButtonProps = { label: string; icon: Glyph; onPress: Action; color?: Ink; disabled?: boolean };
+type IconButtonProps = {
+  label: string;
+  icon: Glyph;
+  onPress: Action;
+  color?: Ink;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Takes every tap, so it also suits paging and zooming. */
-export function IconButton({ label, icon, onPress, color = 'ink', disabled = false }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color = 'ink',
+  disabled = false,
+  style,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
@@ -80,6 +94,7 @@ export function IconButton({ label, icon, onPress, color = 'ink', disabled = fal
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.iconButton,
+        style,
         pressed && (color === 'onBand' ? styles.bandPressed : styles.pressed),
         disabled && styles.faint,
       ]}

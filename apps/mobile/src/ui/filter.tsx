@@ -17,6 +17,32 @@ type Props<Value> = {
   icon?: Glyph;
 };
 
+export function ChoiceDialog<Value extends string | null>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: Props<Value> & { onClose(): void }): ReactElement {
+  return (
+    <Dialog title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ChoiceRow
+            key={option.value ?? ''}
+            label={option.label}
+            chosen={option.value === value}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
 /** A button that opens a short list to choose one from. */
 export function Filter<Value extends string | null>({
   label,
@@ -47,21 +73,13 @@ export function Filter<Value extends string | null>({
         <Icon glyph={icon ?? ChevronDown} color={ink} />
       </Pressable>
       {open && (
-        <Dialog title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <ChoiceRow
-                key={option.value ?? ''}
-                label={option.label}
-                chosen={option.value === value}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-        </Dialog>
+        <ChoiceDialog
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

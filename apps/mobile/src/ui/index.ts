@@ -3,6 +3,7 @@ export * from './banner';
 export * from './button';
 export * from './filter';
 export * from './icon';
+export * from './layout';
 export * from './overlay';
 export * from './progress';
 export * from './rows';

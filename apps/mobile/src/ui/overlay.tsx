@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
 import { Screen, ScreenNotices, type ScreenProps } from './screen';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
@@ -65,3 +66,22 @@ const useStyles = themedStyles((colors) => ({
   },
   block: { padding: space.l, gap: space.m },
 }));
+
+type ConfirmProps = { title: string; message: string; yes: string; no: string; onYes(): unknown; onNo(): void };
+
+/** Asks before something is lost. The safe answer is the main button. */
+export function Confirm({ title, message, yes, no, onYes, onNo }: ConfirmProps): ReactElement {
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onClose={onNo}
+      actions={
+        <>
+          <Button label={no} onPress={onNo} />
+          <Button kind="danger" label={yes} onPress={onYes} />
+        </>
+      }
+    />
+  );
+}

@@ -3,18 +3,30 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
+import type { Ink } from './text';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
 /** A captioned stretch of sheet that holds rows. */
-export function Section({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+export function Section({
+  title,
+  end,
+  children,
+}: {
+  title?: string;
+  end?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View>
       {title ? (
-        <Text role="heading" aria-level={2} variant="caption" color="quiet" style={styles.caption}>
-          {title}
-        </Text>
+        <View style={styles.captionLine}>
+          <Text role="heading" aria-level={2} variant="caption" color="quiet" style={styles.caption}>
+            {title}
+          </Text>
+          {end}
+        </View>
       ) : null}
       <View style={title ? styles.ruledTop : undefined}>{children}</View>
     </View>
@@ -103,7 +115,8 @@ export function ChoiceRow({ label, chosen, onPress, multiple = false, disabled =
 }
 
 const useStyles = themedStyles((colors) => ({
-  caption: { paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
+  captionLine: { flexDirection: 'row', alignItems: 'flex-end' },
+  caption: { flex: 1, paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
   ruledTop: { borderTopWidth: 1, borderColor: colors.rule },
   row: {
     minHeight: size.control,
@@ -130,3 +143,23 @@ const useStyles = themedStyles((colors) => ({
   round: { borderRadius: 13 },
   marked: { backgroundColor: colors.ink, borderColor: colors.ink },
 }));
+
+type LinkRowProps = { title: string; detail?: string; icon?: Glyph; tone?: Ink; onPress?: () => void };
+
+/** A row that leads somewhere; without `onPress`, one that does not yet. */
+export function LinkRow({ title, detail, icon, tone = 'quiet', onPress }: LinkRowProps): ReactElement {
+  return (
+    <Row icon={icon} onPress={onPress}>
+      <View>
+        <Text variant="strong" color={onPress ? 'ink' : 'quiet'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" color={tone}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Row>
+  );
+}

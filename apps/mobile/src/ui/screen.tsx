@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import type { Loadable } from './states';
+import { Empty, Loaded } from './states';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
@@ -124,3 +127,21 @@ const useStyles = themedStyles((colors) => ({
   },
   footerRow: { flexDirection: 'row', alignItems: 'center', gap: space.m },
 }));
+
+type RecordProps<Value> = {
+  title: string;
+  from: Loadable<Value | null>;
+  gone: string;
+  goneMessage?: string;
+  children(value: Value): ReactElement;
+};
+
+/** The screen of one record, which may be loading, unreadable or no longer on the phone. */
+export function RecordScreen<Value>({ title, from, gone, goneMessage, children }: RecordProps<Value>): ReactElement {
+  if (from.state === 'ready' && from.value) return children(from.value);
+  return (
+    <Screen title={title} onBack={goBack}>
+      <Loaded from={from}>{() => <Empty icon={ClipboardX} title={gone} message={goneMessage} />}</Loaded>
+    </Screen>
+  );
+}

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
+import { layout } from './layout';
 import { Text } from './text';
 import { size, space, type Tone, useColors } from './theme';
 
@@ -69,4 +70,28 @@ const styles = StyleSheet.create({
   },
   boxed: { paddingHorizontal: space.s, borderRadius: 2 },
   label: { flexShrink: 1 },
+  count: { minWidth: 22, alignItems: 'center', paddingHorizontal: space.xs, borderRadius: size.radius },
 });
+
+/** A count of unread things, or nothing if there are none. */
+export function UnreadCount({ count }: { count: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const { ink } = useColors();
+  if (count === 0) return null;
+  return (
+    <View role="img" aria-label={t('unread', { count })} style={[styles.count, { backgroundColor: ink }]}>
+      <Text variant="caption" color="onInk" maxFontSizeMultiplier={1.2}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+export function WorkStamps({ status, syncState }: { status: Status; syncState: SyncState }): ReactElement {
+  return (
+    <View style={layout.spread}>
+      <StatusStamp status={status} />
+      <SyncBadge state={syncState} />
+    </View>
+  );
+}

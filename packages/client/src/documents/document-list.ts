@@ -13,3 +13,9 @@ export async function getDocuments({ store }: Device): Promise<DocumentItem[]> {
 
 export const observeDocuments = (device: Device): Live<DocumentItem[]> =>
   device.store.observe(['documents', 'files'], () => getDocuments(device));
+
+export const observeDocument = (device: Device, id: string): Live<DocumentItem | null> =>
+  device.store.observe(
+    ['documents', 'files'],
+    async () => (await getDocuments(device)).find((item) => item.id === id) ?? null,
+  );

@@ -17,7 +17,7 @@ export const TAB_OF: Record<Status, JobTab> = {
 
 export type JobListItem = Pick<
   Job,
-  'id' | 'jobType' | 'status' | 'scheduledDate' | 'qcRemark' | 'problem' | 'updatedAt'
+  'id' | 'outletId' | 'jobType' | 'status' | 'scheduledDate' | 'qcRemark' | 'problem' | 'updatedAt'
 > & {
   outletName: string;
   outletCode: string;
@@ -30,7 +30,7 @@ export type JobListItem = Pick<
 export function observeJobList({ store, status }: Device): Live<JobListItem[]> {
   return store.observe(['jobs', 'outlets', 'equipment', 'files', 'refusals'], () =>
     store.select<JobListItem>(
-      `select jobs.id, jobType, jobs.status, scheduledDate, qcRemark, problem, updatedAt, outlets.name as outletName, outlets.code as outletCode,
+      `select jobs.id, jobs.outletId, jobType, jobs.status, scheduledDate, qcRemark, problem, updatedAt, outlets.name as outletName, outlets.code as outletCode,
          addressText, serial, coalesce(syncState, 'synced') as syncState
        from jobs join outlets on outlets.id = jobs.outletId left join equipment on equipment.id = equipmentId
        left join (${UNSENT_WORK}) as unsent on unsent.id = jobs.id

@@ -1,4 +1,4 @@
-import type { Clash, Flag, JobType, Region } from '@field-service/domain';
+import type { Clash, Flag, Job, JobType, Region } from '@field-service/domain';
 import type { RemoteFile } from '../files/downloads.ts';
 import type { Device } from '../phone.ts';
 import type { Live } from '../store/store.ts';
@@ -54,14 +54,21 @@ export const filterQueue = (items: readonly QueueItem[], { regionId, flag }: Que
       (!flag || item.flags.some(({ code }) => flag === 'any' || flag === code)),
   );
 
-export type HeldJob = { id: string; jobType: JobType; outletName: string; clash: Clash };
+/** `clash` is set while the approval's change to the equipment is held. */
+export type DecidedJob = Pick<Job, 'id' | 'jobType' | 'status'> & {
+  outletName: string;
+  authorName: string;
+  decidedAt: number;
+  clash: Clash | null;
+};
 
-/** Approved jobs whose change to the equipment is held by a clash. */
-export function observeHeldJobs({ store }: Device): Live<HeldJob[]> {
+/** The last days' decisions on jobs, latest first. */
+export function observeDecidedJobs({ store }: Device): Live<DecidedJob[]> {
   return store.observe(['jobs'], () =>
-    store.select<HeldJob>(
-      `select jobs.id, jobType, outlets.name as outletName, effect ->> 'clash' as clash from jobs join outlets on outlets.id = outletId
-       where effect ->> 'state' = 'held' and not jobs.hidden order by decidedAt`,
+    store.select<DecidedJob>(
+      `select jobs.id, jobType, status, outlets.name as outletName, assigneeName as authorName, decidedAt,
+         case when effect ->> 'state' = 'held' then effect ->> 'clash' end as clash
+       from jobs join outlets on outlets.id = outletId where status in ('approved', 'returned') and not jobs.hidden order by decidedAt desc`,
     ),
   );
 }

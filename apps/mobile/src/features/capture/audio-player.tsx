@@ -3,8 +3,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, layout, Text, useColors } from './controls';
+import { View } from 'react-native';
+import { IconButton, layout, ProgressBar, Text } from '../../ui';
 
 export function clockTime(seconds: number): string {
   const whole = Math.round(seconds);
@@ -12,16 +12,6 @@ export function clockTime(seconds: number): string {
 }
 
 const END_SLACK_S = 0.15;
-const styles = StyleSheet.create({ track: { height: 6 } });
-
-export function Track({ share }: { share: number }): ReactNode {
-  const { rule, ink } = useColors();
-  return (
-    <View style={[styles.track, { backgroundColor: rule }]}>
-      <View style={[styles.track, { backgroundColor: ink, width: `${Math.min(share, 1) * 100}%` }]} />
-    </View>
-  );
-}
 
 /** `uri` is null while the file is on its way. `durationS` is given, since a browser's own recording states none. */
 export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS: number }): ReactNode {
@@ -38,16 +28,15 @@ export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS:
 
   return (
     <View style={layout.row}>
-      <Button
-        iconOnly
+      <IconButton
         icon={playing ? Pause : Play}
         label={t(playing ? 'player.pause' : 'player.play')}
         disabled={uri === null}
         onPress={playing ? () => player.pause() : play}
       />
-      <View style={[layout.fill, layout.stack]}>
-        <Track share={length > 0 ? currentTime / length : 0} />
-        <Text kind="small" color={error ? 'danger' : 'quiet'}>
+      <View style={layout.fill}>
+        <ProgressBar label={t('player.play')} fraction={length > 0 ? Math.min(1, currentTime / length) : 0} />
+        <Text variant="small" color={error ? 'bad' : 'quiet'}>
           {error
             ? t('player.failed')
             : t('player.position', { position: clockTime(currentTime), length: clockTime(length) })}

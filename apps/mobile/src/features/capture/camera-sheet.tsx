@@ -9,8 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { discardCapturedFile } from '../../platform/captured-file';
 import { startFindingPlace } from '../../platform/location';
 import { type Shot, takePhoto } from '../../platform/photo';
+import { Banner, Button, layout } from '../../ui';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
-import { Button, layout, Notice } from './controls';
 import { Viewfinder } from './viewfinder';
 
 export type PhotoCapture = Capture & { kind: 'photo' };
@@ -54,9 +54,9 @@ export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCaptu
       keep={shot && { label: t('camera.keep'), run: () => keep(shot) }}
       actions={
         shot ? (
-          <Button key="retake" label={t('camera.retake')} onPress={() => setShot(null)} />
+          <Button kind="secondary" key="retake" label={t('camera.retake')} onPress={() => setShot(null)} />
         ) : (
-          ready && <Button kind="main" icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
+          ready && <Button icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
         )
       }
     >
@@ -73,7 +73,7 @@ export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCaptu
       )}
       {failed && (
         <View style={layout.padded}>
-          <Notice tone="danger" text={t('camera.failed')} />
+          <Banner tone="bad" message={t('camera.failed')} />
         </View>
       )}
     </CaptureSheet>

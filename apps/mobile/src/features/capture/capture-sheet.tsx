@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Confirm, layout, Sheet } from './controls';
+import { Button, Confirm, layout, Sheet } from '../../ui';
 import { SaveFailure } from './save-failure';
 
 /** What each sheet is given. It closes once `onCapture` resolves, and keeps the capture on screen if that fails. */
@@ -16,11 +15,11 @@ type Props = {
   /** The main action. Resolving to false keeps the sheet open. */
   keep?: { label: string; run(): Promise<unknown> } | null;
   actions?: ReactNode;
-  tool?: ReactNode;
+
   children: ReactNode;
 };
 
-export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, tool, children }: Props): ReactNode {
+export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, children }: Props): ReactNode {
   const { t } = useTranslation('capture');
   const [error, setError] = useState<unknown>(null);
   const [asking, setAsking] = useState(false);
@@ -30,24 +29,20 @@ export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, tool
   }
   return (
     <Sheet
+      scroll={false}
       title={title}
-      tool={tool}
       onClose={holdsCapture ? () => setAsking(true) : onClose}
-      actions={
+      footer={
         (actions || keep) && (
           <>
             {actions}
-            {keep && <Button kind="main" icon={Check} label={keep.label} onPress={save} style={layout.fill} />}
+            {keep && <Button icon={Check} label={keep.label} onPress={save} style={layout.fill} />}
           </>
         )
       }
     >
       {children}
-      {error !== null && (
-        <View style={layout.padded}>
-          <SaveFailure error={error} />
-        </View>
-      )}
+      {error !== null && <SaveFailure error={error} />}
       {asking && (
         <Confirm
           title={t('discard.title')}

@@ -1,4 +1,4 @@
-import { distanceM, LIMITS, type Point } from '@field-service/domain';
+import { distanceM, LIMITS, type Point, showPoint } from '@field-service/domain';
 import { getForegroundPermissionsAsync } from 'expo-location';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,8 +6,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { askForLocation, type Fix, takeFix } from '../../platform/location';
+import { Banner, Button, layout, Text, useColors } from '../../ui';
+import { PlaceMap } from '../maps/place-map';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
-import { Button, layout, Notice, Text, useColors } from './controls';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
 
@@ -22,16 +23,18 @@ export function FixReading({ fix, pin }: { fix: Fix; pin: Point | null }): React
       <View style={layout.row}>
         <MapPin size={28} color={useColors().ink} />
         <View style={layout.fill}>
-          <Text kind="mono" color="ink">{`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`}</Text>
-          <Text kind="small" color="quiet">
+          <Text variant="code" color="ink">
+            {showPoint(fix)}
+          </Text>
+          <Text variant="small" color="quiet">
             {t('gps.accuracy', { metres: Math.ceil(fix.accuracyM) })}
           </Text>
         </View>
       </View>
-      {isPoor(fix) && <Notice tone="warning" icon={Flag} text={t('gps.poor', { limit: LIMITS.gpsAccuracyM })} />}
-      {fix.mocked && <Notice tone="warning" icon={Flag} text={t('gps.mocked')} />}
+      {isPoor(fix) && <Banner tone="waiting" icon={Flag} message={t('gps.poor', { limit: LIMITS.gpsAccuracyM })} />}
+      {fix.mocked && <Banner tone="waiting" icon={Flag} message={t('gps.mocked')} />}
       {distance > LIMITS.offSiteM && (
-        <Notice tone="warning" icon={Flag} text={t('gps.far', { metres: Math.round(distance) })} />
+        <Banner tone="waiting" icon={Flag} message={t('gps.far', { metres: Math.round(distance) })} />
       )}
     </View>
   );
@@ -61,6 +64,7 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
       actions={
         found !== 'finding' && (
           <Button
+            kind="secondary"
             label={t(fix ? 'gps.retake' : 'tryAgain')}
             onPress={() => setFound('finding')}
             style={!fix && layout.fill}
@@ -72,11 +76,12 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
         {found === 'finding' && (
           <>
             <ActivityIndicator size="large" aria-label={t('gps.finding')} />
-            <Notice title={t('gps.finding')} text={t('gps.tip')} />
+            <Banner tone="info" title={t('gps.finding')} message={t('gps.tip')} />
           </>
         )}
-        {found === 'none' && <Notice tone="danger" text={t('gps.noFix')} />}
+        {found === 'none' && <Banner tone="bad" message={t('gps.noFix')} />}
         {fix && <FixReading fix={fix} pin={pin} />}
+        {fix && pin && <PlaceMap pin={pin} fix={fix} />}
       </ScrollView>
     </CaptureSheet>
   );

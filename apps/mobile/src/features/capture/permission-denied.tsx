@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
-import { Button, layout, Notice, Text, useColors } from './controls';
+import { Banner, Button, layout, Text, useColors } from '../../ui';
 
 const ICONS = { camera: CameraOff, microphone: MicOff, location: MapPinOff };
 
@@ -17,18 +17,17 @@ export function PermissionDenied({ of, onRetry }: { of: keyof typeof ICONS; onRe
   return (
     <ScrollView contentContainerStyle={layout.padded}>
       <Icon size={48} color={useColors().ink} />
-      <Text role="heading" kind="title">
+      <Text role="heading" variant="heading">
         {t(`denied.${of}.title`)}
       </Text>
       <Text>{t(`denied.${of}.reason`)}</Text>
       <Button
-        kind="main"
         icon={Settings}
         label={t('denied.openSettings')}
         onPress={async () => setByHand(!(await openDeviceSettings()))}
       />
-      {byHand && <Notice text={t('denied.byHand')} />}
-      <Button label={t('tryAgain')} onPress={onRetry} />
+      {byHand && <Banner tone="info" message={t('denied.byHand')} />}
+      <Button kind="secondary" label={t('tryAgain')} onPress={onRetry} />
     </ScrollView>
   );
 }

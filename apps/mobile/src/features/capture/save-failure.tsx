@@ -1,19 +1,31 @@
 import { asFailure } from '@field-service/client';
-import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from './controls';
+import { Banner, Button, Confirm } from '../../ui';
 
-/** SQLite, Android, iOS and browsers each word a full disk their own way, and give it no common code. */
-const DISK_FULL = /disk is full|ENOSPC|no space|enough space|out of space|quota/i;
-
-export function SaveFailure({ error, children }: { error: unknown; children?: ReactNode }): ReactNode {
+export function SaveFailure({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactNode {
   const { t } = useTranslation('capture');
-  const { code, message } = asFailure(error);
-  const key = code === 'read_only' ? 'readOnly' : DISK_FULL.test(`${error} ${message}`) ? 'diskFull' : 'notSaved';
+  const { code } = asFailure(error);
+  const key = code === 'read_only' ? 'readOnly' : code === 'storage_full' ? 'diskFull' : 'notSaved';
   return (
-    <Notice tone="danger" icon={CircleAlert} text={t(key)}>
-      {children}
-    </Notice>
+    <Banner
+      tone="bad"
+      message={t(key)}
+      action={onRetry && <Button kind="plain" label={t('tryAgain')} onPress={onRetry} />}
+    />
+  );
+}
+
+export function UnsavedQuestion({ onLeave, onStay }: { onLeave(): void; onStay(): void }): ReactNode {
+  const { t } = useTranslation('form');
+  return (
+    <Confirm
+      title={t('unsaved.title')}
+      message={t('unsaved.message')}
+      yes={t('unsaved.leave')}
+      no={t('unsaved.stay')}
+      onYes={onLeave}
+      onNo={onStay}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { prepareScanner } from '../../platform/camera-setup';
-import { layout, Notice, Sheet } from './controls';
+import { Banner, layout, Sheet } from '../../ui';
 import { Viewfinder } from './viewfinder';
 
 const CODES: BarcodeSettings = { barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'itf14'] };
@@ -32,10 +32,10 @@ export function ScanSheet({ onScan, onClose }: { onScan(code: string): void; onC
   }
 
   return (
-    <Sheet title={t('scan.title')} onClose={onClose}>
+    <Sheet scroll={false} title={t('scan.title')} onClose={onClose}>
       {reader === 'ready' && <Viewfinder barcodeScannerSettings={CODES} onBarcodeScanned={read} />}
       <View style={layout.padded}>
-        <Notice text={t(reader === 'failed' ? 'scan.failed' : 'scan.hint')} />
+        <Banner tone="info" message={t(reader === 'failed' ? 'scan.failed' : 'scan.hint')} />
       </View>
     </Sheet>
   );

@@ -7,14 +7,14 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { startFindingPlace } from '../../platform/location';
 import { snapshotSignature } from '../../platform/signature-image';
+import { Banner, Button, FieldError, layout, size, Text, TextField, useColors } from '../../ui';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
-import { Button, Input, layout, Notice, Text, useColors } from './controls';
 
 /** The picture goes into reports, so it is ink on white in dark mode too. */
 const PEN = '#2A2178';
 const PICTURE = { width: 600, height: 400 };
 const styles = StyleSheet.create({
-  frame: { maxWidth: 480 },
+  frame: { maxWidth: 480, borderWidth: 2, borderRadius: size.radius },
   pad: { aspectRatio: PICTURE.width / PICTURE.height, backgroundColor: '#FFFFFF', overflow: 'hidden' },
 });
 
@@ -70,26 +70,22 @@ export function SignatureSheet({
       onClose={onClose}
       holdsCapture={strokes.length > 0 || name !== lastName}
       keep={{ label: t('signature.keep'), run: keep }}
-      actions={<Button label={t('signature.clear')} onPress={() => setStrokes([])} />}
+      actions={<Button kind="secondary" label={t('signature.clear')} onPress={() => setStrokes([])} />}
     >
       <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">
-        {failed && <Notice tone="danger" text={t('signature.failed')} />}
-        <Text kind="label">{t('signature.name')}</Text>
-        <Input
-          aria-label={t('signature.name')}
+        {failed && <Banner tone="bad" message={t('signature.failed')} />}
+        <TextField
+          error={tried && name.trim() === '' ? t('signature.needsName') : null}
+          label={t('signature.name')}
           value={name}
           onChangeText={setName}
           maxLength={200}
           autoCapitalize="words"
           autoComplete="off"
         />
-        {tried && name.trim() === '' && <Notice tone="danger" text={t('signature.needsName')} />}
-        <Text kind="label">{t('signature.signHere')}</Text>
-        <View
-          role="img"
-          aria-label={t('signature.pad')}
-          style={[layout.box, styles.frame, { borderColor: useColors().quiet }]}
-        >
+
+        <Text variant="strong">{t('signature.signHere')}</Text>
+        <View role="img" aria-label={t('signature.pad')} style={[styles.frame, { borderColor: useColors().outline }]}>
           <GestureDetector gesture={pen}>
             <View ref={pad} collapsable={false} style={styles.pad}>
               <Svg width="100%" height="100%">
@@ -105,7 +101,7 @@ export function SignatureSheet({
             </View>
           </GestureDetector>
         </View>
-        {tried && strokes.length === 0 && <Notice tone="danger" text={t('signature.needsStroke')} />}
+        {tried && strokes.length === 0 && <FieldError message={t('signature.needsStroke')} />}
       </ScrollView>
     </CaptureSheet>
   );

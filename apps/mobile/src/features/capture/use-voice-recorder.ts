@@ -44,7 +44,10 @@ export type VoiceRecorder = {
  * Records speech. `onRecorded` hears each finished recording, also one ended by the time limit or by leaving
  * the app; `uri` plays it until the next recording starts or the component goes.
  */
-export function useVoiceRecorder(onRecorded: (capture: VoiceCapture, uri: string) => void): VoiceRecorder {
+export function useVoiceRecorder(
+  onRecorded: (capture: VoiceCapture, uri: string) => void,
+  { withPlace = true } = {},
+): VoiceRecorder {
   const recorder = useAudioRecorder(SPEECH);
   const [phase, setPhase] = useState<VoiceRecorder['phase']>('idle');
   const [seconds, setSeconds] = useState(0);
@@ -91,7 +94,7 @@ export function useVoiceRecorder(onRecorded: (capture: VoiceCapture, uri: string
     if (lastUri.current) discardCapturedFile(lastUri.current);
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
-    const findPlace = startFindingPlace();
+    const findPlace = withPlace ? startFindingPlace() : async () => null;
     const durationS = await recordUntil(ended);
     await recorder.stop();
     // While recording is allowed, an iPhone plays through the earpiece.

@@ -5,7 +5,7 @@ import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
 import { raiseResolution } from '../../platform/camera-setup';
-import { Button, layout, Notice } from './controls';
+import { Banner, Button, IconButton, layout } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
 
@@ -34,8 +34,8 @@ export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
   if (broken)
     return (
       <View style={layout.padded}>
-        <Notice tone="danger" text={t('camera.unavailable')} />
-        <Button label={t('tryAgain')} onPress={() => setBroken(false)} />
+        <Banner tone="bad" message={t('camera.unavailable')} />
+        <Button kind="secondary" label={t('tryAgain')} onPress={() => setBroken(false)} />
       </View>
     );
   return (
@@ -50,9 +50,8 @@ export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
         onCameraReady={() => frame.current && raiseResolution(frame.current).then(onReady, onReady)}
         onMountError={() => setBroken(true)}
       />
-      <Button
-        kind="band"
-        iconOnly
+      <IconButton
+        color="onBand"
         icon={lit ? FlashlightOff : Flashlight}
         label={t(lit ? 'camera.lightOff' : 'camera.lightOn')}
         onPress={() => setLit(!lit)}

@@ -4,13 +4,13 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AudioPlayer, clockTime, Track } from './audio-player';
+import { Banner, Button, layout, ProgressBar, Text } from '../../ui';
+import { AudioPlayer, clockTime } from './audio-player';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
-import { Button, layout, Notice, Text } from './controls';
 import { PermissionDenied } from './permission-denied';
 import { useVoiceRecorder, type VoiceCapture } from './use-voice-recorder';
 
-const styles = StyleSheet.create({ clock: { fontSize: 56, textAlign: 'center', marginVertical: 24 } });
+const styles = StyleSheet.create({ clock: { fontSize: 56, lineHeight: 68, textAlign: 'center', marginVertical: 24 } });
 
 export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCapture>): ReactNode {
   const { t } = useTranslation('capture');
@@ -32,10 +32,9 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
       keep={taken && { label: t('voice.keep'), run: () => onCapture(taken.capture) }}
       actions={
         taken ? (
-          <Button key="again" label={t('voice.again')} onPress={() => setTaken(null)} />
+          <Button kind="secondary" key="again" label={t('voice.again')} onPress={() => setTaken(null)} />
         ) : (
           <Button
-            kind="main"
             icon={recording ? Square : Mic}
             label={t(recording ? 'voice.stop' : 'voice.record')}
             disabled={phase === 'starting' || phase === 'finishing'}
@@ -53,14 +52,14 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
           </>
         ) : (
           <>
-            <Text role="timer" kind="mono" color="ink" style={styles.clock}>
+            <Text role="timer" variant="code" color="ink" style={styles.clock}>
               {clockTime(phase === 'idle' ? 0 : seconds)}
             </Text>
-            <Track share={phase === 'idle' ? 0 : seconds / LIMITS.voiceSeconds} />
+            <ProgressBar label={title} fraction={phase === 'idle' ? 0 : seconds / LIMITS.voiceSeconds} />
             <Text>{t(recording ? 'voice.recording' : 'voice.limit', { limit: clockTime(LIMITS.voiceSeconds) })}</Text>
           </>
         )}
-        {problem && <Notice tone="danger" text={t(`voice.${problem}`)} />}
+        {problem && <Banner tone="bad" message={t(`voice.${problem}`)} />}
       </ScrollView>
     </CaptureSheet>
   );

@@ -3,22 +3,27 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFileUri } from '../../session';
 import { Icon, size, themedStyles, useColors } from '../../ui';
 
 type Props = {
   file: RemoteFile;
   label: string;
-  fit?: 'cover' | 'contain' /** Gives it its size. */;
+  /** A thumbnail will do. */
+  small?: boolean;
+  fit?: 'cover' | 'contain';
+  /** Gives it its size. */
   style: StyleProp<ViewStyle>;
+  onError?: () => void;
 };
 
-export function Photo({ file, label, fit = 'cover', style }: Props): ReactElement {
+export function Photo({ file, label, small, fit = 'cover', style, onError }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useTranslation();
-  const uri = useFileUri(file);
+  const uri = useFileUri(file, { small });
   return (
     <View style={[styles.frame, style]}>
       {/* Kept out of the image cache, which would outlive a sign-out. */}
@@ -30,6 +35,7 @@ export function Photo({ file, label, fit = 'cover', style }: Props): ReactElemen
           contentFit={fit}
           cachePolicy="none"
           style={StyleSheet.absoluteFill}
+          onError={onError}
         />
       )}
       {uri.state === 'loading' && <ActivityIndicator aria-label={t('loading')} color={colors.ink} />}

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, layout, Notice, Page } from '../capture/controls';
+import { Banner, Button, layout, Screen } from '../../ui';
 import { SaveFailure } from '../capture/save-failure';
 import { AnswerSummary } from './answer-summary';
 import { useForm, useFormState } from './form-context';
@@ -21,14 +21,15 @@ export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(
   const reopens = useFormState(({ view }) => reason === 'submitted' && !!view && canReopen(view.job));
   const lost = useFormState(({ view }) => !!view && hasLostFiles(view));
   return (
-    <Page
+    <Screen
+      scroll={false}
       title={t('readOnly.title')}
       subtitle={outletName}
       onClose={onLeave}
-      actions={
+      footer={
         reopens && (
           <Button
-            kind={lost ? 'main' : 'outline'}
+            kind={lost ? 'primary' : 'secondary'}
             label={t('readOnly.reopen')}
             onPress={() => reopenJob(phone, jobId).catch(setError)}
             style={layout.fill}
@@ -37,16 +38,16 @@ export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(
       }
     >
       <ScrollView>
-        <View style={layout.padded}>
+        <View>
           {reopens && lost ? (
-            <Notice tone="danger" icon={CircleAlert} text={t('lost.job')} />
+            <Banner tone="bad" icon={CircleAlert} message={t('lost.job')} />
           ) : (
-            <Notice icon={Lock} text={t(`readOnly.${reason}`)} />
+            <Banner tone="info" icon={Lock} message={t(`readOnly.${reason}`)} />
           )}
           {error !== null && <SaveFailure error={error} />}
         </View>
         <AnswerSummary />
       </ScrollView>
-    </Page>
+    </Screen>
   );
 }

@@ -1,21 +1,21 @@
 import { checkField, type FieldDef, type FieldKind } from '@field-service/domain';
-import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-exclamation-point';
 import { type ComponentType, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
-import { layout, Notice, Text, useColors } from '../capture/controls';
+import { useFormats } from '../../locales/formats';
+import { Banner, FieldError, layout, Text, useColors } from '../../ui';
 import { useFaultText } from './fault-text';
 import { CheckboxField, ChoiceField, MultiChoiceField } from './fields/choice-fields';
 import { NumberField } from './fields/number-field';
 import { OutletField } from './fields/outlet-field';
 import { BeforeAfterField, PhotoField } from './fields/photo-fields';
 import { GpsField, SignatureField, VoiceField } from './fields/sheet-fields';
-import { TextField } from './fields/text-field';
-import { type FieldProps, useFormState, useWording } from './form-context';
+import { WordsField } from './fields/text-field';
+import { type FieldProps, useFormState } from './form-context';
 
 const CONTROLS: Record<FieldKind, ComponentType<FieldProps>> = {
-  text: TextField,
+  text: WordsField,
   number: NumberField,
   choice: ChoiceField,
   multi_choice: MultiChoiceField,
@@ -42,7 +42,7 @@ type Props = {
 export function FieldRow({ field, showsFault, reveal }: Props): ReactNode {
   const { t } = useTranslation('form');
   const colors = useColors();
-  const word = useWording();
+  const word = useFormats().words;
   const faultText = useFaultText();
   const row = useRef<ViewInstance>(null);
   const fault = useFormState(({ form }) => (showsFault ? checkField(field, form.answers) : null));
@@ -59,30 +59,31 @@ export function FieldRow({ field, showsFault, reveal }: Props): ReactNode {
       style={[
         styles.row,
         {
+          backgroundColor: colors.sheet,
           borderBottomColor: colors.rule,
-          borderStartColor: fault ? colors.danger : note ? colors.warning : colors.sheet,
+          borderStartColor: fault ? colors.tones.bad.text : note ? colors.tones.waiting.text : colors.sheet,
         },
       ]}
     >
       {field.kind !== 'checkbox' && (
         <View style={layout.row}>
-          <Text kind="label" style={layout.fill}>
+          <Text variant="strong" style={layout.fill}>
             {label}
           </Text>
           {!field.required && (
-            <Text kind="small" color="quiet">
+            <Text variant="small" color="quiet">
               {t('optional')}
             </Text>
           )}
         </View>
       )}
       {field.hint && (
-        <Text kind="small" color="quiet">
+        <Text variant="small" color="quiet">
           {word(field.hint)}
         </Text>
       )}
-      {note && <Notice tone="warning" icon={MessageSquareWarning} title={t('returned.note')} text={note} />}
-      {fault && <Notice tone="danger" icon={CircleAlert} text={faultText(field, fault)} />}
+      {note && <Banner tone="waiting" icon={MessageSquareWarning} title={t('returned.note')} message={note} />}
+      {fault && <FieldError message={faultText(field, fault)} />}
       <Control field={field} label={label} />
     </View>
   );

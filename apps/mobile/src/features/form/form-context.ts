@@ -1,18 +1,12 @@
-import type { FormState, MediaView, OpenForm, Phone } from '@field-service/client';
-import { type FieldDef, type FieldKind, inLocale, readValue, type ValueOf, type Wording } from '@field-service/domain';
+import type { FormState, OpenForm, Phone } from '@field-service/client';
+import { type FieldDef, type FieldKind, readValue, type ValueOf } from '@field-service/domain';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
-export type FormHost = {
-  phone: Phone;
-  jobId: string;
-  /** Where a file can be shown from, or null until it can. */
-  useFileUri(media: MediaView): string | null;
-};
+type FormHost = { phone: Phone; jobId: string; draft: OpenForm };
 
-export const FormContext = createContext<(FormHost & { draft: OpenForm }) | null>(null);
+export const FormContext = createContext<FormHost | null>(null);
 
-export function useForm(): FormHost & { draft: OpenForm } {
+export function useForm(): FormHost {
   const form = useContext(FormContext);
   if (!form) throw new Error('A field was rendered outside a form.');
   return form;
@@ -31,11 +25,6 @@ export function useAnswer<Kind extends FieldKind>(
 ): [ValueOf<Kind> | null, (value: ValueOf<Kind> | null) => void] {
   const { draft } = useForm();
   return [useFormState(({ form }) => readValue(kind, form.answers[key])), (value) => draft.change(key, value)];
-}
-
-export function useWording(): (wording: Wording) => string {
-  const { i18n } = useTranslation();
-  return (wording) => inLocale(wording, i18n.language);
 }
 
 export type FieldProps = { field: FieldDef; label: string };

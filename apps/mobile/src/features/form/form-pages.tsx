@@ -3,12 +3,13 @@ import { checkForm } from '@field-service/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
-import { Button, Confirm, layout, Page } from '../capture/controls';
-import { SaveFailure } from '../capture/save-failure';
-import { useForm, useFormState, useWording } from './form-context';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useFormats } from '../../locales/formats';
+import { Button, IconButton, Screen } from '../../ui';
+import { SaveFailure, UnsavedQuestion } from '../capture/save-failure';
+import { useForm, useFormState } from './form-context';
 import { ReviewPage } from './review-page';
-import { StepBoxes, StepList, useSteps } from './step-list';
+import { StepList, StepProgress, useSteps } from './step-list';
 import { StepPage } from './step-page';
 
 /** Review comes after every step that a template can have. */
@@ -23,7 +24,7 @@ export function FormPages({
   onSubmit(submitting: Promise<void>): Promise<void>;
 }): ReactNode {
   const { t } = useTranslation('form');
-  const word = useWording();
+  const word = useFormats().words;
   const { phone, jobId, draft } = useForm();
   const steps = useSteps();
   const outletName = useFormState(({ view }) => view?.outlet.name);
@@ -71,17 +72,20 @@ export function FormPages({
 
   const error = failureText === null ? submitError : draft.get().failure;
   return (
-    <Page
+    <Screen
+      scroll={false}
       title={step ? word(step.title) : t('review.title')}
       subtitle={outletName}
       onClose={leave}
-      tool={<Button kind="band" icon={ListChecks} label={t('steps.title')} onPress={() => setOverlay('steps')} />}
+      bandContent={step && <StepProgress position={position} total={steps.length} />}
       actions={
+        <IconButton color="onBand" icon={ListChecks} label={t('steps.title')} onPress={() => setOverlay('steps')} />
+      }
+      footer={
         <>
-          <Button label={t('back')} onPress={back} style={{ flex: 1 }} />
+          <Button kind="secondary" label={t('back')} onPress={back} style={{ flex: 1 }} />
           {/* One button for both, so that a double tap on the last Next cannot submit. */}
           <Button
-            kind="main"
             label={t(step ? 'next' : 'review.submit')}
             disabled={!step && !isComplete}
             onPress={step ? next : submit}
@@ -90,14 +94,7 @@ export function FormPages({
         </>
       }
     >
-      {step && <StepBoxes steps={steps} position={position} />}
-      {error !== null && (
-        <View style={layout.padded}>
-          <SaveFailure error={error}>
-            {failureText !== null && <Button label={t('capture:tryAgain')} onPress={draft.save} />}
-          </SaveFailure>
-        </View>
-      )}
+      {error !== null && <SaveFailure error={error} onRetry={failureText === null ? undefined : draft.save} />}
       {step ? (
         <StepPage key={step.index} place={place} showsFaults={place.fieldKey !== undefined} onGo={go} />
       ) : (
@@ -111,16 +108,7 @@ export function FormPages({
           onClose={() => setOverlay(null)}
         />
       )}
-      {overlay === 'unsaved' && (
-        <Confirm
-          title={t('unsaved.title')}
-          message={t('unsaved.message')}
-          yes={t('unsaved.leave')}
-          no={t('unsaved.stay')}
-          onYes={onLeave}
-          onNo={() => setOverlay(null)}
-        />
-      )}
-    </Page>
+      {overlay === 'unsaved' && <UnsavedQuestion onLeave={onLeave} onStay={() => setOverlay(null)} />}
+    </Screen>
   );
 }

@@ -5,15 +5,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { LinkRow, layout, Notice } from '../capture/controls';
+import { useFormats } from '../../locales/formats';
+import { Banner, LinkRow } from '../../ui';
 import { AnswerSummary } from './answer-summary';
 import { useFaultText } from './fault-text';
-import { useFormState, useWording } from './form-context';
+import { useFormState } from './form-context';
 import { Remarks } from './step-page';
 
 export function ReviewPage({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   const { t } = useTranslation('form');
-  const word = useWording();
+  const word = useFormats().words;
   const faultText = useFaultText();
   const faults = useFormState(({ form }) => checkForm(form));
   const lost = useFormState(({ view }) => (view ? fieldsWithLostFiles(view) : []));
@@ -24,17 +25,17 @@ export function ReviewPage({ onGo }: { onGo(place: FormPlace): void }): ReactNod
   return (
     <ScrollView>
       <Remarks onGo={onGo} />
-      <View style={layout.padded}>
+      <View>
         {missing.length > 0 ? (
-          <Notice tone="danger" icon={CircleAlert} text={t('review.missing', { count: missing.length })} />
+          <Banner tone="bad" icon={CircleAlert} message={t('review.missing', { count: missing.length })} />
         ) : (
-          <Notice icon={CircleCheck} text={t('review.ready')} />
+          <Banner tone="good" icon={CircleCheck} message={t('review.ready')} />
         )}
       </View>
       {missing.map(({ field, stepIndex, why }) => (
         <LinkRow
           key={`${field.key} ${why}`}
-          tone="danger"
+          tone="bad"
           title={word(field.label)}
           detail={why}
           onPress={() => onGo({ stepIndex, fieldKey: field.key })}

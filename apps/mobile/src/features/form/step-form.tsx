@@ -1,14 +1,14 @@
 import { type FormState, openForm } from '@field-service/client';
 import { isEditable } from '@field-service/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, AppState, View } from 'react-native';
-import { layout, Notice, Page } from '../capture/controls';
+import { AppState } from 'react-native';
+import { usePhone } from '../../session';
+import { Banner, goBack, Loading, Screen } from '../../ui';
 import { ClosedForm, type ClosedReason } from './closed-form';
-import { FormContext, type FormHost, useForm, useFormState } from './form-context';
+import { FormContext, useForm, useFormState } from './form-context';
 import { FormPages } from './form-pages';
-
-type Exits = { onLeave(): void; onSubmitted(): void };
 
 function modeOf(
   { view, failure }: FormState,
@@ -22,7 +22,7 @@ function modeOf(
   return job.status === 'approved' || job.status === 'cancelled' ? job.status : 'submitted';
 }
 
-function FormByMode({ onLeave, onSubmitted }: Exits): ReactNode {
+function FormByMode(): ReactNode {
   const { t } = useTranslation('form');
   const { phone } = useForm();
   const mode = useFormState((state) => modeOf(state, phone.status.get().user.id));
@@ -30,27 +30,29 @@ function FormByMode({ onLeave, onSubmitted }: Exits): ReactNode {
   const [submitting, setSubmitting] = useState(false);
   async function leaveOnceSubmitted(submission: Promise<void>): Promise<void> {
     setSubmitting(true);
-    await submission.then(onSubmitted, (error) => {
-      setSubmitting(false);
-      throw error;
-    });
+    await submission.then(
+      () => router.dismissTo('/jobs?tab=submitted'),
+      (error) => {
+        setSubmitting(false);
+        throw error;
+      },
+    );
   }
-  if (mode === 'open' || submitting) return <FormPages onLeave={onLeave} onSubmit={leaveOnceSubmitted} />;
-  if (mode === 'loading') return <ActivityIndicator size="large" style={layout.fill} />;
-  if (mode !== 'gone' && mode !== 'unreadable') return <ClosedForm reason={mode} onLeave={onLeave} />;
+  if (mode === 'open' || submitting) return <FormPages onLeave={goBack} onSubmit={leaveOnceSubmitted} />;
+  if (mode === 'loading') return <Loading />;
+  if (mode !== 'gone' && mode !== 'unreadable') return <ClosedForm reason={mode} onLeave={goBack} />;
   return (
-    <Page title={t('title')} onClose={onLeave}>
-      <View style={layout.padded}>
-        <Notice text={t(mode)} />
-      </View>
-    </Page>
+    <Screen scroll={false} title={t('title')} onClose={goBack}>
+      <Banner tone="info" message={t(mode)} />
+    </Screen>
   );
 }
 
-/** Both exits must take it off the screen. */
-export function StepForm({ phone, jobId, useFileUri, ...exits }: FormHost & Exits): ReactNode {
+export function StepForm(): ReactNode {
+  const phone = usePhone();
+  const { id: jobId } = useLocalSearchParams<{ id: string }>();
   const draft = useMemo(() => openForm(phone, jobId), [phone, jobId]);
-  const form = useMemo(() => ({ phone, jobId, useFileUri, draft }), [phone, jobId, useFileUri, draft]);
+  const form = useMemo(() => ({ phone, jobId, draft }), [phone, jobId, draft]);
   useEffect(() => draft.follow(), [draft]);
   useEffect(() => {
     // Someone who comes back from freeing space expects the failed save to be tried again.
@@ -59,7 +61,7 @@ export function StepForm({ phone, jobId, useFileUri, ...exits }: FormHost & Exit
   }, [draft]);
   return (
     <FormContext value={form}>
-      <FormByMode key={jobId} {...exits} />
+      <FormByMode key={jobId} />
     </FormContext>
   );
 }

@@ -6,8 +6,9 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { LinkRow, Sheet, Text, useColors } from '../capture/controls';
-import { useFormState, useWording } from './form-context';
+import { useFormats } from '../../locales/formats';
+import { LinkRow, layout, Sheet, StepBoxes, space, Text } from '../../ui';
+import { useFormState } from './form-context';
 
 export type StepSummary = { index: number; title: Wording; state: 'done' | 'open' | 'ahead' };
 
@@ -21,32 +22,18 @@ export function useSteps(): StepSummary[] {
   });
 }
 
-const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 16, paddingVertical: 8 },
-  count: { marginEnd: 8 },
-  box: { flex: 1, height: 12, borderWidth: 1.5 },
-});
+const styles = StyleSheet.create({ progress: { paddingHorizontal: space.l, paddingBottom: space.s } });
 
-export function StepBoxes({ steps, position }: { steps: StepSummary[]; position: number }): ReactNode {
+export function StepProgress({ position, total }: { position: number; total: number }): ReactNode {
   const { t } = useTranslation('form');
-  const { desk, ink, sheet, rule } = useColors();
   return (
-    <View style={[styles.progress, { backgroundColor: desk }]}>
-      <Text kind="small" color="quiet" aria-live="polite" style={styles.count}>
-        {t('stepOf', { number: position + 1, total: steps.length })}
+    <View style={[layout.row, styles.progress]}>
+      <Text variant="caption" color="onBand" aria-live="polite" maxFontSizeMultiplier={1.4}>
+        {t('stepOf', { number: position + 1, total })}
       </Text>
-      {steps.map(({ index, state }, at) => (
-        <View
-          key={index}
-          style={[
-            styles.box,
-            {
-              borderColor: state === 'done' || at === position ? ink : rule,
-              backgroundColor: state === 'done' ? ink : sheet,
-            },
-          ]}
-        />
-      ))}
+      <View style={layout.fill}>
+        <StepBoxes onBand done={position + 1} total={total} />
+      </View>
     </View>
   );
 }
@@ -55,9 +42,9 @@ type Props = { steps: StepSummary[]; onStep(stepIndex: number): void; onReview()
 
 export function StepList({ steps, onStep, onReview, onClose }: Props): ReactNode {
   const { t } = useTranslation('form');
-  const word = useWording();
+  const word = useFormats().words;
   return (
-    <Sheet title={t('steps.title')} onClose={onClose}>
+    <Sheet scroll={false} title={t('steps.title')} onClose={onClose}>
       <ScrollView>
         {steps.map(({ index, title, state }) => (
           <LinkRow

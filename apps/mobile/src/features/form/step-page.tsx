@@ -4,14 +4,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';
-import { LinkRow, layout, Notice } from '../capture/controls';
+import { useFormats } from '../../locales/formats';
+import { Banner, LinkRow } from '../../ui';
 import { FieldRow } from './field-row';
-import { useFormState, useWording } from './form-context';
+import { useFormState } from './form-context';
 
 /** What the supervisor or the server wants mended, with a way to each noted field. */
 export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   const { t } = useTranslation('form');
-  const word = useWording();
+  const word = useFormats().words;
   const remark = useFormState(({ view }) => view?.job.qcRemark);
   const problem = useFormState(({ view }) => view?.job.problem);
   const noted = useFormState(({ view }) =>
@@ -19,14 +20,14 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   );
   if (!remark && !problem) return null;
   return (
-    <View style={layout.padded}>
-      {problem && <Notice tone="danger" icon={CircleAlert} title={t('problem')} text={problem} />}
+    <View>
+      {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={problem} />}
       {remark && (
-        <Notice tone="warning" icon={Undo2} title={t('returned.title')} text={remark}>
+        <Banner tone="waiting" icon={Undo2} title={t('returned.title')} message={remark}>
           {noted.map(({ field, note, ...place }) => (
             <LinkRow key={field.key} title={word(field.label)} detail={note} onPress={() => onGo(place)} />
           ))}
-        </Notice>
+        </Banner>
       )}
     </View>
   );

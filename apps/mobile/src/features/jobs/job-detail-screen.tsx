@@ -1,31 +1,38 @@
-import { type JobView, observeJobView, reopenJob } from '@field-service/client';
-import { canReopen, checkForm, isEditable, pointOf, type Status } from '@field-service/domain';
+import type { JobView } from '@field-service/client';
+import { observeDocuments, observeJobView, reopenJob } from '@field-service/client';
+import type { JobType, Outlet, Status } from '@field-service/domain';
+import { canReopen, checkForm, isEditable, pointOf } from '@field-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import { type ReactElement, useState } from 'react';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement, ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
 import { useLive, usePhone } from '../../session';
 import {
   Banner,
   Button,
-  Empty,
   Fact,
   goBack,
-  Loaded,
+  LinkRow,
+  layout,
+  RecordScreen,
   Row,
   Screen,
   Section,
-  StatusStamp,
   StepBoxes,
-  SyncBadge,
-  space,
   Text,
+  WorkStamps,
 } from '../../ui';
+import { DocumentRow } from '../documents/document-list-screen';
+import { PlaceMap } from '../maps/place-map';
+import { openMaterials } from '../materials/open-materials';
 import { JobNotices } from './job-notices';
 import { Schedule } from './job-row';
-import { OutletPin } from './outlet-pin';
+import { EquipmentSection, MessageRow } from './job-sections';
+import { ReportRow } from './report-row';
 
 const ACTIONS: Record<Status, string> = {
   assigned: 'start',
@@ -45,17 +52,14 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
   };
   return (
     <Row>
-      <View style={styles.line}>
-        <StatusStamp status={job.status} />
-        <SyncBadge state={syncState} />
-      </View>
-      <View style={styles.line}>
+      <WorkStamps status={job.status} syncState={syncState} />
+      <View style={layout.spread}>
         <Text variant="heading" color="ink">
           {t(`common:jobType.${job.jobType}`)}
         </Text>
         <Schedule job={job} />
       </View>
-      <View style={styles.line}>
+      <View style={layout.spread}>
         <Text variant="small" color="quiet">
           {t('detail.progress')}
         </Text>
@@ -66,11 +70,51 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
   );
 }
 
+function OutletSection({ outlet }: { outlet: Outlet }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const pin = pointOf(outlet);
+  const destination = pin ? `${pin.lat},${pin.lng}` : outlet.addressText;
+  return (
+    <Section title={t('detail.outlet')}>
+      {outlet.addressText ? <Fact label={t('detail.address')} value={outlet.addressText} /> : null}
+      {outlet.code ? <Fact label={t('detail.code')} value={outlet.code} code /> : null}
+      <Row>{pin ? <PlaceMap pin={pin} fix={null} /> : <Text color="quiet">{t('qc:flag.no_pin')}</Text>}</Row>
+      {destination ? (
+        <LinkRow
+          icon={Navigation}
+          title={t('detail.directions')}
+          onPress={() =>
+            void Linking.openURL(
+              `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(destination)}`,
+            )
+          }
+        />
+      ) : null}
+    </Section>
+  );
+}
+
+function LinkedDocuments({ jobType }: { jobType: JobType }): ReactNode {
+  const { t } = useTranslation();
+  const documents = useLive(observeDocuments);
+  const linked =
+    documents.state === 'ready' ? documents.value.filter(({ jobTypes }) => jobTypes.includes(jobType)) : [];
+  return (
+    linked.length > 0 && (
+      <Section title={t('tabs.documents')}>
+        {linked.map((item) => (
+          <DocumentRow key={item.id} item={item} />
+        ))}
+      </Section>
+    )
+  );
+}
+
 function JobDetail({ view }: { view: JobView }): ReactElement {
   const { t } = useTranslation('jobs');
   const phone = usePhone();
   const [error, setError] = useState<unknown>(null);
-  const { job, outlet, equipment } = view;
+  const { job, outlet } = view;
   const openForm = (): void => router.navigate(`/jobs/${job.id}/form`);
   const footer = (
     <>
@@ -78,14 +122,14 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
         <Button
           kind="secondary"
           label={t('detail.reopen')}
-          style={styles.grow}
+          style={layout.fill}
           onPress={() => reopenJob(phone, job.id).then(openForm, setError)}
         />
       )}
       <Button
         kind={isEditable(job) ? 'primary' : 'secondary'}
         label={t(`detail.${ACTIONS[job.status]}`)}
-        style={styles.grow}
+        style={layout.fill}
         onPress={openForm}
       />
     </>
@@ -95,20 +139,16 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
       {error ? <Banner tone="bad" message={describeFailure(error)} /> : null}
       <Summary view={view} />
       <JobNotices view={view} />
-      <Section title={t('detail.outlet')}>
-        {outlet.addressText ? <Fact label={t('detail.address')} value={outlet.addressText} /> : null}
-        <Fact label={t('detail.code')} value={outlet.code} code />
-        <OutletPin pin={pointOf(outlet)} />
-      </Section>
-      <Section title={t('detail.equipment')}>
-        {equipment?.serial ? <Fact label={t('detail.serial')} value={equipment.serial} code /> : null}
-        {equipment?.model ? <Fact label={t('detail.model')} value={equipment.model} /> : null}
-        {!equipment?.serial && !equipment?.model && (
-          <Row>
-            <Text color="quiet">{t('detail.noEquipment')}</Text>
-          </Row>
-        )}
-      </Section>
+      {job.status === 'approved' && <ReportRow jobId={job.id} />}
+      <MessageRow jobId={job.id} />
+      <LinkRow
+        icon={Package}
+        title={t('materials:add')}
+        onPress={() => void openMaterials(phone, outlet.id, job.id).catch(setError)}
+      />
+      <OutletSection outlet={outlet} />
+      <EquipmentSection view={view} />
+      <LinkedDocuments jobType={job.jobType} />
     </Screen>
   );
 }
@@ -116,24 +156,14 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
 export function JobDetailScreen(): ReactElement {
   const { t } = useTranslation('jobs');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const view = useLive((phone) => observeJobView(phone, id), [id]);
-  if (view.state === 'ready' && view.value) return <JobDetail view={view.value} />;
   return (
-    <Screen title={t('detail.title')} onBack={goBack}>
-      <Loaded from={view}>
-        {() => <Empty icon={ClipboardX} title={t('detail.gone')} message={t('detail.goneMessage')} />}
-      </Loaded>
-    </Screen>
+    <RecordScreen
+      title={t('detail.title')}
+      from={useLive((phone) => observeJobView(phone, id), [id])}
+      gone={t('detail.gone')}
+      goneMessage={t('detail.goneMessage')}
+    >
+      {(view) => <JobDetail view={view} />}
+    </RecordScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
-  grow: { flex: 1 },
-});

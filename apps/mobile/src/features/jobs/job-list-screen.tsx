@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
@@ -26,6 +27,8 @@ import {
 import { Notices } from '../sync/notices';
 import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
 import { JobRow } from './job-row';
+import { ScanToJob } from './scan-to-job';
+import { UnplannedJobFlow } from './unplanned-job';
 
 function byTab(jobs: JobListItem[]): Record<JobTab, JobListItem[]> {
   const tabs: Record<JobTab, JobListItem[]> = { assigned: [], drafts: [], submitted: [], returned: [] };
@@ -61,6 +64,7 @@ export function JobListScreen(): ReactElement {
   const tab = JOB_TABS.find((name) => name === params.tab) ?? 'assigned';
   const [typed, setTyped] = useState('');
   const [jobType, setJobType] = useState<JobType | null>(null);
+  const [adding, setAdding] = useState(false);
   const search = useDeferredValue(typed);
   const jobs = useLive(observeJobList);
   const refresh = useSyncRefresh();
@@ -78,7 +82,13 @@ export function JobListScreen(): ReactElement {
     <Screen
       title={t('title')}
       scroll={false}
-      actions={<SyncButton />}
+      actions={
+        <>
+          <ScanToJob onSearch={setTyped} />
+          <IconButton label={t('unplanned.title')} icon={Plus} color="onBand" onPress={() => setAdding(true)} />
+          <SyncButton />
+        </>
+      }
       bandContent={
         <BandTabs
           tabs={JOB_TABS.map((key) => ({ key, label: t(`tab.${key}`), count: tabs[key].length }))}
@@ -113,6 +123,7 @@ export function JobListScreen(): ReactElement {
         />
       </View>
       <Notices />
+      {adding && <UnplannedJobFlow onClose={() => setAdding(false)} />}
       <Loaded from={jobs}>
         {() => (
           <FlashList

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { today, useFormats } from '../../locales/formats';
-import { Row, StatusStamp, SyncBadge, space, Text } from '../../ui';
+import { layout, Row, Text, WorkStamps } from '../../ui';
 
 export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduledDate'> }): ReactElement {
   const { t } = useTranslation('jobs');
@@ -26,7 +26,7 @@ export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): React
       <Text variant="heading" numberOfLines={2}>
         {job.outletName}
       </Text>
-      <View style={styles.line}>
+      <View style={layout.spread}>
         <Text variant="strong" color="ink">
           {t(`jobType.${job.jobType}`)}
         </Text>
@@ -37,21 +37,11 @@ export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): React
           {note}
         </Text>
       ) : null}
-      <View style={styles.line}>
-        <StatusStamp status={job.status} />
-        <SyncBadge state={job.syncState} />
-      </View>
+      <WorkStamps status={job.status} syncState={job.syncState} />
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
   overdue: { fontWeight: '600' },
 });

@@ -2,16 +2,23 @@ import type { Flag } from '@field-service/domain';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stamp } from '../../ui';
+import { View } from 'react-native';
+import { layout, Stamp } from '../../ui';
 
-export function FlagStamps({ flags }: { flags: Flag[] }): ReactElement[] {
+/** Each flag with its reason in words; `brief` names only the kinds, each once. */
+export function FlagStamps({ flags, brief }: { flags: Flag[]; brief?: boolean }): ReactElement | null {
   const { t } = useTranslation('qc');
-  return flags.map((flag) => (
-    <Stamp
-      key={JSON.stringify(flag)}
-      tone="waiting"
-      icon={FlagIcon}
-      label={t(`flag.${flag.code}`, { replace: flag })}
-    />
-  ));
+  const labels = flags.map((flag) =>
+    brief
+      ? t(`kind.${flag.code}`)
+      : t(`flag.${flag.code}`, { replace: { ...flag, ...('match' in flag && flag.match) } }),
+  );
+  if (labels.length === 0) return null;
+  return (
+    <View style={layout.wrap}>
+      {[...new Set(labels)].map((label) => (
+        <Stamp key={label} tone="waiting" icon={FlagIcon} label={label} />
+      ))}
+    </View>
+  );
 }

@@ -1,59 +1,146 @@
-import { observeQcQueue, observeRegions, type QueueItem } from '@field-service/client';
+import type { DecidedJob, QueueFilter, QueueItem } from '@field-service/client';
+import { filterQueue, observeDecidedJobs, observeQcQueue, observeRegions } from '@field-service/client';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive } from '../../session';
-import { Empty, Filter, Loaded, Row, Screen, Text } from '../../ui';
+import { BandTabs, Empty, Filter, Loaded, layout, Row, Screen, StatusStamp, space, Text } from '../../ui';
+import { Photo } from '../evidence/photo';
 import { Notices } from '../sync/notices';
 import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
 import { FlagStamps } from './flag-stamp';
+import { queueFilter, reviewPath } from './queue-state';
+
+const TABS = ['waiting', 'held', 'decided'] as const;
 
 function QueueRow({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row onPress={() => router.navigate(`/qc/${item.id}`)}>
+    <Row
+      onPress={() => router.navigate(reviewPath(item))}
+      end={item.photo && <Photo small file={item.photo} label="" style={styles.thumbnail} />}
+    >
       <Text variant="heading">{item.outletName}</Text>
       <Text variant="strong" color="ink">
-        {t(`jobType.${item.jobType}`)}
+        {[
+          t(item.jobType ? `jobType.${item.jobType}` : 'tabs.materials'),
+          item.round > 1 && t('qc:round', { round: item.round }),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
       <Text variant="small" color="quiet">{`${item.authorName} · ${useFormats().dateTime(item.submittedAt)}`}</Text>
-      <FlagStamps flags={item.flags} />
+      <FlagStamps brief flags={item.flags} />
     </Row>
+  );
+}
+
+function DecidedRow({ job }: { job: DecidedJob }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row onPress={() => router.navigate(reviewPath({ id: job.id, targetType: 'job' }))}>
+      <Text variant="heading">{job.outletName}</Text>
+      <View style={layout.spread}>
+        <Text variant="strong" color="ink">
+          {t(`jobType.${job.jobType}`)}
+        </Text>
+        <StatusStamp status={job.status} />
+      </View>
+      <Text variant="small" color="quiet">{`${job.authorName} · ${useFormats().dateTime(job.decidedAt)}`}</Text>
+      {job.clash && (
+        <Text variant="small" color="bad">
+          {t(`qc:clash.${job.clash}`)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function Filters({ items, filter }: { items: QueueItem[]; filter: QueueFilter }): ReactElement {
+  const { t } = useTranslation('qc');
+  const regions = useLive(observeRegions);
+  const codes = new Set([...items.flatMap(({ flags }) => flags.map(({ code }) => code)), filter.flag ?? 'any', 'any']);
+  return (
+    <View style={styles.filters}>
+      <Filter<string | null>
+        label={t('region')}
+        value={filter.regionId}
+        onChange={(regionId) => queueFilter.update({ regionId })}
+        options={[
+          { value: null, label: t('allRegions') },
+          ...(regions.state === 'ready' ? regions.value : []).map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+      <Filter<string | null>
+        label={t('flags')}
+        value={filter.flag}
+        onChange={(flag) => queueFilter.update({ flag })}
+        options={[
+          { value: null, label: t('allWork') },
+          ...[...codes].sort().map((value) => ({ value, label: t(`kind.${value}`) })),
+        ]}
+      />
+    </View>
   );
 }
 
 export function QcQueueScreen(): ReactElement {
   const { t } = useTranslation('qc');
-  const [regionId, setRegionId] = useState<string | null>(null);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('waiting');
+  const filter = useSyncExternalStore(queueFilter.subscribe, queueFilter.get);
   const queue = useLive(observeQcQueue);
-  const regions = useLive(observeRegions);
+  const recent = useLive(observeDecidedJobs);
   const refresh = useSyncRefresh();
-  const options = (regions.state === 'ready' ? regions.value : []).map(({ id, name }) => ({ value: id, label: name }));
+  // The next user of this phone has other regions.
+  useEffect(() => () => queueFilter.update({ regionId: null, flag: null }), []);
+
+  const all = queue.state === 'ready' ? queue.value : [];
+  const decided = recent.state === 'ready' ? recent.value : [];
+  const lists = { waiting: filterQueue(all, filter), held: decided.filter(({ clash }) => clash), decided };
   return (
-    <Screen title={t('common:tabs.qc')} scroll={false} actions={<SyncButton />}>
-      <Row>
-        <Filter<string | null>
-          label={t('region')}
-          value={regionId}
-          onChange={setRegionId}
-          options={[{ value: null, label: t('allRegions') }, ...options]}
+    <Screen
+      title={t('common:tabs.qc')}
+      scroll={false}
+      actions={<SyncButton />}
+      bandContent={
+        <BandTabs<typeof tab>
+          tabs={TABS.map((key) => ({ key, label: t(`tab.${key}`), count: lists[key].length }))}
+          chosen={tab}
+          onChange={setTab}
         />
-      </Row>
+      }
+    >
+      {tab === 'waiting' && <Filters items={all} filter={filter} />}
       <Notices />
       <Loaded from={queue}>
-        {(items) => (
-          <FlashList
+        {() => (
+          <FlashList<QueueItem | DecidedJob>
+            key={tab}
             {...refresh}
-            data={items.filter((item) => !regionId || item.regionId === regionId)}
+            data={lists[tab]}
             keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <QueueRow item={item} />}
-            ListEmptyComponent={<Empty icon={ClipboardCheck} title={t('empty')} message={t('emptyMessage')} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => ('targetType' in item ? <QueueRow item={item} /> : <DecidedRow job={item} />)}
+            ListEmptyComponent={
+              <Empty
+                icon={ClipboardCheck}
+                title={t(tab === 'waiting' ? 'empty' : 'nothingHere')}
+                message={t(tab === 'waiting' ? 'emptyMessage' : `emptyTab.${tab}`)}
+              />
+            }
           />
         )}
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
+  thumbnail: { width: 64, height: 64 },
+});

@@ -1,114 +1,199 @@
-import { decide, type JobView, observeJobView, type Verdict } from '@field-service/client';
-import { isWaitingForQc } from '@field-service/domain';
+import type { JobView } from '@field-service/client';
+import { observeJobView, observeMaterials } from '@field-service/client';
+import type { FieldDef, FieldNotes } from '@field-service/domain';
+import { changedFields, isWaitingForQc, offeredPin, pointOf } from '@field-service/domain';
 import { useLocalSearchParams } from 'expo-router';
-import ClipboardX from 'lucide-react-native/icons/clipboard-x';
-import { type ReactElement, useState } from 'react';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../locales/failures';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../../locales/formats';
-import { useLive, usePhone } from '../../session';
+import { useLive } from '../../session';
 import {
   Banner,
   Button,
+  ChoiceRow,
   Dialog,
-  Empty,
-  Fact,
-  goBack,
-  Loaded,
+  IconButton,
+  RecordScreen,
   Row,
-  Screen,
   Section,
-  StatusStamp,
+  space,
+  Text,
   TextField,
 } from '../../ui';
+import { AnswerSections } from '../evidence/answer-sections';
+import { EquipmentSection, MessageRow } from '../jobs/job-sections';
+import { ReportRow } from '../jobs/report-row';
+import { MaterialsSummary } from '../materials/materials-summary';
+import { AnswerRemarks, Changes } from './answer-remarks';
+import { EffectSection } from './effect-section';
 import { FlagStamps } from './flag-stamp';
-import { ReviewedAnswer } from './reviewed-answer';
+import { ReviewFrame } from './review-frame';
 
-function Review({ view }: { view: JobView }): ReactElement {
+function NoteDialog({
+  label,
+  note,
+  onDone,
+}: {
+  label: string;
+  note: string;
+  onDone(note: string): void;
+}): ReactElement {
   const { t } = useTranslation('qc');
-  const phone = usePhone();
-  const formats = useFormats();
-  const [returning, setReturning] = useState(false);
-  const [remark, setRemark] = useState('');
-  const [error, setError] = useState<string | null>(null);
-  const { job } = view;
+  const [typed, setTyped] = useState(note);
+  return (
+    <Dialog
+      title={label}
+      onClose={() => onDone(typed)}
+      actions={
+        <>
+          <TextField multiline autoFocus label={t('note')} value={typed} maxLength={1000} onChangeText={setTyped} />
+          <Button label={t('keepNote')} onPress={() => onDone(typed)} />
+          {note ? <Button kind="plain" label={t('form:remove.action')} onPress={() => onDone('')} /> : null}
+        </>
+      }
+    />
+  );
+}
 
-  async function settle(decision: Verdict['decision']): Promise<void> {
-    try {
-      await decide(phone, {
-        targetType: 'job',
-        targetId: job.id,
-        round: job.round,
-        decision,
-        remark: decision === 'returned' ? remark : '',
-      });
-      setReturning(false);
-      goBack();
-    } catch (failure) {
-      setError(describeFailure(failure));
-    }
-  }
-  function stopReturning(): void {
-    setReturning(false);
-    setError(null);
+function JobReview({ view }: { view: JobView }): ReactElement {
+  const { t } = useTranslation('qc');
+  const { words } = useFormats();
+  const [fieldNotes, setFieldNotes] = useState<FieldNotes>({});
+  const [noting, setNoting] = useState<FieldDef | null>(null);
+  const [movePin, setMovePin] = useState(false);
+  const { job, form, outlet, earlierAnswers } = view;
+  const open = isWaitingForQc(job);
+  const changed = earlierAnswers && job.status !== 'returned' ? changedFields(form, earlierAnswers) : null;
+
+  function keepNote({ key }: FieldDef, note: string): void {
+    setFieldNotes(
+      Object.fromEntries(Object.entries({ ...fieldNotes, [key]: note.trim() }).filter(([, text]) => text !== '')),
+    );
+    setNoting(null);
   }
 
-  const footer = isWaitingForQc(job) && (
+  const summary = (
     <>
-      <Button kind="danger" label={t('return')} style={{ flex: 1 }} onPress={() => setReturning(true)} />
-      <Button label={t('approve')} style={{ flex: 1 }} onPress={() => settle('approved')} />
+      {job.status === 'approved' && <ReportRow jobId={job.id} />}
+      {view.flags.length > 0 && (
+        <Section title={t('flags')}>
+          {view.flags.map((flag) => {
+            const field = form.fields.find(({ key }) => key === flag.fieldKey);
+            return (
+              <Row key={JSON.stringify(flag)}>
+                {field && (
+                  <Text variant="small" color="quiet">
+                    {words(field.label)}
+                  </Text>
+                )}
+                <FlagStamps flags={[flag]} />
+              </Row>
+            );
+          })}
+        </Section>
+      )}
+      {open && offeredPin(form, pointOf(outlet)) && (
+        <ChoiceRow multiple label={t('movePin')} chosen={movePin} onPress={() => setMovePin(!movePin)} />
+      )}
+      {changed && <Changes view={view} keys={changed} />}
+      {view.effect && <EffectSection effect={view.effect} />}
+      <MessageRow jobId={job.id} />
     </>
   );
   return (
-    <Screen title={view.outlet.name} subtitle={t(`common:jobType.${job.jobType}`)} onBack={goBack} footer={footer}>
-      {error && !returning ? <Banner tone="bad" message={error} /> : null}
-      <Fact label={t('by')} value={job.assigneeName} end={<StatusStamp status={job.status} />} />
-      {view.flags.length > 0 && (
-        <Section title={t('flags')}>
-          <Row>
-            <FlagStamps flags={view.flags} />
-          </Row>
-        </Section>
-      )}
-      {view.form.steps.map((step) => (
-        <Section key={step.id} title={formats.words(step.title)}>
-          {step.fields.map((field) => (
-            <ReviewedAnswer key={field.key} view={view} field={field} />
-          ))}
-        </Section>
-      ))}
-      {returning && (
-        <Dialog
-          title={t('returnTitle')}
-          onClose={stopReturning}
-          actions={
-            <>
-              <TextField
-                multiline
-                autoFocus
-                label={t('remark')}
-                value={remark}
-                error={error}
-                onChangeText={setRemark}
+    <ReviewFrame
+      title={outlet.name}
+      subtitle={t(`common:jobType.${job.jobType}`)}
+      targetType="job"
+      work={job}
+      authorName={job.assigneeName}
+      extras={{ fieldNotes, movePin }}
+      summary={summary}
+    >
+      <AnswerSections
+        form={form}
+        media={view.media}
+        fieldEnd={(field) =>
+          open && (
+            <IconButton
+              label={t('noteOn', { label: words(field.label) })}
+              icon={MessageSquarePlus}
+              style={styles.note}
+              onPress={() => setNoting(field)}
+            />
+          )
+        }
+        under={(field) => (
+          <>
+            <AnswerRemarks view={view} field={field} changed={changed?.includes(field.key) ?? false} />
+            {fieldNotes[field.key] && (
+              <Banner
+                tone="waiting"
+                icon={MessageSquarePlus}
+                title={t('note')}
+                message={fieldNotes[field.key] as string}
               />
-              <Button label={t('send')} onPress={() => settle('returned')} />
-              <Button kind="plain" label={t('common:cancel')} onPress={stopReturning} />
-            </>
-          }
+            )}
+          </>
+        )}
+      />
+      <EquipmentSection view={view} />
+      {noting && (
+        <NoteDialog
+          label={words(noting.label)}
+          note={fieldNotes[noting.key] ?? ''}
+          onDone={(note) => keepNote(noting, note)}
         />
       )}
-    </Screen>
+    </ReviewFrame>
+  );
+}
+
+function JobReviewScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('qc');
+  return (
+    <RecordScreen
+      title={t('review')}
+      from={useLive((phone) => observeJobView(phone, id), [id])}
+      gone={t('failures:not_in_review')}
+    >
+      {(view) => <JobReview key={view.job.round} view={view} />}
+    </RecordScreen>
+  );
+}
+
+function MaterialsReviewScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('qc');
+  return (
+    <RecordScreen
+      title={t('review')}
+      from={useLive((phone) => observeMaterials(phone, id), [id])}
+      gone={t('failures:not_in_review')}
+    >
+      {(sheet) => (
+        <ReviewFrame
+          key={sheet.round}
+          title={sheet.outletName}
+          subtitle={t('common:tabs.materials')}
+          targetType="material"
+          work={sheet}
+          authorName={sheet.submitterName}
+        >
+          <MaterialsSummary sheet={sheet} />
+        </ReviewFrame>
+      )}
+    </RecordScreen>
   );
 }
 
 export function QcReviewScreen(): ReactElement {
-  const { t } = useTranslation('qc');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const view = useLive((phone) => observeJobView(phone, id), [id]);
-  if (view.state === 'ready' && view.value) return <Review view={view.value} />;
-  return (
-    <Screen title={t('review')} onBack={goBack}>
-      <Loaded from={view}>{() => <Empty icon={ClipboardX} title={t('failures:not_in_review')} />}</Loaded>
-    </Screen>
-  );
+  const params = useLocalSearchParams<{ id: string; type?: string }>();
+  const Review = params.type === 'material' ? MaterialsReviewScreen : JobReviewScreen;
+  return <Review key={params.id} id={params.id} />;
 }
+
+// The button keeps its size for the thumb without making its row taller.
+const styles = StyleSheet.create({ note: { marginVertical: -space.m, marginEnd: -space.m } });

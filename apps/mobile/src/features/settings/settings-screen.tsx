@@ -1,47 +1,76 @@
-import { getUnsentCount } from '@field-service/client';
-import { type ReactElement, useState } from 'react';
+import { freeSpace, getUnsentCount, observeStorage } from '@field-service/client';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
-import { usePhone, usePhoneStatus, useUser } from '../../session';
+import { useLive, usePhone, useUser } from '../../session';
 import { signOut } from '../../session/session';
-import { Banner, Button, Dialog, Fact, Row, Screen } from '../../ui';
+import { Button, Confirm, Fact, FieldError, Loaded, Row, Screen, Section, Text } from '../../ui';
+import { LanguageRow } from './language-picker';
+import { SyncSection } from './sync-section';
+
+function StorageSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const phone = usePhone();
+  const { megabytes } = useFormats();
+  const [error, setError] = useState<unknown>(null);
+  return (
+    <Section title={t('storage')}>
+      <Loaded from={useLive(observeStorage)}>
+        {({ usedBytes, freeableBytes }) => (
+          <>
+            <Fact label={t('used')} value={megabytes(usedBytes)} />
+            <Row>
+              <Text variant="small" color="quiet">
+                {t('freeHint')}
+              </Text>
+              <Button
+                kind="secondary"
+                label={t('free', { size: megabytes(freeableBytes) })}
+                disabled={freeableBytes === 0}
+                onPress={() => freeSpace(phone).catch(setError)}
+              />
+              {error ? <FieldError message={describeFailure(error)} /> : null}
+            </Row>
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const phone = usePhone();
-  const formats = useFormats();
-  const lastSyncAt = usePhoneStatus((status) => status.lastSyncAt);
-  const failure = usePhoneStatus((status) => status.failure);
+  const user = useUser();
   const [unsent, setUnsent] = useState(0);
+
   async function askOrSignOut(): Promise<void> {
     const count = await getUnsentCount(phone);
     if (count > 0) setUnsent(count);
     else await signOut();
   }
+
   return (
     <Screen title={t('common:tabs.settings')}>
-      {failure && <Banner tone="waiting" message={describeFailure(failure)} />}
-      <Fact label={t('account')} value={useUser().email} />
-      <Fact
-        label={t('lastSync')}
-        value={lastSyncAt ? formats.dateTime(lastSyncAt) : t('never')}
-        end={<Button kind="secondary" label={t('common:retry')} onPress={phone.sync.retry} />}
-      />
-      <Row>
-        <Button kind="danger" label={t('signOut')} onPress={askOrSignOut} />
-      </Row>
+      <LanguageRow />
+      <SyncSection />
+      <StorageSection />
+      <Section title={t('account')}>
+        <Fact label={user.name} value={user.email} />
+        <Row>
+          <Button kind="danger" label={t('signOut')} onPress={askOrSignOut} />
+        </Row>
+      </Section>
       {unsent > 0 && (
-        <Dialog
+        <Confirm
           title={t('unsentTitle')}
           message={t('unsent', { count: unsent })}
-          onClose={() => setUnsent(0)}
-          actions={
-            <>
-              <Button label={t('common:cancel')} onPress={() => setUnsent(0)} />
-              <Button kind="danger" label={t('signOut')} onPress={signOut} />
-            </>
-          }
+          yes={t('signOut')}
+          no={t('common:cancel')}
+          onYes={signOut}
+          onNo={() => setUnsent(0)}
         />
       )}
     </Screen>

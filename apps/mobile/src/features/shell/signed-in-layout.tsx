@@ -24,7 +24,7 @@ export function RoleLayout({ only }: { only: Role }): ReactElement {
   return useUser().role === only ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />;
 }
 
-const HOMES: Record<Role, string> = { technician: '/jobs', supervisor: '/qc', ops: '/settings' };
+const HOMES: Record<Role, string> = { technician: '/jobs', supervisor: '/qc', ops: '/messages' };
 
 export function Home(): ReactElement {
   return <Redirect href={HOMES[useUser().role]} />;

@@ -1,14 +1,18 @@
 import { ROLES, type Role } from '@field-service/domain';
 import { router } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useUser } from '../../session';
 import { type Glyph, Icon, size, space, Text, themedStyles } from '../../ui';
+import { UnreadBadge } from '../messages/conversation-list-screen';
 
 /** `Badge` is drawn on the icon's corner. */
 type Tab = { name: string; icon: Glyph; roles: readonly Role[]; Badge?: ComponentType };
@@ -16,6 +20,9 @@ type Tab = { name: string; icon: Glyph; roles: readonly Role[]; Badge?: Componen
 const TABS: Tab[] = [
   { name: 'jobs', icon: ClipboardList, roles: ['technician'] },
   { name: 'qc', icon: ClipboardCheck, roles: ['supervisor'] },
+  { name: 'materials', icon: Package, roles: ['technician'] },
+  { name: 'messages', icon: MessageSquare, roles: ROLES, Badge: UnreadBadge },
+  { name: 'documents', icon: BookOpen, roles: ['technician', 'supervisor'] },
   { name: 'settings', icon: Settings, roles: ROLES },
 ];
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HOST } from '../../platform/host';
 import { useAppSession } from '../../session';
 import { Button, FieldError, goBack, Icon, size, space, Text, TextField, themedStyles, type } from '../../ui';
+import { LanguageRow } from '../settings/language-picker';
 import { type SignIn, useSignIn } from './use-sign-in';
 
 const errorOf = ({ error }: SignIn, field: keyof SignIn['fields']): string | null =>
@@ -122,6 +123,9 @@ export function SignInScreen(): ReactElement {
             {signIn.stage === 'code' && <CodeStage signIn={signIn} />}
             {account && <Button kind="plain" label={t('common:cancel')} onPress={goBack} />}
           </View>
+          <View style={styles.languages}>
+            <LanguageRow />
+          </View>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -150,5 +154,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.band,
   },
   form: { gap: space.l },
+  languages: { width: '100%', maxWidth: 440, alignSelf: 'center', borderTopWidth: 1, borderColor: colors.rule },
   code: { fontFamily: type.code.fontFamily, fontSize: 24, letterSpacing: 6 },
 }));

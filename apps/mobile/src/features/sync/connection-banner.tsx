@@ -1,3 +1,4 @@
+import type { PhoneStatus } from '@field-service/client';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
@@ -5,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { usePhoneStatus } from '../../session';
 import { Banner, Button } from '../../ui';
 
+export const isOffline = (status: PhoneStatus): boolean => !status.online || status.failure?.code === 'unreachable';
+
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const offline = usePhoneStatus((status) => !status.online || status.failure?.code === 'unreachable');
+  const offline = usePhoneStatus(isOffline);
   const signedOut = usePhoneStatus((status) => status.failure?.status === 401);
   if (offline) return <Banner tone="neutral" icon={CloudOff} message={t('offline')} />;
   if (!signedOut) return null;

@@ -3,15 +3,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button, layout, space, Text } from '../../../ui';
 import { CameraSheet } from '../../capture/camera-sheet';
-import { Button, layout, Text } from '../../capture/controls';
 import { type FieldProps, useAnswer } from '../form-context';
 import { Evidence, RemoveButton, useKeepCapture } from './evidence';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
   slot: { width: '48.5%', gap: 4 },
-  empty: { minHeight: 116, flexDirection: 'column', borderStyle: 'dashed' },
+  empty: { minHeight: 116, flexDirection: 'column', borderStyle: 'dashed', paddingHorizontal: space.xs },
 });
 
 type TakenProps = { id: string; label: string; onRetake(): void; onRemove(): void };
@@ -51,12 +51,18 @@ export function PhotoField({ field, label }: FieldProps): ReactNode {
         ))}
         {ids.length < most && (
           <View style={styles.slot}>
-            <Button icon={Camera} label={t('photo.add')} onPress={() => setTaking({})} style={styles.empty} />
+            <Button
+              kind="secondary"
+              icon={Camera}
+              label={t('photo.add')}
+              onPress={() => setTaking({})}
+              style={styles.empty}
+            />
           </View>
         )}
       </View>
       {most > 1 && (
-        <Text kind="small" color="quiet">
+        <Text variant="small" color="quiet">
           {t('photo.count', { taken: ids.length, most })}
         </Text>
       )}
@@ -80,7 +86,7 @@ export function BeforeAfterField({ field, label }: FieldProps): ReactNode {
     <View style={styles.grid}>
       {(['before', 'after'] as const).map((side) => (
         <View key={side} style={styles.slot}>
-          <Text kind="small" color="quiet">
+          <Text variant="small" color="quiet">
             {t(`photo.${side}`)}
           </Text>
           {pair?.[side] ? (
@@ -91,7 +97,13 @@ export function BeforeAfterField({ field, label }: FieldProps): ReactNode {
               onRemove={() => setPair({ ...pair, [side]: null })}
             />
           ) : (
-            <Button icon={Camera} label={t(`photo.add_${side}`)} onPress={() => setTaking(side)} style={styles.empty} />
+            <Button
+              kind="secondary"
+              icon={Camera}
+              label={t(`photo.add_${side}`)}
+              onPress={() => setTaking(side)}
+              style={styles.empty}
+            />
           )}
         </View>
       ))}

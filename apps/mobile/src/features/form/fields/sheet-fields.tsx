@@ -6,7 +6,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, layout, Text } from '../../capture/controls';
+import { Button, layout, Text } from '../../../ui';
 import { FixReading, GpsSheet } from '../../capture/gps-sheet';
 import { SignatureSheet } from '../../capture/signature-sheet';
 import { VoiceSheet } from '../../capture/voice-sheet';
@@ -31,6 +31,7 @@ export function SheetAnswer({ kind, icon, children, onRemove, sheet }: OpenerPro
       {children}
       <View style={layout.row}>
         <Button
+          kind="secondary"
           icon={icon}
           label={t(children ? `${kind}.again` : `${kind}.add`)}
           onPress={() => setOpen(true)}

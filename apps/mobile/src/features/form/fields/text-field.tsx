@@ -3,16 +3,13 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Input, layout, MONO } from '../../capture/controls';
+import { Button, TextField, type } from '../../../ui';
 import { ScanSheet } from '../../capture/scan-sheet';
 import { type FieldProps, useAnswer } from '../form-context';
 
-const styles = StyleSheet.create({
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
-  serial: { fontFamily: MONO },
-});
+const styles = StyleSheet.create({ serial: { fontFamily: type.code.fontFamily } });
 
-export function TextField({ field, label }: FieldProps): ReactNode {
+export function WordsField({ field, label }: FieldProps): ReactNode {
   const { t } = useTranslation('form');
   const [value, setValue] = useAnswer('text', field);
   const [scanning, setScanning] = useState(false);
@@ -20,9 +17,10 @@ export function TextField({ field, label }: FieldProps): ReactNode {
   const multiline = field.input === 'multiline';
   const write = (typed: string): void => setValue(typed.replaceAll('\0', '').slice(0, LIMITS.textLength) || null);
   return (
-    <View style={layout.row}>
-      <Input
-        aria-label={label}
+    <View>
+      <TextField
+        hideLabel
+        label={label}
         value={value ?? ''}
         onChangeText={write}
         maxLength={LIMITS.textLength}
@@ -31,9 +29,11 @@ export function TextField({ field, label }: FieldProps): ReactNode {
         autoCapitalize={isSerial ? 'characters' : 'sentences'}
         autoCorrect={multiline}
         autoComplete="off"
-        style={[layout.fill, multiline && styles.multiline, isSerial && styles.serial]}
+        style={isSerial && styles.serial}
+        end={
+          isSerial && <Button kind="plain" icon={ScanLine} label={t('text.scan')} onPress={() => setScanning(true)} />
+        }
       />
-      {isSerial && <Button icon={ScanLine} label={t('text.scan')} onPress={() => setScanning(true)} />}
       {scanning && <ScanSheet onScan={write} onClose={() => setScanning(false)} />}
     </View>
   );

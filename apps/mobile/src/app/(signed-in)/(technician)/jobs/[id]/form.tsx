@@ -1,1 +1,1 @@
-export { FormScreen as default } from '../../../../../features/form/form-screen';
+export { StepForm as default } from '../../../../../features/form/step-form';

@@ -1,4 +1,0 @@
-export * from './button';
-export * from './page';
-export * from './text';
-export * from './theme';

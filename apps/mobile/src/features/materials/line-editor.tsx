@@ -1,0 +1,115 @@
+import type { MaterialSuggestion } from '@field-service/client';
+import { suggestMaterials } from '@field-service/client';
+import type { LineFault, MaterialLine } from '@field-service/domain';
+import { faultsOfLine, materialKey, readTypedNumber } from '@field-service/domain';
+import History from 'lucide-react-native/icons/history';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, layout, Row, Section, size, space, TextField } from '../../ui';
+import { NumberReadings, numberOrTyped } from '../form/fields/typed-numbers';
+
+/** Offered before anyone has used a unit, so that the common ones start with one spelling. */
+const COMMON_UNITS = ['pcs', 'm', 'kg', 'g', 'L'];
+
+/** A line as it is typed. `key` tells it from its neighbours while lines come and go. */
+export type TypedLine = { key: number; name: string; qty: string; unit: string };
+
+export const toMaterialLine = ({ name, qty, unit }: TypedLine): MaterialLine => ({
+  name,
+  unit,
+  qty: numberOrTyped(qty) ?? '',
+});
+
+type Props = {
+  line: TypedLine;
+  number: number;
+  known: MaterialSuggestion[];
+  showsFaults: boolean;
+  onChange(line: TypedLine): void;
+  onRemove(): void;
+};
+
+export function LineEditor({ line, number, known, showsFaults, onChange, onRemove }: Props): ReactElement {
+  const { t } = useTranslation('materials');
+  const faults = showsFaults ? faultsOfLine(toMaterialLine(line)) : [];
+  const errorOf = (part: LineFault): string | null => (faults.includes(part) ? t(`fault.${part}`) : null);
+  const quantity = readTypedNumber(line.qty);
+  const names = line.unit === '' ? suggestMaterials(known, line.name) : [];
+  const units =
+    line.unit === '' && line.name !== '' && names.length === 0
+      ? [...new Set([...known.map(({ unit }) => unit), ...COMMON_UNITS])].slice(0, 8)
+      : [];
+  return (
+    <View testID={`line-${number}`}>
+      <Section
+        title={t('line', { number })}
+        end={<IconButton label={t('removeLine', { number })} icon={Trash} onPress={onRemove} />}
+      >
+        <Row>
+          <TextField
+            label={t('name')}
+            value={line.name}
+            error={errorOf('name')}
+            maxLength={200}
+            onChangeText={(name) => onChange({ ...line, name })}
+          />
+          <View style={layout.wrap}>
+            {names.map((name) => (
+              <Button
+                key={materialKey(name)}
+                kind="plain"
+                icon={History}
+                label={`${name.name} (${name.unit})`}
+                style={styles.offer}
+                onPress={() => onChange({ ...line, ...name })}
+              />
+            ))}
+          </View>
+          <View style={styles.pair}>
+            <View style={layout.fill}>
+              <TextField
+                label={t('qty')}
+                value={line.qty}
+                error={errorOf('qty')}
+                maxLength={20}
+                inputMode="decimal"
+                onChangeText={(qty) => onChange({ ...line, qty })}
+              />
+            </View>
+            <View style={layout.fill}>
+              <TextField
+                label={t('unit')}
+                value={line.unit}
+                error={errorOf('unit')}
+                maxLength={30}
+                autoCapitalize="none"
+                onChangeText={(unit) => onChange({ ...line, unit })}
+              />
+            </View>
+          </View>
+          <View style={layout.wrap}>
+            {units.map((unit) => (
+              <Button
+                key={unit}
+                kind="plain"
+                label={unit}
+                style={styles.offer}
+                onPress={() => onChange({ ...line, unit })}
+              />
+            ))}
+          </View>
+          {quantity.kind === 'ambiguous' && (
+            <NumberReadings readings={quantity.readings} onChoose={(qty) => onChange({ ...line, qty })} />
+          )}
+        </Row>
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.m },
+  offer: { minWidth: size.touch, maxWidth: '100%' },
+});

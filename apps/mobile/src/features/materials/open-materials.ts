@@ -1,0 +1,7 @@
+import type { Phone } from '@field-service/client';
+import { startMaterials } from '@field-service/client';
+import { router } from 'expo-router';
+
+export async function openMaterials(phone: Phone, outletId: string, jobId: string | null): Promise<void> {
+  router.navigate(`/materials/${await startMaterials(phone, outletId, jobId)}`);
+}

@@ -1,0 +1,190 @@
+import type { Verdict } from '@field-service/client';
+import { decide, filterQueue, getQcQueue } from '@field-service/client';
+import type { Reviewed } from '@field-service/domain';
+import { isWaitingForQc, LIMITS } from '@field-service/domain';
+import { router, useIsFocused } from 'expo-router';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { describeFailure } from '../../locales/failures';
+import { useFormats } from '../../locales/formats';
+import { listenForKeys } from '../../platform/shortcuts';
+import { usePhone } from '../../session';
+import {
+  Banner,
+  Button,
+  Confirm,
+  Dialog,
+  goBack,
+  layout,
+  Row,
+  Screen,
+  StatusStamp,
+  space,
+  Text,
+  TextField,
+} from '../../ui';
+import { queueFilter, reviewPath, useIsWide } from './queue-state';
+
+/** A double click, or a key pressed twice, must not decide the item that has just appeared. */
+const SETTLE_MS = 600;
+
+type Props = {
+  title: string;
+  subtitle: string;
+  targetType: Verdict['targetType'];
+  work: Reviewed;
+  authorName: string;
+  extras?: Pick<Verdict, 'fieldNotes' | 'movePin'>;
+  /** What to look at first. On a wide screen it stands beside the answers. */
+  summary?: ReactNode;
+  children: ReactNode;
+};
+
+/** Approving and returning, for any kind of work. */
+export function ReviewFrame({
+  title,
+  subtitle,
+  targetType,
+  work,
+  authorName,
+  extras,
+  summary,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation('qc');
+  const phone = usePhone();
+  const formats = useFormats();
+  const wide = useIsWide();
+  const [shownAt] = useState(Date.now);
+  const [asking, setAsking] = useState<'remark' | 'approve' | 'leave' | null>(null);
+  const [remark, setRemark] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  const notes = Object.keys(extras?.fieldNotes ?? {}).length;
+  const open = isWaitingForQc(work);
+
+  async function moveOn(step: 1 | -1): Promise<void> {
+    const queue = filterQueue(await getQcQueue(phone), queueFilter.get()).filter(({ id }) => id !== work.id);
+    const later = queue.findIndex(
+      ({ submittedAt, id }) => (submittedAt - (work.submittedAt ?? 0) || (id > work.id ? 1 : -1)) > 0,
+    );
+    const next = queue.at(Math.max(later, 0) + Math.min(step, 0));
+    if (next) router.replace(reviewPath(next));
+    else goBack();
+  }
+
+  async function settle(decision: Verdict['decision']): Promise<void> {
+    if (wide && Date.now() - shownAt < SETTLE_MS) return;
+    const said = decision === 'returned' ? { remark, fieldNotes: extras?.fieldNotes } : { remark: '' };
+    try {
+      await decide(phone, {
+        targetType,
+        targetId: work.id,
+        round: work.round,
+        decision,
+        movePin: extras?.movePin,
+        ...said,
+      });
+      setAsking(null);
+      await (wide ? moveOn(1) : goBack());
+    } catch (failure) {
+      setError(describeFailure(failure));
+    }
+  }
+
+  function stopAsking(): void {
+    setAsking(null);
+    setError(null);
+  }
+
+  const approve = (): unknown => (notes > 0 ? setAsking('approve') : settle('approved'));
+  const leave = (go: () => unknown): unknown => (open && (notes > 0 || remark !== '') ? setAsking('leave') : go());
+  const onKey = useEffectEvent((key: string) => {
+    if (key === 'a' && open) approve();
+    if (key === 'r' && open) setAsking('remark');
+    if (key === 'n' || key === 'p') leave(() => moveOn(key === 'n' ? 1 : -1));
+  });
+  const focused = useIsFocused();
+  useEffect(() => (wide && focused ? listenForKeys(onKey) : undefined), [wide, focused]);
+
+  const footer = open && (
+    <>
+      {wide && (
+        <Text variant="small" color="quiet" style={styles.hint}>
+          {t('keys')}
+        </Text>
+      )}
+      <Button kind="danger" label={t('return')} style={layout.fill} onPress={() => setAsking('remark')} />
+      <Button label={t('approve')} style={layout.fill} onPress={approve} />
+    </>
+  );
+  const first = (
+    <>
+      <Row>
+        <View style={layout.spread}>
+          <Text variant="strong">{authorName}</Text>
+          <StatusStamp status={work.status} />
+        </View>
+        <Text variant="small" color="quiet">
+          {formats.dateTime(work.submittedAt ?? work.updatedAt)}
+        </Text>
+      </Row>
+      {work.qcRemark ? (
+        <Banner tone="neutral" icon={Undo2} title={t(open ? 'lastRemark' : 'remark')} message={work.qcRemark} />
+      ) : null}
+      {summary}
+    </>
+  );
+  return (
+    <Screen title={title} subtitle={subtitle} onBack={() => leave(goBack)} footer={footer} wide={wide} scroll={false}>
+      {error && asking !== 'remark' ? <Banner tone="bad" message={error} /> : null}
+      <View style={styles.columns}>
+        {wide && <ScrollView style={styles.side}>{first}</ScrollView>}
+        <ScrollView style={layout.fill}>
+          {!wide && first}
+          {children}
+        </ScrollView>
+      </View>
+      {asking === 'remark' && (
+        <Dialog
+          title={t('returnTitle')}
+          message={notes > 0 ? t('withNotes', { count: notes }) : undefined}
+          onClose={stopAsking}
+          actions={
+            <>
+              <TextField
+                multiline
+                autoFocus
+                label={t('remark')}
+                value={remark}
+                error={error}
+                maxLength={LIMITS.textLength}
+                onChangeText={setRemark}
+              />
+              <Button label={t('send')} onPress={() => settle('returned')} />
+              <Button kind="plain" label={t('common:cancel')} onPress={stopAsking} />
+            </>
+          }
+        />
+      )}
+      {(asking === 'approve' || asking === 'leave') && (
+        <Confirm
+          title={t('dropNotes')}
+          message={t('dropNotesMessage')}
+          no={t('common:cancel')}
+          onNo={stopAsking}
+          yes={t(asking === 'approve' ? 'approve' : 'form:unsaved.leave')}
+          onYes={asking === 'approve' ? () => settle('approved') : goBack}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.l },
+  side: { flexGrow: 0, flexShrink: 0, width: 400 },
+  hint: { flex: 2 },
+});

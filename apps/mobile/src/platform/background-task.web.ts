@@ -1,0 +1,2 @@
+/** A page runs only while it is open. */
+export function runInBackground(_work: () => Promise<boolean>): void {}

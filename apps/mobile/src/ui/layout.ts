@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { space } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  /** Its ends apart, and on two lines if they do not fit. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  stack: { gap: space.s },
+  padded: { padding: space.l, gap: space.m },
+});

@@ -1,0 +1,76 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { scene } from '../support/scenes.ts';
+import { test } from './support/devices.ts';
+import { jobAt, submitAt } from './support/work.ts';
+
+const DESK = { viewport: { width: 1280, height: 800 } };
+
+test('a returned field takes the technician straight to it, and the resubmission shows old beside new', async ({
+  signIn,
+  server,
+}) => {
+  await submitAt(server, 'City Chemist', { given: { supply_v: 23 } });
+  const supervisor = await signIn('supervisor', DESK);
+  await supervisor.tap('Flags');
+  await supervisor.page.getByRole('radio', { name: 'Unusual reading' }).click();
+  await supervisor.tap(/City Chemist/);
+  await expect(supervisor.text('Approval will change')).toBeVisible();
+  await supervisor.tap('Add a note: Live to neutral');
+  await supervisor.page.getByLabel('Note for the technician').fill('Did you mean 230?');
+  await supervisor.tap('Keep note');
+  await supervisor.page.keyboard.press('r');
+  await supervisor.page.getByLabel('Remark').fill('Check the voltage');
+  await supervisor.tap('Send back');
+
+  const tech = await signIn('tech');
+  await tech.tab('Returned');
+  await tech.tap(/City Chemist/);
+  await tech.tap('Correct and resubmit');
+  const field = tech.page.getByTestId('field-supply_v');
+  await expect(field.getByText('Did you mean 230?')).toBeInViewport();
+  await tech.picture('returned-field');
+  await field.getByRole('textbox').fill('230');
+  await tech.tap('Steps');
+  await tech.tap(/Review/);
+  await tech.tap('Submit');
+
+  await supervisor.tap('Flags');
+  await supervisor.page.getByRole('radio', { name: 'All work' }).click();
+  await supervisor.page.mouse.move(640, 500);
+  await supervisor.page.mouse.wheel(0, 2000);
+  await supervisor.tap(/City Chemist.*Round 2/);
+  await expect(supervisor.page.getByTestId('change-supply_v')).toHaveText(/Was\s*23 V\s*Now\s*230 V/);
+  await expect(supervisor.page.getByTestId(/^change-/)).toHaveCount(1);
+  await supervisor.picture('comparison');
+  await supervisor.page.waitForTimeout(700);
+  await supervisor.page.keyboard.press('a');
+  await expect(supervisor.page.getByRole('heading', { name: 'Lakeview Stores' })).toBeVisible();
+
+  await tech.tap(/City Chemist.*Approved/);
+  const download = tech.page.waitForEvent('download');
+  await tech.tap('Service report (PDF)');
+  expect((await readFile(await (await download).path(), 'latin1')).slice(0, 5)).toBe('%PDF-');
+});
+
+test('a reused photo is shown beside the earlier one, and a wrong pin is moved', async ({ signIn, server }) => {
+  const photo = await scene(1);
+  await submitAt(server, 'Highway Fuels', { photos: { shopfront: photo } });
+  const copy = await sharp(photo).resize(800).jpeg({ quality: 45 }).toBuffer();
+  await submitAt(server, 'City Chemist', { photos: { shopfront: copy }, place: { lat: 13.1, lng: 77.6 } });
+  const supervisor = await signIn('supervisor');
+  await supervisor.tap('Flags');
+  await supervisor.page.getByRole('radio', { name: 'Reused photo' }).click();
+  await supervisor.picture('queue');
+  await supervisor.tap(/City Chemist/);
+  await supervisor.page.getByRole('checkbox', { name: /Move the outlet's pin/ }).click();
+  await supervisor.picture('review');
+  const answer = supervisor.page.getByTestId('answer-shopfront');
+  await expect(answer).toContainText('Photo already used at Highway Fuels');
+  await answer.getByRole('img', { name: 'Highway Fuels' }).scrollIntoViewIfNeeded();
+  await expect(answer.getByRole('img', { name: 'Highway Fuels' })).toHaveJSProperty('naturalWidth', 400);
+  await supervisor.picture('reused');
+  await supervisor.tap('Approve');
+  await expect.poll(() => jobAt(server, 'City Chemist')).toMatchObject({ status: 'approved', lat: 13.1, lng: 77.6 });
+});

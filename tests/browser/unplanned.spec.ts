@@ -1,0 +1,60 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+import { test } from './support/devices.ts';
+import { fillForm, submitForm } from './support/form.ts';
+
+test('offline, an outlet is added where the technician stands, with its first job', async ({ signIn, server }) => {
+  const tech = await signIn('tech');
+  await tech.button(/Sunrise Provisions/).waitFor();
+  await tech.setOffline(true);
+  await tech.tap('New job');
+  await tech.tap('Add an outlet here');
+  await tech.page.getByLabel('Outlet name').fill('Chemist Annex');
+  await tech.tap('Capture position');
+  await tech.tap('Use position');
+  await tech.picture('new-outlet');
+  await tech.tap('Next');
+  await tech.tap('Start');
+  await fillForm(tech, 'recce', { steps: 1 });
+  await tech.page.getByRole('radio', { name: 'Owner refused' }).click();
+  await tech.page.getByTestId('field-outcome_note').getByRole('textbox').fill('Come back later');
+  await submitForm(tech);
+  await tech.setOffline(false);
+  await expect(tech.button(/Chemist Annex/)).toContainText('Synced');
+  const job = await server.services.db
+    .selectFrom('jobs')
+    .innerJoin('outlets', 'outlets.id', 'outletId')
+    .selectAll()
+    .where('name', '=', 'Chemist Annex')
+    .executeTakeFirstOrThrow();
+  expect(job).toMatchObject({ jobType: 'recce', frozenRound: 1, lat: 12.976 });
+  expect(JSON.parse(job.flags)).toEqual([{ code: 'possible_duplicate', fieldKey: null, outletName: 'City Chemist' }]);
+});
+
+test("scanning a unit's code offline finds its job, and fills in its serial", async ({ signIn }) => {
+  prepareZXingModule({
+    overrides: { wasmBinary: await readFile(new URL(import.meta.resolve('zxing-wasm/writer/zxing_writer.wasm'))) },
+  });
+  const { svg } = await writeBarcode('vc-ben-104', { format: 'QRCode' });
+  const film = test.info().outputPath('camera.mjpeg');
+  await writeFile(
+    film,
+    await sharp(Buffer.from(svg), { density: 600 })
+      .resize(640, 480, { fit: 'contain', background: 'white' })
+      .jpeg()
+      .toBuffer(),
+  );
+  const tech = await signIn('tech', { args: [`--use-file-for-fake-video-capture=${film}`] });
+  await tech.button(/Sunrise Provisions/).waitFor();
+  await tech.setOffline(true);
+  await tech.tap('Scan a unit');
+  await expect(tech.page.getByRole('heading', { name: 'City Chemist' })).toBeVisible();
+  await tech.tap('Start');
+  await fillForm(tech, 'amc', { steps: 1 });
+  await tech.tap('Next');
+  await tech.page.getByRole('radio', { name: 'Yes' }).click();
+  await tech.press(tech.page.getByTestId('field-serial').getByRole('button', { name: 'Scan' }));
+  await expect(tech.page.getByTestId('field-serial').getByRole('textbox')).toHaveValue('vc-ben-104');
+});
