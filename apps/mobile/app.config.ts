@@ -30,7 +30,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   web: { output: 'single' },
   plugins: [
-    'expo-router',
+    // One bundle on the web, so that losing the signal just after the first load leaves no screen missing.
+    ['expo-router', { asyncRoutes: false }],
     'expo-background-task',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BAND }],
     [
@@ -42,6 +43,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: 'Notes where a visit and its photos were made, while you use the app.',
+        locationFullAccuracyPermission: 'A visit needs an exact position to show that you were at the outlet.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

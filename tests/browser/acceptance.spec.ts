@@ -79,7 +79,7 @@ test('check 6: a return needs a remark and reopens the job', async ({ signIn }) 
   await supervisor.tap('Return');
   await supervisor.tap('Send back');
   await expect(supervisor.text('Say what must be mended.')).toBeVisible();
-  await supervisor.page.getByLabel('Remark').fill('Retake the plate');
+  await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('Retake the plate');
   await supervisor.tap('Send back');
   await expect(supervisor.button('Sync now')).toBeVisible();
   const tech = await signIn('tech');

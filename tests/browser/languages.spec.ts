@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { test } from './support/devices.ts';
 import { jobAt } from './support/work.ts';
 
-/** Text that is cut off by its own box or by the screen's edge. Text that is meant to end in "…" or to scroll is left out. */
+/** Text that is cut off by its own box or by the screen's edge. Rows that scroll sideways are left out. */
 function findClipped() {
   const scrollsSideways = (element) =>
     element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
@@ -12,10 +12,9 @@ function findClipped() {
     .filter((text) => {
       const box = text.getBoundingClientRect();
       if (!text.checkVisibility() || box.width === 0 || text.closest('[aria-hidden="true"]')) return false;
-      const range = document.createRange();
-      range.selectNodeContents(text);
+
       const outside = (box.right > innerWidth + 1 || box.left < -1) && !scrollsSideways(text.parentElement);
-      return outside || range.getBoundingClientRect().width > box.width + 1;
+      return outside || text.scrollWidth > text.clientWidth + 1;
     })
     .map((text) => text.textContent);
 }

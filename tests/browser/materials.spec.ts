@@ -38,7 +38,7 @@ test('materials are drafted offline, returned, mended and approved', async ({ si
   await supervisor.tap(/Lotus Bakery.*Materials/);
   await expect(supervisor.text('4.5 m')).toBeVisible();
   await supervisor.tap('Return');
-  await supervisor.page.getByLabel('Remark').fill('One gasket is enough');
+  await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('One gasket is enough');
   await supervisor.tap('Send back');
 
   await tech.tab('Materials');

@@ -93,7 +93,7 @@ test.describe('with a maps key', () => {
     const tech = await signIn('tech');
     const keys = [];
     // The request ends here, and never leaves the machine.
-    await tech.page.context().route('https://**', (route) => {
+    await tech.page.context().route(/^https:/, (route) => {
       keys.push(new URL(route.request().url()).searchParams.get('key'));
       return route.abort();
     });

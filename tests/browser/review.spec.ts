@@ -21,7 +21,7 @@ test('a returned field takes the technician straight to it, and the resubmission
   await supervisor.page.getByLabel('Note for the technician').fill('Did you mean 230?');
   await supervisor.tap('Keep note');
   await supervisor.page.keyboard.press('r');
-  await supervisor.page.getByLabel('Remark').fill('Check the voltage');
+  await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('Check the voltage');
   await supervisor.tap('Send back');
 
   const tech = await signIn('tech');

@@ -1,1 +1,1 @@
-export { RootLayout as default } from '../features/shell/root-layout';
+export { ErrorBoundary, RootLayout as default } from '../features/shell/root-layout';

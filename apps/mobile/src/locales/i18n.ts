@@ -1,8 +1,6 @@
 import i18next, { type Resource } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
-/** Each `<language>/<namespace>.json` beside this file. */
-const files = require.context('.', true, /\.json$/);
+import { files } from './files';
 
 const resources: Resource = {};
 for (const path of files.keys()) {

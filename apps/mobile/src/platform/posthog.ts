@@ -2,6 +2,11 @@ import type { MonitoredEvent } from '@field-service/client';
 import type { AppConfig } from '@field-service/domain';
 import PostHog, { PostHogPersistedProperty } from 'posthog-react-native';
 
+/** The library always fetches settings that could switch other capturing on, and has no option against it. */
+class EventsOnly extends PostHog {
+  override async reloadRemoteConfigAsync(): Promise<undefined> {}
+}
+
 /**
  * A client for one upload. It keeps nothing, so a failed upload is dropped, and it sends only each event's
  * name and time with the user's id: the library would add the device, screen and language.
@@ -11,7 +16,7 @@ export async function uploadEvents(
   userId: string,
   events: MonitoredEvent[],
 ): Promise<void> {
-  const client = new PostHog(key, {
+  const client = new EventsOnly(key, {
     host,
     persistence: 'memory',
     bootstrap: { distinctId: userId, isIdentifiedId: true },
@@ -21,7 +26,7 @@ export async function uploadEvents(
     captureAppLifecycleEvents: false,
     preloadFeatureFlags: false,
     disableRemoteFeatureFlags: true,
-    disableRemoteConfig: true,
+
     disableSurveys: true,
     disableGeoip: true,
     before_send: (event) =>

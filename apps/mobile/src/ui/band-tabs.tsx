@@ -37,7 +37,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.xs,
     borderTopLeftRadius: size.radius,
     borderTopRightRadius: size.radius,
   },

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
-import { size, space, themedStyles, type, useColors } from './theme';
+import { size, space, themedStyles, type, typeface, useColors } from './theme';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
@@ -51,7 +51,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.quiet}
           {...input}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[typeface, styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type Colors, type Tone, type, useColors } from './theme';
+import { type Colors, type Tone, type, typeface, useColors } from './theme';
 
 export type Ink = 'text' | 'quiet' | 'ink' | 'onInk' | 'onBand' | 'onBandQuiet' | Tone;
 
@@ -11,5 +11,5 @@ export function inkOf(colors: Colors, ink: Ink): string {
 type Props = TextProps & { variant?: keyof typeof type; color?: Ink };
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactElement {
-  return <NativeText {...props} style={[type[variant], { color: inkOf(useColors(), color) }, style]} />;
+  return <NativeText {...props} style={[typeface, type[variant], { color: inkOf(useColors(), color) }, style]} />;
 }

@@ -55,6 +55,14 @@ const dark: Colors = {
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const size = { control: 56, touch: 48, icon: 24, smallIcon: 18, radius: 4, column: 720, wide: 1000 } as const;
 
+/** Left to itself, a browser on Linux may set Tamil in a font that has only a few of its letters. */
+export const typeface = Platform.select({
+  web: {
+    fontFamily:
+      '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, "Noto Sans Tamil", "Noto Sans Devanagari", "Noto Sans Bengali", sans-serif',
+  },
+});
+
 /** Line heights are generous, since Indic scripts reach above and below Latin letters. */
 export const type = {
   title: { fontSize: 22, lineHeight: 32, fontWeight: '700' },

@@ -6,8 +6,26 @@ const CLOSE_LOOK_SIDE = 96;
 /** Below this spread of brightness, a frame is dark or blank, and like every other such frame. */
 const LEAST_CONTRAST = 10;
 
-function toGrey(bytes: Uint8Array, side: number): Promise<Buffer> {
-  return sharp(bytes).autoOrient().resize(side, side, { fit: 'fill' }).removeAlpha().greyscale().raw().toBuffer();
+/** The decoder's fast shrinking shifts a picture by a fraction of a pixel, which would hide a copy of another size. */
+function toGrey(bytes: Uint8Array): Promise<Buffer> {
+  return sharp(bytes)
+    .autoOrient()
+    .resize(CLOSE_LOOK_SIDE, CLOSE_LOOK_SIDE, { fit: 'fill', fastShrinkOnLoad: false })
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
+}
+
+function shrinkToPrint(grey: Buffer): Buffer {
+  const block = CLOSE_LOOK_SIDE / PRINT_SIDE;
+  const sums = new Float32Array(PRINT_SIDE ** 2);
+  for (const [index, value] of grey.entries()) {
+    const cell =
+      Math.floor(index / CLOSE_LOOK_SIDE / block) * PRINT_SIDE + Math.floor((index % CLOSE_LOOK_SIDE) / block);
+    sums[cell] = (sums[cell] as number) + value / block ** 2;
+  }
+  return Buffer.from(Array.from(sums, Math.round));
 }
 
 function differsLittle(one: Uint8Array, other: Uint8Array, onAverage: number, atMost: number): boolean {
@@ -22,7 +40,7 @@ function differsLittle(one: Uint8Array, other: Uint8Array, onAverage: number, at
 
 /** A tiny grey copy for finding candidates; null if the frame shows nothing, and empty if it cannot be decoded. */
 export async function printOf(bytes: Uint8Array): Promise<Buffer | null> {
-  const print = await toGrey(bytes, PRINT_SIDE).catch(() => null);
+  const print = await toGrey(bytes).then(shrinkToPrint, () => null);
   if (!print) return Buffer.alloc(0);
   const mean = print.reduce((sum, grey) => sum + grey, 0) / print.length;
   const spread = Math.sqrt(print.reduce((sum, grey) => sum + (grey - mean) ** 2, 0) / print.length);
@@ -34,5 +52,5 @@ export const printsAgree = (one: Buffer, other: Buffer): boolean =>
 
 /** Two shots of one scene can share a print, but a hand never holds a camera to within a pixel of this size. */
 export async function isSamePhoto(one: Uint8Array, other: Uint8Array): Promise<boolean> {
-  return differsLittle(await toGrey(one, CLOSE_LOOK_SIDE), await toGrey(other, CLOSE_LOOK_SIDE), 2.5, 30);
+  return differsLittle(await toGrey(one), await toGrey(other), 2, 35);
 }

@@ -75,7 +75,9 @@ async function checkJob({ db, files, write }: Services, jobId: string, queuedAt:
       .orderBy('seenAt', 'desc')
       .limit(RECENT_PHOTOS)
       .execute()),
-  ].map((other) => ({ ...other, print: Buffer.from(other.print, 'base64') }));
+  ]
+    .map((other) => ({ ...other, print: Buffer.from(other.print, 'base64') }))
+    .sort((one, other) => one.seenAt - other.seenAt);
 
   async function findEarlierUse(
     photo: MediaRow,

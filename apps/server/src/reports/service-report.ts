@@ -69,13 +69,13 @@ export async function makeReport({ db, files, settings }: Services, job: JobRow,
         place && showPoint(place),
       ]
         .filter(Boolean)
-        .join(' · ');
+        .join('\n');
       const picture = item.kind === 'voice' ? null : await readScaled(files, item.remoteKey, PHOTO_SIDE_PX);
       if (picture) {
         pictures.set(`${id}.jpg`, picture);
         shown.push({ file: `${id}.jpg`, caption });
       } else {
-        texts.push(`${word(item.kind === 'voice' ? 'voice' : 'unreadable')} · ${caption}`);
+        texts.push(`${word(item.kind === 'voice' ? 'voice' : 'unreadable')}\n${caption}`);
       }
     }
     return { label: inLocale(field.label, language), text: texts.join('\n'), pictures: shown };

@@ -179,10 +179,14 @@ export function planEffect(report: VisitReport, situation: Situation): Outcome {
   const { units, outletId, at } = situation;
   const unit = findWorkedUnit(report, situation);
   if (report.failure) {
-    const missing = report.failure === 'cooler_missing' && unit?.outletId === outletId && at >= unit.visitedAt;
-    return missing
-      ? [change(situation, unit, { facts: { missingSince: unit.facts.missingSince ?? situation.day } })]
-      : [];
+    if (unit?.outletId !== outletId) return [];
+    const missing = report.failure === 'cooler_missing' && at >= unit.visitedAt;
+    // Even a visit that changes nothing belongs to the unit's history.
+    return [
+      missing
+        ? change(situation, unit, { facts: { missingSince: unit.facts.missingSince ?? situation.day } })
+        : { before: unit, after: unit },
+    ];
   }
   if (jobType === 'recce') {
     // A placeholder is there already, or an installation that followed the survey was approved before it.

@@ -39,6 +39,7 @@ export function SignatureSheet({
   }, []);
 
   const pen = usePanGesture({
+    testID: 'pen',
     runOnJS: true,
     minDistance: 1,
     onBegin: (point) => {

@@ -34,7 +34,10 @@ function QueueRow({ item }: { item: QueueItem }): ReactElement {
           .filter(Boolean)
           .join(' · ')}
       </Text>
-      <Text variant="small" color="quiet">{`${item.authorName} · ${useFormats().dateTime(item.submittedAt)}`}</Text>
+      <Text
+        variant="small"
+        color="quiet"
+      >{`${item.authorName} · ${useFormats().dateTime(item.submittedAt).replaceAll(' ', '\u00a0')}`}</Text>
       <FlagStamps brief flags={item.flags} />
     </Row>
   );

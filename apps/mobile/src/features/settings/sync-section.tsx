@@ -47,7 +47,10 @@ export function SyncSection(): ReactElement {
   const upload = usePhoneStatus((status) => status.upload);
   return (
     <Section title={t('sync')}>
-      {failure && <Banner tone="waiting" message={describeFailure(failure)} />}
+      {/* Being offline or signed out already has its banner. */}
+      {failure && failure.code !== 'unreachable' && failure.status !== 401 && (
+        <Banner tone="waiting" message={describeFailure(failure)} />
+      )}
       <Fact label={t('lastSync')} value={lastSyncAt ? formats.dateTime(lastSyncAt) : t('never')} />
       <Loaded from={useLive(observeUnsent)}>
         {(items) => (

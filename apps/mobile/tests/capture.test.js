@@ -1,0 +1,181 @@
+// Faults that users of other field apps have reported, where they concern the screens or the device.
+import { renameSync } from 'node:fs';
+import { getJobView, setAnswer } from '@field-service/client';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { appSession } from '../src/session/session';
+import { kill, launch, pause, phone, sees, setNetwork, signIn, tap } from './support/app';
+import { Directory, Paths } from './support/file-system';
+
+const usual = { ...device };
+const field = async (key) => within(await screen.findByTestId(`field-${key}`));
+let jobId;
+const answers = async () => (await getJobView(phone(), jobId)).answers;
+const files = () => phone().platform.files.list();
+
+/** Opens an outlet's job offline, at the step of the last of `given`. */
+async function openJob(outlet, given = {}) {
+  await signIn('tech');
+  await sees(outlet);
+  await setNetwork({ isConnected: false });
+  [{ id: jobId }] = await phone().store.select(
+    'select jobs.id from jobs join outlets on outlets.id = outletId where name = ?',
+    outlet,
+  );
+  for (const [key, value] of Object.entries(given)) await act(() => setAnswer(phone(), jobId, key, value));
+  await act(() => router.navigate(`/jobs/${jobId}/form`));
+}
+
+async function takePhoto(opener = 'Add photo') {
+  await tap(opener);
+  await tap('Take photo');
+  await tap('Use photo');
+  await waitFor(() => expect(screen.queryByText('Use photo')).toBeNull());
+}
+
+afterEach(async () => {
+  await kill();
+  Object.assign(device, usual);
+});
+
+test('rows 3, 4, 6 and 22: photos are upright and small, and outlast a cancelled retake, a kill and a moved folder', async () => {
+  await openJob('Sunrise Provisions', { visit_outcome: 'can_proceed' });
+  await takePhoto();
+  device.shot = { width: 4000, height: 3000, orientation: 6 };
+  await takePhoto();
+  const kept = await answers();
+  const sizes = [];
+  for (const id of kept.shopfront)
+    sizes.push(await outside.sharp(await phone().platform.files.read(`${id}.jpg`)).metadata());
+  expect(sizes.map(({ width, height, orientation }) => [width, height, orientation])).toEqual([
+    [1920, 1440, undefined],
+    [1440, 1920, undefined],
+  ]);
+
+  await tap('Retake');
+  await tap('Take photo');
+  await sees('Use photo');
+  await tap('Close');
+  await tap('Discard');
+  expect(await answers()).toEqual(kept);
+  expect(Paths.cache.list()).toEqual([]);
+
+  await tap('Retake');
+  await sees('Take photo');
+  await phone().platform.files.write('half-saved.jpg', new Uint8Array(9));
+  await kill();
+  const moved = new Directory(outside.folder, 'updated');
+  renameSync(Paths.document.path, moved.path);
+  Paths.document = moved;
+  await launch();
+  await screen.findByRole('button', { name: 'Sync now' });
+  await act(() => router.navigate(`/jobs/${jobId}/form`));
+  await sees('Step 1 of 6');
+  expect(await answers()).toEqual(kept);
+  expect((await files()).sort()).toEqual(kept.shopfront.map((id) => `${id}.jpg`).sort());
+  expect((await appSession.get().account.files.uriOf(`${kept.shopfront[0]}.jpg`)).uri).toContain(moved.uri);
+
+  await kill();
+  device.network = usual.network;
+  require('../src/session/background-sync');
+  expect(await device.tasks.get('sync')()).toBe(1);
+  expect((await getJobView(phone(), jobId)).syncState).toBe('synced');
+});
+
+test('row 5: an empty recording is refused at once', async () => {
+  await openJob('Lotus Bakery', { visit_outcome: 'shop_closed' });
+  device.recording = new Uint8Array(0);
+  await tap('Record voice note');
+  await tap('Start recording');
+  await pause(600);
+  await tap('Stop');
+  await sees(/Nothing was recorded/);
+  expect((await answers()).outcome_voice).toBeUndefined();
+
+  device.recording = usual.recording;
+  await tap('Start recording');
+  await pause(600);
+  await tap('Stop');
+  await tap('Use recording');
+  await waitFor(async () => expect(await files()).toContain(`${(await answers()).outcome_voice}.m4a`));
+});
+
+test('rows 18 and 19: numbers are read as people type them, and the back button goes a step back', async () => {
+  const backListeners = jest.spyOn(BackHandler, 'addEventListener');
+  await openJob('City Chemist', { found_state: 'cooling' });
+  const temperature = await field('found_c');
+  async function type(text) {
+    await fireEvent.changeText(temperature.getByLabelText('Temperature as found'), text);
+    await pause(50);
+    return (await answers()).found_c;
+  }
+  await type('18.5');
+  await tap('Plus or minus', temperature);
+  await waitFor(async () => expect((await answers()).found_c).toBe(-18.5));
+  expect([await type('4,5'), await type('२३'), await type('0'), await type('1,250')]).toEqual([4.5, 23, 0, '1,250']);
+  await tap('1.25', temperature);
+  await waitFor(async () => expect((await answers()).found_c).toBe(1.25));
+  await type('1.2.3');
+  await tap('Next');
+  await sees('Enter a number, such as 12 or 4.5.');
+
+  if (Platform.OS === 'android') await act(async () => backListeners.mock.lastCall[1]());
+  else await tap('Back');
+  await sees('Step 2 of 7');
+});
+
+test('row 21: a GPS call that never answers times out, and a photo still saves', async () => {
+  device.locate = () => new Promise(() => {});
+  await openJob('Highway Fuels');
+  await takePhoto();
+  expect([...(await getJobView(phone(), jobId)).media.values()]).toMatchObject([{ lat: null }]);
+
+  const timers = jest.spyOn(global, 'setTimeout');
+  await tap('Capture position');
+  await pause(50);
+  const [timeOut, , value] = timers.mock.calls.findLast(([, ms]) => ms === 30_000);
+  timers.mockRestore();
+  await act(async () => timeOut(value));
+  await sees(/No position was found/);
+  device.locate = usual.locate;
+  await tap('Try again');
+  await tap('Use position');
+  await waitFor(async () => expect((await answers()).gps).toMatchObject({ lat: 12.976, accuracyM: 8 }));
+});
+
+test('row 23: a failed or blank snapshot keeps the strokes and leaves the field invalid', async () => {
+  await openJob('Green Leaf Mart', { signer_role: 'owner' });
+  await tap('Get signature');
+  await fireEvent.changeText(await screen.findByLabelText("Signer's name"), 'Shop owner');
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('pen'), [
+      { x: 5, y: 5 },
+      { x: 30, y: 20 },
+      { x: 80, y: 40 },
+      { x: 90, y: 45 },
+    ]),
+  );
+  for (const snapshot of ['fails', 'blank']) {
+    device.snapshot = snapshot;
+    await tap('Use signature');
+    await sees(/could not be turned into a picture/);
+    await pause(100);
+    expect((await answers()).signature).toBeUndefined();
+  }
+  device.snapshot = 'drawn';
+  await tap('Use signature');
+  await waitFor(async () =>
+    expect((await answers()).signature).toMatchObject({ signerName: 'Shop owner', strokes: 1 }),
+  );
+});
+
+test("a denied camera leads to the system's settings", async () => {
+  device.cameraAllowed = false;
+  Linking.openSettings.mockResolvedValue();
+  await openJob('Royal Sweets');
+  await tap('Add photo');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,210 @@
+// Stand-ins for native modules, built from their types. They show how the app's side behaves, not that a phone agrees.
+const { File, Paths } = require('./file-system');
+
+/** What the stand-ins' hardware does. Tests change it. */
+global.device = {
+  secrets: new Map(),
+  tasks: new Map(),
+  shared: [],
+  build: { scheme: 'fieldservice' },
+  network: { isConnected: true, type: 'CELLULAR' },
+  networkListeners: new Set(),
+  locate: async () => ({ coords: { latitude: 12.976, longitude: 77.59, accuracy: 8 } }),
+  cameraAllowed: true,
+  shot: { width: 4000, height: 3000, orientation: 1 },
+  recording: new Uint8Array(900),
+  snapshot: 'drawn',
+  async cached(bytes) {
+    const file = new File(Paths.cache, require('node:crypto').randomUUID());
+    await file.write(bytes);
+    return file.uri;
+  },
+};
+process.env.EXPO_PUBLIC_SERVER_URL = outside.url;
+
+jest.doMock('expo-file-system', () => require('./file-system'));
+jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.doMock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  isSharedValue: () => false,
+}));
+jest.doMock('react-native-reanimated/src/initializers', () => ({}));
+
+jest.doMock('../../src/locales/files', () => {
+  const folder = `${__dirname}/../../src/locales`;
+  const keys = () =>
+    require('node:fs')
+      .globSync('*/*.json', { cwd: folder })
+      .map((path) => `./${path}`);
+  return { files: Object.assign((path) => require(`${folder}/${path}`), { keys }) };
+});
+
+jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
+}));
+
+jest.doMock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { deviceName: 'Test phone', expoConfig: device.build },
+}));
+
+jest.doMock('expo-sqlite', () => {
+  const pathOf = (name) => `${require('./file-system').Paths.document.path}/${name}`;
+  return {
+    deleteDatabaseAsync: async (name) => require('node:fs').rmSync(pathOf(name)),
+    async openDatabaseAsync(name) {
+      const database = new outside.sqlite.DatabaseSync(pathOf(name));
+      return {
+        execAsync: async (sql) => database.exec(sql),
+        getAllAsync: async (sql, values) =>
+          database
+            .prepare(sql)
+            .all(...values)
+            .map((row) => ({ ...row })),
+        prepareAsync: async (sql) => ({
+          executeAsync: async (values) => database.prepare(sql).run(...values),
+          finalizeAsync: async () => {},
+        }),
+        isInTransactionAsync: async () => database.isTransaction,
+        closeAsync: async () => database.close(),
+      };
+    },
+  };
+});
+
+jest.doMock('expo-secure-store', () => ({
+  getItemAsync: async (key) => device.secrets.get(key) ?? null,
+  setItemAsync: async (key, value) => void device.secrets.set(key, value),
+  deleteItemAsync: async (key) => void device.secrets.delete(key),
+}));
+
+jest.doMock('expo-crypto', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    randomUUID,
+    digest: async (algorithm, bytes) => new Uint8Array(hash(algorithm, bytes, 'buffer')).buffer,
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+  };
+});
+
+jest.doMock('expo-network', () => ({
+  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },
+  getNetworkStateAsync: async () => device.network,
+  addNetworkStateListener(listener) {
+    device.networkListeners.add(listener);
+    return { remove: () => device.networkListeners.delete(listener) };
+  },
+}));
+
+jest.doMock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  PermissionStatus: { GRANTED: 'granted' },
+  requestForegroundPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  getForegroundPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  getCurrentPositionAsync: () => device.locate(),
+  getLastKnownPositionAsync: async () => null,
+}));
+
+jest.doMock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  const permission = async () => ({ granted: device.cameraAllowed });
+  async function takePictureAsync() {
+    const { orientation, ...size } = device.shot;
+    return {
+      uri: await device.cached(
+        await outside
+          .sharp({ create: { ...size, channels: 3, background: 'teal' } })
+          .withMetadata({ orientation })
+          .jpeg()
+          .toBuffer(),
+      ),
+    };
+  }
+  return {
+    Camera: { requestCameraPermissionsAsync: permission, getCameraPermissionsAsync: permission },
+    CameraView({ ref, onCameraReady }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync }));
+      useEffect(() => void setTimeout(onCameraReady), []);
+      return null;
+    },
+  };
+});
+
+jest.doMock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(uri) {
+      const picture = outside.sharp(uri.replace('file://', '')).autoOrient();
+      const context = {
+        resize: (size) => picture.resize(size.width, size.height) && context,
+        release() {},
+        async renderAsync() {
+          const { data, info } = await picture.clone().jpeg().toBuffer({ resolveWithObject: true });
+          return {
+            width: info.width,
+            height: info.height,
+            release() {},
+            saveAsync: async () => ({ uri: await device.cached(data) }),
+          };
+        },
+      };
+      return context;
+    },
+  },
+}));
+
+jest.doMock('expo-audio', () => {
+  const recorder = {
+    prepareToRecordAsync: async () => {},
+    record() {},
+    async stop() {
+      recorder.uri = await device.cached(device.recording);
+    },
+  };
+  return {
+    AudioQuality: {},
+    IOSOutputFormat: {},
+    requestRecordingPermissionsAsync: async () => ({ granted: true }),
+    setAudioModeAsync: async () => {},
+    useAudioRecorder: () => recorder,
+    useAudioPlayer: () => ({}),
+    useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
+  };
+});
+
+jest.doMock('react-native-view-shot', () => ({
+  async captureRef() {
+    if (device.snapshot === 'fails') throw new Error('Failed to snapshot view');
+    const stroke = device.snapshot === 'drawn' ? '<path d="M5 5l40 20" stroke="navy"/>' : '';
+    return (
+      await outside
+        .sharp(Buffer.from(`<svg width="60" height="40"><rect width="60" height="40" fill="#fff"/>${stroke}</svg>`))
+        .png()
+        .toBuffer()
+    ).toString('base64');
+  },
+}));
+
+jest.doMock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Circle: 'Circle',
+  PROVIDER_GOOGLE: 'google',
+}));
+jest.doMock('expo-sharing', () => ({ shareAsync: async (uri) => void device.shared.push(uri) }));
+jest.doMock('expo-task-manager', () => ({ defineTask: (name, task) => device.tasks.set(name, task) }));
+jest.doMock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {},
+}));
+// It runs in a web view, which the browser tests stand for.
+jest.doMock('../../src/features/documents/pdf-page', () => ({
+  __esModule: true,
+  default: (props) => require('react').createElement('PdfPage', props),
+}));
