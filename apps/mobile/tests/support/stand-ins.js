@@ -24,8 +24,8 @@ process.env.EXPO_PUBLIC_SERVER_URL = outside.url;
 
 jest.doMock('expo-file-system', () => require('./file-system'));
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.doMock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+jest.doMock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   isSharedValue: () => false,
 }));
 jest.doMock('react-native-reanimated/src/initializers', () => ({}));
