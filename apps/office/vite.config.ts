@@ -6,5 +6,5 @@ const server = `http://127.0.0.1:${process.env.PORT || 8080}`;
 export default defineConfig({
   base: '/office/',
   plugins: [react()],
-  server: { proxy: { '/api': server, '/auth': server } },
+  server: { proxy: { '/api': server, '/auth': server, '/files': server, '/reports': server, '/app': server } },
 });

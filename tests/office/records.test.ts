@@ -1,15 +1,7 @@
-import { getJobView, getQcQueue, setAnswer, submitJob } from '@field-service/client';
+import { getJobView, getQcQueue } from '@field-service/client';
 import { expect, test } from 'vitest';
-import { usePhone, useServer } from '../support/phones.ts';
-
-async function office(environment = {}) {
-  const server = await useServer(environment);
-  await server.publish('amc');
-  const ops = await server.addUser('ops');
-  const call = (path, body?, method?) => server.call(ops, `/api${path}`, body, method);
-  const rows = async (path) => (await call(path)).body.rows;
-  return { server, ops, call, rows };
-}
+import { usePhone } from '../support/phones.ts';
+import { submit, useOffice } from './office.ts';
 
 const plan = {
   requestId: 'first',
@@ -20,21 +12,14 @@ const plan = {
   weekdays: [1, 2, 3, 4, 5, 6],
 };
 
-async function submit(server, technician, jobId) {
-  const phone = await usePhone(server, technician);
-  await phone.sync.run();
-  await setAnswer(phone, jobId, 'volts', 230);
-  await submitJob(phone, jobId);
-  await phone.sync.run();
-  return phone;
-}
-
 test('every back-office route turns field staff away', async () => {
-  const { server } = await office();
+  const { server } = await useOffice();
   const supervisor = await server.addUser('supervisor');
   const { paths } = (await server.call(null, '/openapi.json')).body;
   const own = Object.keys(paths).filter((path) =>
-    /^\/api\/(regions|outlets|equipment|users|technicians|sessions|jobs|setup)/.test(path),
+    /^\/api\/(regions|outlets|equipment|users|technicians|sessions|jobs|setup|imports|exports|templates|dashboard|documents|materials|late-work|contracts|reports)/.test(
+      path,
+    ),
   );
   expect(own.length).toBeGreaterThan(10);
   for (const path of own) {
@@ -47,7 +32,7 @@ test('every back-office route turns field staff away', async () => {
 });
 
 test('lists search literally, sort, page and refuse unknown filters', async () => {
-  const { server, call, rows } = await office();
+  const { server, call, rows } = await useOffice();
   await Promise.all(Array.from({ length: 51 }, (_, n) => server.addOutlet({ name: `Shop ${100 + n}` })));
   await server.addOutlet({ name: '100% किराना', region: 'South' });
   expect(await rows('/outlets?search=0%25')).toMatchObject([{ name: '100% किराना', regionName: 'South' }]);
@@ -61,7 +46,7 @@ test('lists search literally, sort, page and refuse unknown filters', async () =
 });
 
 test('codes, serials and region names stay unique', async () => {
-  const { server, call } = await office();
+  const { server, call } = await useOffice();
   const outlet = await server.addOutlet({ code: '007' });
   const { id: south } = (await call('/regions', { name: 'South' })).body;
   const unit = { serial: 'AB-12', model: 'Visi', status: 'installed', outletId: outlet.id };
@@ -72,7 +57,7 @@ test('codes, serials and region names stay unique', async () => {
 });
 
 test("an outlet's units and waiting work follow it to a new region", async () => {
-  const { server, call, rows } = await office();
+  const { server, call, rows } = await useOffice();
   const technician = await server.addUser('technician');
   const outlet = await server.addOutlet();
   await call('/equipment', { serial: 'A1', model: 'Visi', status: 'installed', outletId: outlet.id });
@@ -98,7 +83,7 @@ test("an outlet's units and waiting work follow it to a new region", async () =>
 });
 
 test('the last ops user cannot be locked out', async () => {
-  const { server, ops, call } = await office();
+  const { server, ops, call } = await useOffice();
   const change = (columns) => call(`/users/${ops.user.id}`, { ...ops.user, active: true, ...columns }, 'PUT');
   expect((await change({ active: false })).body.error).toBe('last_ops_user');
   expect((await change({ role: 'technician' })).body.error).toBe('last_ops_user');
@@ -107,7 +92,7 @@ test('the last ops user cannot be locked out', async () => {
 });
 
 test('a revoked or deactivated phone stays signed out', async () => {
-  const { server, call } = await office();
+  const { server, call } = await useOffice();
   const [lost, left] = [await server.addUser('technician'), await server.addUser('technician')];
   const [session] = (await call(`/users/${lost.user.id}/sessions`)).body;
   await call(`/sessions/${session.id}`, undefined, 'DELETE');
@@ -117,7 +102,7 @@ test('a revoked or deactivated phone stays signed out', async () => {
 });
 
 test('a rollout spreads over technicians and working days, and a repeat adds nothing', async () => {
-  const { server, call, rows } = await office();
+  const { server, call, rows } = await useOffice();
   const assigneeIds = [(await server.addUser('technician')).user.id, (await server.addUser('technician')).user.id];
   const outlets = await Promise.all(Array.from({ length: 6 }, () => server.addOutlet()));
   await server.addOutlet({ name: 'Far Shop', region: 'South' });
@@ -137,7 +122,7 @@ test('a rollout spreads over technicians and working days, and a repeat adds not
 });
 
 test('a bulk change skips work that was handed in, and says why', async () => {
-  const { server, call } = await office();
+  const { server, call } = await useOffice();
   const [technician, other] = [await server.addUser('technician'), await server.addUser('technician')];
   const outlet = await server.addOutlet();
   const [open, handedIn] = [await server.addJob(technician, outlet), await server.addJob(technician, outlet)];
@@ -161,7 +146,7 @@ test('a bulk change skips work that was handed in, and says why', async () => {
 });
 
 test("a job is overdue by the server's time zone", async () => {
-  const { server, rows } = await office({ TIME_ZONE: 'Asia/Kolkata' });
+  const { server, rows } = await useOffice({ TIME_ZONE: 'Asia/Kolkata' });
   const scheduledDate = new Date().toISOString().slice(0, 10);
   await server.addJob(await server.addUser('technician'), await server.addOutlet(), { scheduledDate });
   for (const [utc, overdue] of [

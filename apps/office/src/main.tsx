@@ -16,7 +16,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <MantineProvider theme={theme} cssVariablesResolver={colourVariables} defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
         {/* Beneath dialogs, whose buttons they would otherwise cover. */}
-        <Notifications zIndex={100} containerWidth={200} />
+        <Notifications zIndex={100} containerWidth={340} />
         <RouterProvider router={router} />
       </QueryClientProvider>
     </MantineProvider>

@@ -13,20 +13,40 @@ export class ApiFailure extends Error {
 
 export type Call = { method?: 'GET' | 'POST' | 'PUT' | 'DELETE'; body?: unknown; signal?: AbortSignal; token?: string };
 
-/** Calls the API as the signed-in user: a POST if there is a body, unless `method` says otherwise. */
+const unreachable = (): never => {
+  throw new ApiFailure('unreachable', 'The server did not answer. Check the connection and try again.');
+};
+
+/** Sends as the signed-in user: a POST if there is a body, unless `method` says otherwise. A Blob goes as it is. */
+async function send(
+  path: string,
+  { body, method = body === undefined ? 'GET' : 'POST', signal, token = getSession()?.token }: Call = {},
+): Promise<Response> {
+  const isFile = body instanceof Blob;
+  const headers = new Headers();
+  if (token) headers.set('authorization', `Bearer ${token}`);
+  if (body !== undefined) headers.set('content-type', isFile ? 'application/octet-stream' : 'application/json');
+  const response = await fetch(path, { method, headers, signal, body: isFile ? body : JSON.stringify(body) }).catch(
+    unreachable,
+  );
+  if (response.ok) return response;
+  const json: unknown = await response.json().catch(unreachable);
+  if (!v.is(ApiError, json)) return unreachable();
+  if (json.error === 'session_ended' && token === getSession()?.token) setSession(null);
+  throw new ApiFailure(json.error, json.message);
+}
+
 export async function call<Reply extends v.GenericSchema>(
   reply: Reply,
   path: string,
-  { body, method = body === undefined ? 'GET' : 'POST', signal, token = getSession()?.token }: Call = {},
+  options?: Call,
 ): Promise<v.InferOutput<Reply>> {
-  const headers = new Headers();
-  if (token) headers.set('authorization', `Bearer ${token}`);
-  if (body !== undefined) headers.set('content-type', 'application/json');
-  const response = await fetch(path, { method, headers, signal, body: JSON.stringify(body) }).catch(() => null);
-  const json: unknown = await response?.json().catch(() => null);
-  if (response?.ok && json !== null) return v.parse(reply, json);
-  if (!v.is(ApiError, json))
-    throw new ApiFailure('unreachable', 'The server did not answer. Check the connection and try again.');
-  if (json.error === 'session_ended' && token === getSession()?.token) setSession(null);
-  throw new ApiFailure(json.error, json.message);
+  return v.parse(reply, await (await send(path, options)).json().catch(unreachable));
+}
+
+/** A file that the API makes, under the name that it gives it. */
+export async function fetchFile(path: string): Promise<File> {
+  const response = await send(path);
+  const name = response.headers.get('content-disposition')?.match(/filename="(.+)"/)?.[1] ?? 'download';
+  return new File([await response.blob().catch(unreachable)], name);
 }

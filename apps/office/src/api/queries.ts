@@ -1,20 +1,24 @@
-import { ListedRegion, Profile, Setup } from '@field-service/domain';
-import { keepPreviousData, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import { ListedRegion, ListedTemplate, MINUTE, Profile, Setup } from '@field-service/domain';
+import { keepPreviousData, QueryClient, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { call } from './call.ts';
 import { onSessionChange } from './session.ts';
 
 // Left to pause while offline, a save would go out unannounced later; a failure is shown at once instead.
 export const queryClient = new QueryClient({
-  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  defaultOptions: {
+    // Signed file addresses last 15 minutes, so a page that stays open reads them again sooner.
+    queries: { retry: false, networkMode: 'always', refetchInterval: 10 * MINUTE },
+    mutations: { networkMode: 'always' },
+  },
 });
 onSessionChange(() => queryClient.clear());
 
-/** Reads a path. While a new path loads, the last one's data stays, so that a list does not flicker. */
-export function useApi<Reply extends v.GenericSchema>(reply: Reply, path: string) {
+/** Reads a path, if given one. While a new path loads, the last one's data stays, so that a list does not flicker. */
+export function useApi<Reply extends v.GenericSchema>(reply: Reply, path: string | null) {
   return useQuery<v.InferOutput<Reply>>({
     queryKey: [path],
-    queryFn: ({ signal }) => call(reply, path, { signal }),
+    queryFn: path === null ? skipToken : ({ signal }) => call(reply, path, { signal }),
     placeholderData: keepPreviousData,
   });
 }
@@ -26,4 +30,7 @@ export function useChange<Input, Result>(mutationFn: (input: Input) => Promise<R
 
 export const useRegions = () => useApi(v.array(ListedRegion), '/api/regions');
 export const useTechnicians = () => useApi(v.array(Profile), '/api/technicians');
-export const useSetup = () => useApi(Setup, '/api/setup');
+export const useTemplates = () => useApi(v.array(ListedTemplate), '/api/templates');
+export const useSetup = (signedIn = true) => useApi(Setup, signedIn ? '/api/setup' : null);
+/** In the server's time zone. The frame reads it first, so that it is there when a dialog opens. */
+export const useToday = (): string => useSetup().data?.today ?? '';

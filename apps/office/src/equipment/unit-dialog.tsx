@@ -1,40 +1,9 @@
-import { EquipmentInput, type ListedEquipment, ListedOutlet, listPageOf } from '@field-service/domain';
+import { EquipmentInput, type ListedEquipment } from '@field-service/domain';
 import { Select, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
-import { useState } from 'react';
-import { useApi } from '../api/queries.ts';
+import { OutletPicker } from '../outlets/outlet-picker.tsx';
 import { FormDialog, useSaveRecord } from '../ui/form-dialog.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
-import { EQUIPMENT_STATUS_NAMES, type Option, optionsOf } from '../ui/wording.ts';
-
-/** There are too many outlets to load, so the server searches them. */
-function OutletPicker({ initial, onPick }: { initial: Option | null; onPick(id: string | null): void }) {
-  const [chosen, setChosen] = useState(initial);
-  const [typed, setTyped] = useState('');
-  const [search] = useDebouncedValue(typed === chosen?.label ? '' : typed, 250);
-  const found = useApi(listPageOf(ListedOutlet), `/api/outlets?${new URLSearchParams({ search })}`);
-  const others = (found.data?.rows ?? [])
-    .filter(({ id }) => id !== chosen?.value)
-    .map(({ id, name, code }) => ({ value: id, label: `${name} (${code})` }));
-  return (
-    <Select
-      label="Outlet"
-      placeholder="In no outlet"
-      searchable
-      clearable
-      clearButtonProps={{ 'aria-label': 'Clear Outlet' }}
-      data={chosen ? [chosen, ...others] : others}
-      filter={({ options }) => options}
-      error={found.error?.message}
-      value={chosen?.value ?? null}
-      onSearchChange={setTyped}
-      onChange={(id, option) => {
-        setChosen(id ? option : null);
-        onPick(id);
-      }}
-    />
-  );
-}
+import { EQUIPMENT_STATUS_NAMES, optionsOf } from '../ui/wording.ts';
 
 export function UnitDialog({ unit, onClose }: { unit: Partial<ListedEquipment>; onClose(): void }) {
   const { id, serial, model = '', status = 'installed', outletId = null, outletName } = unit;
@@ -57,8 +26,9 @@ export function UnitDialog({ unit, onClose }: { unit: Partial<ListedEquipment>; 
         {...form.getInputProps('status')}
       />
       <OutletPicker
+        placeholder="In no outlet"
         initial={outletId ? { value: outletId, label: outletName ?? '' } : null}
-        onPick={(picked) => form.setFieldValue('outletId', picked)}
+        onPick={(picked) => form.setFieldValue('outletId', picked?.id ?? null)}
       />
     </FormDialog>
   );

@@ -14,6 +14,8 @@ export const CHANGES = {
   cancel: { label: 'Cancel', verb: 'cancelled', effect: 'This cannot be undone.' },
 } as const;
 
+export const CHANGE_ACTIONS = Object.keys(CHANGES) as JobChange['action'][];
+
 export type PlannedChange = { action: JobChange['action']; jobs: Selection };
 
 export function ChangeDialog({ action, jobs, onClose }: PlannedChange & { onClose(): void }) {

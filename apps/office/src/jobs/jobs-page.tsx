@@ -1,36 +1,77 @@
-import { ListedJob } from '@field-service/domain';
+import { ListedJob, OutletRecord } from '@field-service/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { useNavigate } from 'react-router';
-import { useTechnicians } from '../api/queries.ts';
-import { useRegionFilter } from '../lists/list-filters.tsx';
+import { useApi } from '../api/queries.ts';
+import { DATE_FILTERS, JOB_TYPE_FILTER, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
+import { useListAddress } from '../lists/use-list-address.ts';
+import { TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
 import { JOB_TYPE_NAMES, optionsOf, recordOptions, STATUS_NAMES, showDate } from '../ui/wording.ts';
-import { CHANGES, ChangeDialog, type PlannedChange } from './change-dialog.tsx';
+import { CHANGE_ACTIONS, CHANGES, ChangeDialog, type PlannedChange } from './change-dialog.tsx';
+import { NewJobDialog } from './new-job-dialog.tsx';
+import { ReportMenu } from './report-menu.tsx';
 
 export function JobsPage() {
-  const navigate = useNavigate();
+  const { filter } = useListAddress();
+  const outlet = useApi(
+    OutletRecord,
+    filter.outletId ? `/api/outlets/${encodeURIComponent(filter.outletId)}` : null,
+  ).data;
+  const [adding, setAdding] = useState(false);
   const [planned, setPlanned] = useState<PlannedChange | null>(null);
   return (
     <>
       <ListPage
         title="Jobs"
         noun="job"
-        path="/api/jobs"
+        list="jobs"
         row={ListedJob}
         searchHint="Outlet name or code"
-        empty="No jobs yet. Select outlets in their list, then choose Create jobs."
-        actions={<PageAction onClick={() => navigate('/outlets')}>Choose outlets for new jobs</PageAction>}
+        empty={
+          <span>
+            No jobs yet. Add one, or select many in the <TextLink to="/outlets">list of outlets</TextLink> and choose
+            Create jobs.
+          </span>
+        }
+        actions={
+          <>
+            <ReportMenu
+              label="Reports (ZIP)"
+              pathOf={(language) => `/api/reports/${language}?${new URLSearchParams(filter)}`}
+            />
+            <PageAction onClick={() => setAdding(true)}>Add job</PageAction>
+          </>
+        }
         filters={[
-          { name: 'status', label: 'Status', options: optionsOf({ overdue: 'Overdue', ...STATUS_NAMES }) },
-          { name: 'jobType', label: 'Job type', options: optionsOf(JOB_TYPE_NAMES) },
+          {
+            name: 'status',
+            label: 'Status',
+            options: optionsOf({
+              overdue: 'Overdue',
+              ...STATUS_NAMES,
+              late: 'Has late work',
+              held: 'Equipment change held',
+            }),
+          },
+          JOB_TYPE_FILTER,
           useRegionFilter(),
-          { name: 'assigneeId', label: 'Technician', options: recordOptions(useTechnicians().data) },
+          useTechnicianFilter('assigneeId'),
+          ...DATE_FILTERS,
+          ...(filter.outletId && outlet
+            ? [{ name: 'outletId', label: 'Outlet', options: recordOptions([outlet]) }]
+            : []),
         ]}
         columns={[
-          { title: 'Outlet', cell: (job) => job.outletName },
+          {
+            title: 'Outlet',
+            cell: (job) => (
+              <TextLink strong to={`/jobs/${job.id}`}>
+                {job.outletName}
+              </TextLink>
+            ),
+          },
           { title: 'Code', code: true, cell: (job) => job.outletCode },
           { title: 'Job type', cell: (job) => JOB_TYPE_NAMES[job.jobType] },
           { title: 'Date', sort: 'scheduledDate', cell: (job) => showDate(job.scheduledDate) },
@@ -41,13 +82,14 @@ export function JobsPage() {
         bulk={{
           nameOf: (job) => job.outletName,
           actions: (jobs) =>
-            (['reassign', 'reschedule', 'cancel'] as const).map((action) => (
+            CHANGE_ACTIONS.map((action) => (
               <Button key={action} onClick={() => setPlanned({ action, jobs })}>
                 {CHANGES[action].label} jobs
               </Button>
             )),
         }}
       />
+      {adding && <NewJobDialog onClose={() => setAdding(false)} />}
       {planned && <ChangeDialog {...planned} onClose={() => setPlanned(null)} />}
     </>
   );

@@ -1,29 +1,26 @@
-import { BulkOutcome, JobPlan } from '@field-service/domain';
+import { JobPlan } from '@field-service/domain';
 import { Button, Checkbox, Group, MultiSelect, NumberInput, Select, TextInput } from '@mantine/core';
-import { useState } from 'react';
-import { call } from '../api/call.ts';
-import { useChange, useTechnicians } from '../api/queries.ts';
+import { useTechnicians, useToday } from '../api/queries.ts';
 import type { Selection } from '../lists/list-page.tsx';
 import { FormDialog } from '../ui/form-dialog.tsx';
 import { Failure } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 import { JOB_TYPE_NAMES, optionsOf, recordOptions } from '../ui/wording.ts';
 import { OutcomeDialog } from './outcome-dialog.tsx';
+import { useCreateJobs } from './use-create-jobs.ts';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-export function RolloutDialog({ outlets, today, onClose }: { outlets: Selection; today: string; onClose(): void }) {
-  // One for the dialog's life, so that trying again after a lost reply doubles nothing. `randomUUID` needs HTTPS.
-  const [requestId] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
+export function RolloutDialog({ outlets, onClose }: { outlets: Selection; onClose(): void }) {
   const technicians = useTechnicians();
   const options = recordOptions(technicians.data);
-  const create = useChange((body: JobPlan) => call(BulkOutcome, '/api/jobs', { body }));
+  const { create, requestId } = useCreateJobs();
   const { form, submit } = useSchemaForm(
     JobPlan,
     {
       jobType: null,
       assigneeIds: [] as string[],
-      firstDate: today,
+      firstDate: useToday(),
       perDay: 8,
       weekdays: ['1', '2', '3', '4', '5', '6'],
     },

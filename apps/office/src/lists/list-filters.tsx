@@ -1,19 +1,51 @@
+import { PlannedDate } from '@field-service/domain';
 import { Button, Group, Select, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useState } from 'react';
-import { useRegions } from '../api/queries.ts';
-import { type Option, recordOptions } from '../ui/wording.ts';
+import * as v from 'valibot';
+import { useRegions, useTechnicians } from '../api/queries.ts';
+import { JOB_TYPE_NAMES, type Option, optionsOf, recordOptions } from '../ui/wording.ts';
 import type { ListAddress } from './use-list-address.ts';
 
-export type Filter = { name: string; label: string; options: Option[] };
+/** Without options, it takes a date. */
+export type Filter = { name: string; label: string; options?: Option[] };
 
-export function useRegionFilter(): Filter {
+export const DATE_FILTERS: Filter[] = [
+  { name: 'from', label: 'From' },
+  { name: 'to', label: 'To' },
+];
+
+export const JOB_TYPE_FILTER: Filter = { name: 'jobType', label: 'Job type', options: optionsOf(JOB_TYPE_NAMES) };
+
+export function useTechnicianFilter(name: string): Filter {
+  return { name, label: 'Technician', options: recordOptions(useTechnicians().data) };
+}
+
+export function useRegionFilter(): Required<Filter> {
   return { name: 'regionId', label: 'Region', options: recordOptions(useRegions().data) };
 }
 
 export const isNarrowed = ({ filter: { sort, order, ...narrowing } }: ListAddress): boolean =>
   Object.keys(narrowing).length > 0;
+
+function DateFilter({ name, label, address }: Filter & { address: ListAddress }) {
+  // A year passes through 0002, 0020 and 0202 as it is typed, and the address would lag behind the keys.
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <TextInput
+      type="date"
+      label={label}
+      w={140}
+      value={typed ?? address.filter[name] ?? ''}
+      onChange={({ target: { value } }) => {
+        setTyped(value);
+        if (!value || v.is(PlannedDate, value)) address.set({ [name]: value }, { replace: true });
+      }}
+      onBlur={() => setTyped(null)}
+    />
+  );
+}
 
 export function ListFilters({
   address,
@@ -32,7 +64,7 @@ export function ListFilters({
         type="search"
         label="Search"
         placeholder={searchHint}
-        w={250}
+        w={220}
         maxLength={200}
         leftSection={<Search size={16} />}
         value={typed ?? address.filter.search ?? ''}
@@ -45,20 +77,25 @@ export function ListFilters({
           setTyped(null);
         }}
       />
-      {filters.map(({ name, label, options }) => (
-        <Select
-          key={name}
-          label={label}
-          placeholder="All"
-          w={160}
-          data={options}
-          searchable={options.length > 10}
-          clearable
-          clearButtonProps={{ 'aria-label': `Clear ${label}` }}
-          value={address.filter[name] ?? null}
-          onChange={(value) => address.set({ [name]: value })}
-        />
-      ))}
+      {filters.map(({ name, label, options }) =>
+        options ? (
+          <Select
+            key={name}
+            label={label}
+            placeholder="All"
+            w={150}
+            comboboxProps={{ width: 240, position: 'bottom-start' }}
+            data={options}
+            searchable={options.length > 10}
+            clearable
+            clearButtonProps={{ 'aria-label': `Clear ${label}` }}
+            value={address.filter[name] ?? null}
+            onChange={(value) => address.set({ [name]: value })}
+          />
+        ) : (
+          <DateFilter key={name} {...{ name, label, address }} />
+        ),
+      )}
       {isNarrowed(address) && (
         <Button variant="default" onClick={address.clear}>
           Clear filters

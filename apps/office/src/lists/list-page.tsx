@@ -1,10 +1,12 @@
-import { LIST_PAGE_SIZE, type ListPage as Listed, listPageOf } from '@field-service/domain';
+import { IMPORT_FIELDS, LIST_PAGE_SIZE, type ListPage as Listed, listPageOf } from '@field-service/domain';
 import { Button, Group, Pagination, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
+import { Link } from 'react-router';
 import type * as v from 'valibot';
 import { useApi } from '../api/queries.ts';
-import { EmptyState, Loaded, Page } from '../ui/page.tsx';
+import { EmptyState, Loaded, ON_BAND, Page } from '../ui/page.tsx';
 import { countOf } from '../ui/wording.ts';
+import { ExportMenu } from './export-menu.tsx';
 import { type Filter, isNarrowed, ListFilters } from './list-filters.tsx';
 import { type Column, ListTable } from './list-table.tsx';
 import { useListAddress } from './use-list-address.ts';
@@ -16,7 +18,8 @@ type Props<Row> = {
   title: string;
   /** One row, in the singular. */
   noun: string;
-  path: string;
+  /** Its name in the API, as in `/api/jobs`. */
+  list: string;
   row: v.GenericSchema<unknown, Row>;
   columns: Column<Row>[];
   filters: Filter[];
@@ -32,7 +35,7 @@ type Props<Row> = {
 export function ListPage<Row extends { id: string }>({
   title,
   noun,
-  path,
+  list,
   row,
   columns,
   filters,
@@ -42,7 +45,7 @@ export function ListPage<Row extends { id: string }>({
   bulk,
 }: Props<Row>) {
   const address = useListAddress();
-  const query = useApi(listPageOf(row), `${path}?${address.query}`);
+  const query = useApi(listPageOf(row), `/api/${list}?${address.query}`);
   const [ticked, setTicked] = useState<string[] | 'all'>([]);
   const [tickedAt, setTickedAt] = useState(address.query);
   if (tickedAt !== address.query) {
@@ -104,7 +107,20 @@ export function ListPage<Row extends { id: string }>({
   }
 
   return (
-    <Page title={title} actions={actions}>
+    <Page
+      title={title}
+      actions={
+        <>
+          <ExportMenu list={list} filter={address.filter} />
+          {Object.hasOwn(IMPORT_FIELDS, list) && (
+            <Button {...ON_BAND} component={Link} to={`/import/${list}`}>
+              Import
+            </Button>
+          )}
+          {actions}
+        </>
+      }
+    >
       <ListFilters address={address} searchHint={searchHint} filters={filters} />
       <Loaded query={query}>{showRows}</Loaded>
     </Page>

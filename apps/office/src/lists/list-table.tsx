@@ -3,11 +3,11 @@ import { ArrowDown, ArrowUp, ChevronsUpDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { ListAddress } from './use-list-address.ts';
 
-export type Column<Row> = { title: string; sort?: string; code?: boolean; cell(row: Row): ReactNode };
+export type Column<Row> = { title: string; sort?: string; code?: boolean; figure?: boolean; cell(row: Row): ReactNode };
 
 export type Ticks<Row> = { ids: string[]; set(ids: string[]): void; nameOf(row: Row): string };
 
-/** The cell that opens its row. */
+/** The cell that opens its row in a dialog. */
 export function OpenRow({ onClick, children }: { onClick(): void; children: string }) {
   return (
     <Anchor component="button" inherit fw={600} ta="left" onClick={onClick}>
@@ -52,12 +52,12 @@ export function ListTable<Row extends { id: string }>({ rows, columns, address, 
   const current = address?.filter.sort ?? columns.find((column) => column.sort)?.sort;
   const isTicked = (row: Row): boolean => ticks?.ids.includes(row.id) ?? false;
   return (
-    <Table.ScrollContainer minWidth={640} type="native" className="sheet">
+    <Table.ScrollContainer minWidth={columns.length * 90} type="native" className="sheet rows">
       <Table
         highlightOnHover
         highlightOnHoverColor="var(--wash)"
         borderColor="var(--rule)"
-        horizontalSpacing={24}
+        horizontalSpacing={12}
         verticalSpacing={8}
       >
         <Table.Thead>
@@ -71,11 +71,13 @@ export function ListTable<Row extends { id: string }>({ rows, columns, address, 
                 />
               </Table.Th>
             )}
-            {columns.map(({ title, sort }) =>
+            {columns.map(({ title, sort, figure }) =>
               sort && address ? (
                 <SortHeading key={title} {...{ title, sort, current, address }} />
               ) : (
-                <Table.Th key={title}>{title}</Table.Th>
+                <Table.Th key={title} ta={figure ? 'right' : undefined}>
+                  {title}
+                </Table.Th>
               ),
             )}
           </Table.Tr>
@@ -94,8 +96,8 @@ export function ListTable<Row extends { id: string }>({ rows, columns, address, 
                   />
                 </Table.Td>
               )}
-              {columns.map(({ title, code, cell }) => (
-                <Table.Td key={title} className={code ? 'code' : undefined}>
+              {columns.map(({ title, code, figure, cell }) => (
+                <Table.Td key={title} className={code ? 'code' : undefined} ta={figure ? 'right' : undefined}>
                   {cell(row)}
                 </Table.Td>
               ))}

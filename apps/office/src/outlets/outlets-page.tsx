@@ -1,29 +1,27 @@
 import { ListedOutlet } from '@field-service/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { useSetup } from '../api/queries.ts';
 import { RolloutDialog } from '../jobs/rollout-dialog.tsx';
 import { useRegionFilter } from '../lists/list-filters.tsx';
 import { ListPage, type Selection } from '../lists/list-page.tsx';
-import { OpenRow } from '../lists/list-table.tsx';
+import { TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { optionsOf } from '../ui/wording.ts';
 import { OutletDialog } from './outlet-dialog.tsx';
 
 export function OutletsPage() {
-  const [edited, setEdited] = useState<Partial<ListedOutlet> | null>(null);
+  const [adding, setAdding] = useState(false);
   const [planned, setPlanned] = useState<Selection | null>(null);
-  const today = useSetup().data?.today ?? '';
   return (
     <>
       <ListPage
         title="Outlets"
         noun="outlet"
-        path="/api/outlets"
+        list="outlets"
         row={ListedOutlet}
         searchHint="Name, code or address"
-        empty="No outlets yet. Add the first shop that your team visits."
-        actions={<PageAction onClick={() => setEdited({})}>Add outlet</PageAction>}
+        empty="No outlets yet. Import your list, or add the first shop that your team visits."
+        actions={<PageAction onClick={() => setAdding(true)}>Add outlet</PageAction>}
         filters={[
           useRegionFilter(),
           { name: 'pinned', label: 'Map pin', options: optionsOf({ yes: 'Has a pin', no: 'No pin' }) },
@@ -32,7 +30,11 @@ export function OutletsPage() {
           {
             title: 'Name',
             sort: 'name',
-            cell: (outlet) => <OpenRow onClick={() => setEdited(outlet)}>{outlet.name}</OpenRow>,
+            cell: (outlet) => (
+              <TextLink strong to={`/outlets/${outlet.id}`}>
+                {outlet.name}
+              </TextLink>
+            ),
           },
           { title: 'Code', sort: 'code', code: true, cell: (outlet) => outlet.code },
           { title: 'Region', cell: (outlet) => outlet.regionName },
@@ -48,8 +50,8 @@ export function OutletsPage() {
           actions: (selection) => <Button onClick={() => setPlanned(selection)}>Create jobs</Button>,
         }}
       />
-      {edited && <OutletDialog outlet={edited} onClose={() => setEdited(null)} />}
-      {planned && <RolloutDialog outlets={planned} today={today} onClose={() => setPlanned(null)} />}
+      {adding && <OutletDialog outlet={{}} onClose={() => setAdding(false)} />}
+      {planned && <RolloutDialog outlets={planned} onClose={() => setPlanned(null)} />}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { type ListedRegion, RegionInput } from '@field-service/domain';
-import { Anchor, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useState } from 'react';
-import { Link } from 'react-router';
 import { useRegions } from '../api/queries.ts';
+import { ExportMenu } from '../lists/export-menu.tsx';
 import { type Column, ListTable, OpenRow } from '../lists/list-table.tsx';
 import { FormDialog, useSaveRecord } from '../ui/form-dialog.tsx';
+import { TextLink } from '../ui/links.tsx';
 import { EmptyState, Loaded, Page, PageAction } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 import { countOf } from '../ui/wording.ts';
@@ -31,23 +32,23 @@ export function RegionsPage() {
     { title: 'Name', cell: (region) => <OpenRow onClick={() => setEdited(region)}>{region.name}</OpenRow> },
     {
       title: 'Outlets',
-      cell: ({ id, outlets }) => (
-        <Anchor component={Link} inherit to={`/outlets?regionId=${id}`}>
-          {countOf(outlets, 'outlet')}
-        </Anchor>
-      ),
+      cell: ({ id, outlets }) => <TextLink to={`/outlets?regionId=${id}`}>{countOf(outlets, 'outlet')}</TextLink>,
     },
     {
       title: 'Staff',
-      cell: ({ id }) => (
-        <Anchor component={Link} inherit to={`/users?regionId=${id}`}>
-          See staff
-        </Anchor>
-      ),
+      cell: ({ id }) => <TextLink to={`/users?regionId=${id}`}>See staff</TextLink>,
     },
   ];
   return (
-    <Page title="Regions" actions={<PageAction onClick={() => setEdited({})}>Add region</PageAction>}>
+    <Page
+      title="Regions"
+      actions={
+        <>
+          <ExportMenu list="regions" />
+          <PageAction onClick={() => setEdited({})}>Add region</PageAction>
+        </>
+      }
+    >
       <Loaded query={useRegions()}>
         {(regions) =>
           regions.length > 0 ? (

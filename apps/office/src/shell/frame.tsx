@@ -1,14 +1,16 @@
 import { Done } from '@field-service/domain';
 import { Button, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { LogOut } from 'lucide-react';
-import { Navigate, NavLink, Outlet, useLocation } from 'react-router';
+import { ExternalLink, LogOut, MessageSquare } from 'lucide-react';
+import { Navigate, NavLink, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { call } from '../api/call.ts';
+import { useSetup } from '../api/queries.ts';
 import { setSession, useSession } from '../api/session.ts';
 import { SECTIONS } from './sections.ts';
 
 export function Frame() {
   const session = useSession();
+  useSetup(session !== null);
   const { pathname, search } = useLocation();
   // This browser forgets the session even if the server cannot be told.
   const signOut = useMutation({
@@ -32,6 +34,11 @@ export function Frame() {
                 </NavLink>
               ),
           )}
+          <a href="/app/messages" target="_blank" rel="noopener" className="section-link">
+            <MessageSquare size={18} />
+            Messages
+            <ExternalLink size={14} role="img" aria-label="in a new tab" />
+          </a>
         </nav>
         <Stack mt="auto" p="md" gap="xs">
           <Text size="sm" c="dimmed" truncate>
@@ -48,7 +55,9 @@ export function Frame() {
         </Stack>
       </header>
       <main>
-        <Outlet />
+        {/* A page never shows or acts on what the last address had loaded. */}
+        <Outlet key={pathname} />
+        <ScrollRestoration />
       </main>
     </div>
   );

@@ -1,9 +1,9 @@
 import { ById } from '@field-service/domain';
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 import { call } from '../api/call.ts';
 import { useChange } from '../api/queries.ts';
+import { announce } from './announce.ts';
 import { Failure } from './page.tsx';
 
 type Props = {
@@ -50,7 +50,7 @@ export function FormDialog({ title, action = 'Save', dirty, state, onSubmit, onC
 export function useSaveRecord(collection: string, id: string | undefined, onSaved: () => void) {
   return useChange(async (body: object) => {
     await (id ? call(ById, `${collection}/${id}`, { method: 'PUT', body }) : call(ById, collection, { body }));
-    notifications.show({ id: 'saved', message: 'Saved', withCloseButton: false, withBorder: true });
+    announce('Saved');
     onSaved();
   });
 }

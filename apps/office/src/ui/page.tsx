@@ -16,7 +16,10 @@ export function Page({ title, actions, children }: { title: string; actions?: Re
   );
 }
 
-/** A button on the band. */
+/** The look of every button on the band but the main one. */
+export const ON_BAND = { variant: 'outline', color: 'white', className: 'on-band' } as const;
+
+/** The main button on the band. */
 export function PageAction({ onClick, children }: { onClick(): void; children: string }) {
   return (
     <Button variant="white" color="ink.7" onClick={onClick}>

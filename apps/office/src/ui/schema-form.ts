@@ -1,5 +1,6 @@
 import { useForm } from '@mantine/form';
 import * as v from 'valibot';
+import { capitalised } from './wording.ts';
 
 /** A form checked by the schema that the server uses. `toInput` turns what was typed into that schema's input. */
 export function useSchemaForm<Schema extends v.GenericSchema, Values extends Record<string, unknown>>(
@@ -11,12 +12,7 @@ export function useSchemaForm<Schema extends v.GenericSchema, Values extends Rec
   const submit = (send: (input: v.InferOutput<Schema>) => void) => (): void => {
     const parsed = v.safeParse(schema, toInput(form.getValues()), { abortPipeEarly: true });
     form.setErrors(
-      Object.fromEntries(
-        (parsed.issues ?? []).map((issue) => [
-          issue.path?.[0]?.key,
-          issue.message.replace(/^./, (first) => first.toUpperCase()),
-        ]),
-      ),
+      Object.fromEntries((parsed.issues ?? []).map((issue) => [issue.path?.[0]?.key, capitalised(issue.message)])),
     );
     if (parsed.success) send(parsed.output);
   };

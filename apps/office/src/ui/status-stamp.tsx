@@ -11,12 +11,14 @@ const STAMPS: Record<Status, [icon: LucideIcon, text: string, fill: string]> = {
   cancelled: [Ban, '#374151', '#FFFFFF'],
 };
 
-export function StatusStamp({ status }: { status: Status }) {
-  const [Icon, color, background] = STAMPS[status];
+/** With `label` and `icon`, another kind of state borrows a status's colours. */
+export function StatusStamp({ status, label, icon }: { status: Status; label?: string; icon?: LucideIcon }) {
+  const [usualIcon, color, background] = STAMPS[status];
+  const Icon = icon ?? usualIcon;
   return (
     <span className="stamp" style={{ color, background }}>
       <Icon size={14} />
-      {STATUS_NAMES[status]}
+      {label ?? STATUS_NAMES[status]}
     </span>
   );
 }

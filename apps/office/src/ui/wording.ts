@@ -41,6 +41,8 @@ export const optionsOf = (names: Record<string, string>): Option[] =>
 export const recordOptions = (records: { id: string; name: string }[] = []): Option[] =>
   records.map(({ id, name }) => ({ value: id, label: name }));
 
+export const capitalised = (words: string): string => words.replace(/^./, (first) => first.toUpperCase());
+
 export const countOf = (count: number, noun: string): string =>
   `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -50,3 +52,11 @@ export const showDate = (date: string): string =>
 
 export const showTime = (time: number): string =>
   new Date(time).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+
+export function showRange({ min, max }: { min?: number; max?: number }, unit = ''): string {
+  const range = min === undefined ? `up to ${max}` : max === undefined ? `${min} or more` : `${min} to ${max}`;
+  return `${range} ${unit}`.trim();
+}
+
+export const showSize = (bytes: number): string =>
+  bytes < 2 ** 20 ? `${Math.ceil(bytes / 1024)} KB` : `${Number((bytes / 2 ** 20).toFixed(1))} MB`;

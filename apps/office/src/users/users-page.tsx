@@ -1,10 +1,9 @@
-import { ListedUser } from '@field-service/domain';
-import { Anchor } from '@mantine/core';
+import { generalConversationId, ListedUser } from '@field-service/domain';
 import { useState } from 'react';
-import { Link } from 'react-router';
 import { useRegionFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
 import { OpenRow } from '../lists/list-table.tsx';
+import { ConversationLink, TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { optionsOf, ROLE_NAMES, showTime } from '../ui/wording.ts';
 import { UserDialog } from './user-dialog.tsx';
@@ -22,7 +21,7 @@ export function UsersPage() {
       <ListPage
         title="Users"
         noun="user"
-        path="/api/users"
+        list="users"
         row={ListedUser}
         searchHint="Name or e-mail"
         empty="No users yet."
@@ -52,10 +51,15 @@ export function UsersPage() {
           {
             title: 'Jobs',
             cell: ({ id, role }) =>
-              role === 'technician' && (
-                <Anchor component={Link} inherit to={`/jobs?assigneeId=${id}`}>
-                  See jobs
-                </Anchor>
+              role === 'technician' && <TextLink to={`/jobs?assigneeId=${id}`}>See jobs</TextLink>,
+          },
+          {
+            title: 'Messages',
+            cell: ({ id, role, name }) =>
+              role !== 'ops' && (
+                <ConversationLink id={generalConversationId(id)} title={name}>
+                  Message
+                </ConversationLink>
               ),
           },
         ]}

@@ -21,7 +21,7 @@ async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> 
     .whereRef('frozenRound', '=', 'round')
     .execute();
   const byDays = Map.groupBy(waiting, ({ queuedAt }) =>
-    Math.min(OLDEST_DAYS, Math.floor((now() - (queuedAt ?? 0)) / DAY)),
+    Math.min(OLDEST_DAYS, Math.floor(Math.max(0, now() - (queuedAt ?? 0)) / DAY)),
   );
   return Array.from({ length: OLDEST_DAYS + 1 }, (_, days) => ({ days, count: byDays.get(days)?.length ?? 0 }));
 }

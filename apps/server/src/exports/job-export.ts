@@ -12,7 +12,7 @@ import { getSteps } from '../templates/templates.ts';
 import type { Batches, Cell } from './spreadsheets.ts';
 
 const HEADINGS = [
-  'Job',
+  'Job id',
   'Outlet',
   'Outlet code',
   'Region',

@@ -13,7 +13,10 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const NO_VALUE = /^(|-+|n\/?a|#n\/a|null|none|nil|nan)$/i;
 const NUMERIC_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
 
-export const isBlank = (cell: string): boolean => NO_VALUE.test(cell);
+const isBlank = (cell: string): boolean => NO_VALUE.test(cell);
+
+/** Seven decimals are a centimetre, and a spreadsheet's rounding lies beyond them. */
+export const roundDegrees = (degrees: number | null): number | null => degrees && Number(degrees.toFixed(7));
 
 /** No coordinate reaches a thousand, so a comma can only be a decimal mark. */
 export function readDegrees(cell: string, field: 'lat' | 'lng'): number | null {
@@ -32,15 +35,14 @@ export function readDegrees(cell: string, field: 'lat' | 'lng'): number | null {
   const most = field === 'lat' ? 90 : 180;
   if (!(Math.abs(value) <= most))
     throw badRow(`${field}: "${cell}" is not a number of degrees from -${most} to ${most}.`);
-  // Seven decimals are a centimetre, and a spreadsheet's rounding lies beyond them.
-  return Number((/[SW]/i.test(side) ? -Math.abs(value) : value).toFixed(7));
+  return roundDegrees(/[SW]/i.test(side) ? -Math.abs(value) : value);
 }
 
 /** A code or serial, which a spreadsheet may have ruined by taking it for a number. */
 export function readCode(cell: string, field: string): string {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell))
     throw badRow(`${field}: "${cell}" has lost digits in a spreadsheet. Format the column as text and enter it again.`);
-  return cell;
+  return isBlank(cell) ? '' : cell;
 }
 
 export function readKeyword<Word extends string>(

@@ -11,7 +11,7 @@ export const squash = (words: string): string =>
 
 /** By field, the headings that may hold it, the likeliest first. */
 export function wantedHeadings(kind: ImportKind, map: Record<string, string>): Map<string, string[]> {
-  const fields = IMPORT_FIELDS[kind];
+  const fields: Record<string, { aliases: string[] }> = IMPORT_FIELDS[kind];
   const unknown = Object.keys(map).find((field) => !Object.hasOwn(fields, field));
   if (unknown)
     throw new Refusal(
@@ -21,9 +21,8 @@ export function wantedHeadings(kind: ImportKind, map: Record<string, string>): M
     );
   return new Map(
     Object.entries(fields).map(([field, { aliases }]) => {
-      const names = field in map ? [map[field] as string] : [field, ...aliases];
-      // An exported list has both an outlet's name and its code, and the code is what identifies it.
-      return [field, (field === 'outlet' ? names.toReversed() : names).map(squash).filter(Boolean)];
+      const names = field in map ? [map[field] as string] : aliases.includes(field) ? aliases : [field, ...aliases];
+      return [field, names.map(squash).filter(Boolean)];
     }),
   );
 }

@@ -46,22 +46,24 @@ export function planRecord<Stored>(
   const old = shown(before);
   const changes = columns
     .filter(([column, value]) => old[column] !== value)
-    .map(([column, value]) => `${column}: ${old[column] || 'none'} → ${value}`);
+    .map(([column, value]) => `${column}: ${old[column] === '' ? 'none' : (old[column] ?? 'none')} → ${value}`);
   return changes.length > 0
     ? { name, action: 'update', record, detail: changes.join('; ') }
     : { name, action: 'unchanged' };
 }
 
-export async function findOutletsByCode(db: Db, codes: string[]): Promise<(code: string) => OutletRow> {
-  const outlets = new Map(
-    (await db.selectFrom('outlets').selectAll().where('code', 'in', codes).execute()).map((outlet) => [
-      outlet.code,
-      outlet,
-    ]),
-  );
-  return (code) => {
-    const outlet = outlets.get(code);
-    if (!outlet) throw badRow(`outlet: no outlet has the code "${code}".`);
-    return outlet;
+export async function findOutletsByCode(
+  db: Db,
+  codes: string[],
+): Promise<{ outletIds: string[]; outletOf(code: string): OutletRow }> {
+  const outlets = await db.selectFrom('outlets').selectAll().where('code', 'in', codes).execute();
+  const byCode = new Map(outlets.map((outlet) => [outlet.code, outlet]));
+  return {
+    outletIds: outlets.map(({ id }) => id),
+    outletOf(code) {
+      const outlet = byCode.get(code);
+      if (!outlet) throw badRow(`outlet: no outlet has the code "${code}".`);
+      return outlet;
+    },
   };
 }

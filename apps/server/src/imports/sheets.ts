@@ -30,7 +30,7 @@ function cleanCell(cell: unknown): string {
       .trim()
       // The two ways in which exports keep a spreadsheet from reading text as a number or formula.
       .replace(/^="(.*)"$/, '$1')
-      .replace(/^'(?=[=+\-@\d])/, '')
+      .replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '')
       .normalize('NFC')
   );
 }

@@ -98,9 +98,11 @@ export async function settleLateWork(
     if (late.answers !== seen.answers || isTaken(job) !== copies)
       throw new Refusal(409, 'changed', 'This job has just changed. Look again, then send it.');
 
+    // The author's own earlier answers are part of this work already, and must not be kept as late work again.
+    const held = job.assigneeId === late.authorId ? { ...job, answers: '{}' } : job;
     const target = copied
       ? await createCopy(tx, actorId, job, copyId, late.authorId, copied.media)
-      : await handOver(tx, actorId, job, late.authorId);
+      : await handOver(tx, actorId, held, late.authorId);
     const answers = Object.entries(readStoredAnswers(copied ?? late)).map(([key, answer]) => [
       key,
       { ...answer, round: target.round },

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ById, checkTemplate, ListedTemplate, Steps, TemplateDraft } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
@@ -45,8 +46,7 @@ export function templateRoutes(app: FastifyInstance, { db, write }: Services): v
       const checked = v.parse(Steps, steps);
       return write(async (tx) => {
         const latest = await getLatestTemplate(tx.db, jobType);
-        if (latest && JSON.stringify(await getSteps(tx.db, latest.id)) === JSON.stringify(checked))
-          return { id: latest.id };
+        if (latest && isDeepStrictEqual(await getSteps(tx.db, latest.id), checked)) return { id: latest.id };
         if (latest && latest.version !== basedOn)
           throw new Refusal(
             409,

@@ -6,10 +6,10 @@ import type { Condition, FieldDef, FieldKind, FieldRole } from './template.ts';
 import { Steps } from './template.ts';
 import { maxPhotos } from './validation.ts';
 
-/** `where` names the step or field, as its editor sees it. */
-export type TemplateFault = { where: string; message: string };
+/** `where` names the step or field as its editor sees it, and `step` and `field` count its place from 0. */
+export type TemplateFault = { where: string; message: string; step?: number; field?: number };
 
-const ROLE_KINDS: Record<FieldRole, FieldKind> = {
+export const ROLE_KINDS: Record<FieldRole, FieldKind> = {
   outcome: 'choice',
   place: 'choice',
   serial: 'text',
@@ -38,7 +38,9 @@ export const hasOptions = ({ kind }: Pick<FieldDef, 'kind'>): boolean => kind ==
 function* conditionFaults(condition: Condition | undefined, earlier: Map<string, FieldDef>): Generator<string> {
   if (!condition) return;
   if ('all' in condition || 'any' in condition) {
-    for (const part of 'all' in condition ? condition.all : condition.any) yield* conditionFaults(part, earlier);
+    const parts = 'all' in condition ? condition.all : condition.any;
+    if (parts.length === 0) yield 'Its rule has a group with no condition.';
+    for (const part of parts) yield* conditionFaults(part, earlier);
     return;
   }
   const field = earlier.get(condition.field);
@@ -64,6 +66,8 @@ function* fieldFaults(jobType: JobType, field: FieldDef, earlier: Map<string, Fi
   for (const band of [field, ...(field.healthy ?? [])]) {
     if ((band.min ?? -Infinity) > (band.max ?? Infinity)) yield 'A lower limit lies above its upper limit.';
   }
+  if (field.healthy?.some((band) => band.min === undefined && band.max === undefined))
+    yield 'A healthy range has no limit.';
   if (kind === 'photo' && Math.max(min ?? 1, 1) > maxPhotos(field))
     yield `It must allow from 1 to ${LIMITS.photosPerField} photos.`;
   if (differsFrom && earlier.get(differsFrom)?.kind !== 'text')
@@ -71,11 +75,13 @@ function* fieldFaults(jobType: JobType, field: FieldDef, earlier: Map<string, Fi
   yield* conditionFaults(field.showIf, earlier);
   for (const band of field.healthy ?? []) yield* conditionFaults(band.when, earlier);
   if (!role) return;
-  if (ROLE_KINDS[role] !== kind) yield `The role "${role}" needs a ${ROLE_KINDS[role]} field.`;
+  if (ROLE_KINDS[role] !== kind) yield `The role "${role}" needs a field of the kind ${ROLE_KINDS[role]}.`;
   if ([...earlier.values()].some((other) => other.role === role)) yield `Another field already has the role "${role}".`;
   const lacking = meaningfulOptions(jobType, role).filter((option) => !options.includes(option));
   if (lacking.length > 0) yield `For the role "${role}", approval needs the option keys ${lacking.join(', ')}.`;
 }
+
+const asIndex = (key: unknown): number | undefined => (typeof key === 'number' ? key : undefined);
 
 /** Everything that would keep a form from being filled in or from changing equipment as meant. */
 export function checkTemplate(jobType: JobType, input: unknown): TemplateFault[] {
@@ -89,7 +95,10 @@ export function checkTemplate(jobType: JobType, input: unknown): TemplateFault[]
           : typeof field === 'number'
             ? `Step ${step + 1}, field ${field + 1}`
             : `Step ${step + 1}`;
-      return { where, message: `${part ? `Its ${part}` : 'It'}: ${issue.message}` };
+      const subject = part ? `Its ${part === 'optionLabels' ? 'option' : part}` : field === 'en' ? 'Its title' : 'It';
+      // The schema's own messages continue a sentence; valibot's begin one.
+      const message = /^[a-z]/.test(issue.message) ? `${subject} ${issue.message}.` : `${subject}: ${issue.message}`;
+      return { where, message, step: asIndex(step), field: asIndex(field) };
     });
   }
   const faults: TemplateFault[] = [];
@@ -97,11 +106,11 @@ export function checkTemplate(jobType: JobType, input: unknown): TemplateFault[]
   for (const [index, step] of parsed.output.entries()) {
     const where = step.title.en;
     if (parsed.output.findIndex(({ id }) => id === step.id) < index)
-      faults.push({ where, message: `The key "${step.id}" is used twice.` });
-    for (const message of conditionFaults(step.showIf, earlier)) faults.push({ where, message });
-    for (const field of step.fields) {
+      faults.push({ where, step: index, message: `The key "${step.id}" is used twice.` });
+    for (const message of conditionFaults(step.showIf, earlier)) faults.push({ where, step: index, message });
+    for (const [place, field] of step.fields.entries()) {
       for (const message of fieldFaults(jobType, field, earlier))
-        faults.push({ where: `${where}: ${field.label.en}`, message });
+        faults.push({ where: `${where}: ${field.label.en}`, step: index, field: place, message });
       earlier.set(field.key, field);
     }
   }

@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 import { Count } from '../records/basics.ts';
 
-/** For each field that a file can fill: whether it needs a column, and other headings that it goes by. */
+/** An exported list has both an outlet's name and its code, and the code is what identifies it. */
+const OUTLET_CODE = ['outlet code', 'outlet id', 'store code', 'shop code', 'code', 'outlet'];
+
+/** For each field that a file can fill: whether it needs a column, and the headings that it goes by, the likeliest first. */
 export const IMPORT_FIELDS = {
   outlets: {
     name: {
@@ -36,15 +39,16 @@ export const IMPORT_FIELDS = {
   equipment: {
     serial: { required: true, aliases: ['serial number', 'serial no', 'sn'] },
     model: { required: false, aliases: [] },
-    outlet: { required: false, aliases: ['outlet code', 'code'] },
+    outlet: { required: false, aliases: OUTLET_CODE },
     status: { required: false, aliases: [] },
   },
   jobs: {
-    outlet: { required: true, aliases: ['outlet code', 'code'] },
+    outlet: { required: true, aliases: OUTLET_CODE },
     type: { required: true, aliases: ['job type'] },
-    technician: { required: true, aliases: ['technician email', 'assignee', 'email'] },
+    technician: { required: true, aliases: ['technician email', 'technician', 'assignee', 'email'] },
     date: { required: true, aliases: ['scheduled date', 'visit date'] },
     serial: { required: false, aliases: ['serial number', 'serial no'] },
+    jobId: { required: false, aliases: [] },
   },
 } satisfies Record<string, Record<string, { required: boolean; aliases: string[] }>>;
 

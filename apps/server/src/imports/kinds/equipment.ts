@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Equipment, EquipmentStatus } from '@field-service/domain';
 import { EQUIPMENT_STATUSES, normalSerial, text } from '@field-service/domain';
-import * as v from 'valibot';
 import { createEquipment, serialKeyOf, updateEquipment } from '../../outlets/equipment.ts';
 import { parseOrRefuse } from '../../refusal.ts';
-import { isBlank, readCode, readKeyword } from '../cells.ts';
+import { badRow, readCode, readKeyword } from '../cells.ts';
 import type { Importer } from '../importer.ts';
 import { findOutletsByCode, planRecord } from '../importer.ts';
 
@@ -15,33 +14,38 @@ const toEquipment = ({ outletCode, ...unit }: Stored): Equipment => unit;
 
 export const equipmentImporter: Importer<'equipment', Item, Stored> = {
   read: ({ serial, model, outlet, status }) => ({
-    serial: parseOrRefuse(
-      v.pipe(text(100), v.regex(/[\p{L}\p{N}]/u, 'must not be empty')),
-      readCode(serial, 'serial'),
-      'serial',
-    ),
+    serial: parseOrRefuse(text(100), readCode(serial, 'serial'), 'serial'),
     model: parseOrRefuse(text(200), model, 'model'),
-    outletCode: isBlank(outlet) ? '' : outlet,
+    outletCode: readCode(outlet, 'outlet'),
     status: status ? readKeyword(status, 'status', EQUIPMENT_STATUSES) : null,
   }),
-  keyOf: (item) => normalSerial(item.serial),
+  keyOf: (item) => normalSerial(item.serial) || JSON.stringify(item),
   async planner(db, items) {
-    const outletOf = await findOutletsByCode(
+    const { outletOf } = await findOutletsByCode(
       db,
       items.map(({ outletCode }) => outletCode),
     );
+    const serialKeys = items.map(({ serial }) => normalSerial(serial));
     const rows = await db
       .selectFrom('equipment')
       .leftJoin('outlets', 'outlets.id', 'outletId')
       .select(['equipment.id', 'outletId', 'serial', 'model', 'status', 'code as outletCode'])
-      .where(
-        'serialKey',
-        'in',
-        items.map(({ serial }) => normalSerial(serial)),
+      .where((unit) =>
+        unit.or([
+          unit('serialKey', 'in', serialKeys),
+          ...(serialKeys.includes('') ? [unit('serialKey', 'is', null)] : []),
+        ]),
       )
       .execute();
     const bySerial = new Map(rows.map((row) => [serialKeyOf(row.serial), row]));
     return ({ serial, model, outletCode, status }) => {
+      if (!normalSerial(serial)) {
+        // An export also lists the units that a survey left without a serial. They cannot be told apart, or changed.
+        const isListed = (row: Stored) =>
+          !row.serial && (row.outletCode ?? '') === outletCode && row.model === model && row.status === status;
+        if (rows.some(isListed)) return { name: model, action: 'unchanged' };
+        throw badRow('serial: must not be empty');
+      }
       const before = bySerial.get(normalSerial(serial));
       const place = outletCode
         ? { outletId: outletOf(outletCode).id, outletCode }

@@ -1,47 +1,88 @@
-import type { JobType } from '@field-service/domain';
+import type { JobType, User } from '@field-service/domain';
 import { isForStandingUnit, JOB_TYPES, normalSerial, plainName } from '@field-service/domain';
 import { idFrom } from '../../database/lasting-id.ts';
+import type { Db } from '../../database/tables.ts';
 import type { NewJob } from '../../jobs/job-rows.ts';
 import { createJobs, hasHeld } from '../../jobs/job-rows.ts';
 import { findSoleUnits } from '../../outlets/equipment.ts';
 import type { TemplateRef } from '../../templates/templates.ts';
 import { getLatestTemplate } from '../../templates/templates.ts';
 import { findTechnicians } from '../../users/users.ts';
-import { badRow, isBlank, readCode, readDate, readKeyword } from '../cells.ts';
+import { badRow, readCode, readDate, readKeyword } from '../cells.ts';
 import type { Importer } from '../importer.ts';
 import { findOutletsByCode } from '../importer.ts';
 
-type Item = { outletCode: string; jobType: JobType; technician: string; scheduledDate: string; serialKey: string };
+type Item = {
+  outletCode: string;
+  jobType: JobType;
+  technician: string;
+  scheduledDate: string;
+  serialKey: string;
+  jobId: string;
+};
 
-/** The id follows from the visit, which is what makes a second import harmless. */
-const idOf = ({ outletCode, jobType, scheduledDate, serialKey }: Item): string =>
-  idFrom('import', outletCode, jobType, scheduledDate, serialKey);
+/** The id follows from the row, so that a second import is harmless even after the job was rescheduled. */
+const idOf = ({ outletCode, jobType, scheduledDate, serialKey, jobId }: Item): string =>
+  idFrom('import', outletCode, jobType, scheduledDate, serialKey, jobId);
+
+async function technicianFinder(db: Db): Promise<(emailOrName: string) => User> {
+  const technicians = await findTechnicians(db);
+  const byEmail = Map.groupBy(technicians, ({ email }) => email);
+  const byName = Map.groupBy(technicians, ({ name }) => plainName(name));
+  return (emailOrName) => {
+    const [technician, namesake] = byEmail.get(emailOrName) ?? byName.get(emailOrName) ?? [];
+    if (!technician) throw badRow(`technician: no active technician has the e-mail or name "${emailOrName}".`);
+    if (namesake) throw badRow(`technician: several are named ${technician.name}. Give the e-mail address.`);
+    return technician;
+  };
+}
+
+/** The jobs that these rows could mean. */
+function findKnownJobs(db: Db, items: Item[], outletIds: string[]) {
+  return db
+    .selectFrom('jobs')
+    .innerJoin('users', 'users.id', 'assigneeId')
+    .select([
+      'jobs.id',
+      'outletId',
+      'jobType',
+      'scheduledDate',
+      'status',
+      'equipmentId',
+      'assigneeId',
+      'formerAssignees',
+      'email',
+      'name',
+    ])
+    .where((job) =>
+      job.or([
+        job(
+          'jobs.id',
+          'in',
+          items.map(({ jobId }) => jobId),
+        ),
+        job('outletId', 'in', ['', ...outletIds]),
+      ]),
+    )
+    .execute();
+}
 
 export const jobImporter: Importer<'jobs', Item, NewJob> = {
-  read: ({ outlet, type, technician, date, serial }, dateOrder) => ({
+  read: ({ outlet, type, technician, date, serial, jobId }, dateOrder) => ({
     outletCode: readCode(outlet, 'outlet'),
     jobType: readKeyword(type, 'type', JOB_TYPES, { sitesurvey: 'recce', survey: 'recce', maintenance: 'amc' }),
     technician: plainName(technician),
     scheduledDate: readDate(date, dateOrder),
-    serialKey: isBlank(serial) ? '' : normalSerial(readCode(serial, 'serial')),
+    serialKey: normalSerial(readCode(serial, 'serial')),
+    jobId,
   }),
   keyOf: idOf,
   async planner(db, items) {
-    const outletOf = await findOutletsByCode(
+    const { outletOf, outletIds } = await findOutletsByCode(
       db,
       items.map(({ outletCode }) => outletCode),
     );
-    const outletIds = db
-      .selectFrom('outlets')
-      .select('id')
-      .where(
-        'code',
-        'in',
-        items.map(({ outletCode }) => outletCode),
-      );
-    const technicians = await findTechnicians(db);
-    const byEmail = Map.groupBy(technicians, ({ email }) => email);
-    const byName = Map.groupBy(technicians, ({ name }) => plainName(name));
+    const technicianOf = await technicianFinder(db);
     const templates = new Map<JobType, TemplateRef | undefined>();
     for (const jobType of new Set(items.map((item) => item.jobType)))
       templates.set(jobType, await getLatestTemplate(db, jobType));
@@ -54,36 +95,44 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
         items.map(({ serialKey }) => serialKey),
       )
       .execute();
-    const soleUnits = await findSoleUnits(
-      db,
-      (await outletIds.execute()).map(({ id }) => id),
-    );
-    const jobs = await db
-      .selectFrom('jobs')
-      .select(['id', 'assigneeId', 'formerAssignees'])
-      .where('id', 'in', items.map(idOf))
-      .execute();
-    const stored = new Map(jobs.map((job) => [job.id, job]));
+    const soleUnits = await findSoleUnits(db, outletIds);
+    const known = await findKnownJobs(db, items, outletIds);
+    const byId = new Map(known.map((job) => [job.id, job]));
+    const byOutlet = Map.groupBy(known, (job) => job.outletId);
+
     return (item) => {
       const { jobType, scheduledDate, serialKey } = item;
       const outlet = outletOf(item.outletCode);
-      const [technician, namesake] = byEmail.get(item.technician) ?? byName.get(item.technician) ?? [];
+      const unchanged = { name: outlet.name, action: 'unchanged' } as const;
+      const alike = (byOutlet.get(outlet.id) ?? []).filter(
+        (job) => job.jobType === jobType && job.scheduledDate === scheduledDate,
+      );
+      const exported = byId.get(item.jobId);
+      if (exported) {
+        if (alike.includes(exported) && [exported.email, plainName(exported.name)].includes(item.technician))
+          return unchanged;
+        throw badRow(
+          'This job exists with other values. Change it in the Jobs list, or empty its id to add a new one.',
+        );
+      }
+
+      const technician = technicianOf(item.technician);
       const template = templates.get(jobType);
       const unit = units.find((candidate) => candidate.serialKey === serialKey);
-      if (!technician) throw badRow(`technician: no active technician has the e-mail or name "${item.technician}".`);
-      if (namesake) throw badRow(`technician: several are named ${technician.name}. Give the e-mail address.`);
       if (!template) throw badRow(`type: publish a form for ${jobType} jobs first.`);
       if (serialKey && !unit) throw badRow(`serial: no unit has the serial "${serialKey}".`);
-      const known = stored.get(idOf(item));
-      if (known && !hasHeld(known, technician.id))
-        throw badRow('This job exists for another technician. Reassign it in the Jobs list.');
-      if (known) return { name: outlet.name, action: 'unchanged' };
       const equipmentId = unit?.id ?? (isForStandingUnit(jobType) ? soleUnits.get(outlet.id) : null) ?? null;
-      const record = { id: idOf(item), outlet, template, equipmentId, assigneeId: technician.id, scheduledDate };
+      const id = idOf(item);
+      const imported = byId.get(id);
+      const same = imported
+        ? [imported]
+        : alike.filter((job) => job.status !== 'cancelled' && job.equipmentId === equipmentId);
+      if (same.some((job) => hasHeld(job, technician.id))) return unchanged;
+      if (same.length > 0) throw badRow('This job exists for another technician. Reassign it in the Jobs list.');
       return {
         name: outlet.name,
         action: 'create',
-        record,
+        record: { id, outlet, template, equipmentId, assigneeId: technician.id, scheduledDate },
         detail: `${jobType}, ${scheduledDate}, ${technician.name}`,
       };
     };

@@ -5,7 +5,7 @@ import { updateOutlets } from '../../outlets/outlet-changes.ts';
 import { createOutlets, makeOutletCode, toOutlet } from '../../outlets/outlets.ts';
 import { getRegionNames } from '../../outlets/regions.ts';
 import { parseOrRefuse } from '../../refusal.ts';
-import { badRow, readCode, readDegrees } from '../cells.ts';
+import { badRow, readCode, readDegrees, roundDegrees } from '../cells.ts';
 import type { Importer } from '../importer.ts';
 import { planRecord } from '../importer.ts';
 
@@ -16,8 +16,8 @@ const likenessOf = (outlet: Omit<OutletInput, 'code'>): string =>
     plainName(outlet.name),
     plainName(outlet.regionId),
     plainName(outlet.addressText),
-    outlet.lat,
-    outlet.lng,
+    roundDegrees(outlet.lat),
+    roundDegrees(outlet.lng),
   ]);
 
 /** Without a code, an outlet is known by everything else on its row, so that the same row always means the same one. */
@@ -80,8 +80,8 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
         code,
         region: regionName(id),
         address: addressText,
-        lat,
-        lng,
+        lat: roundDegrees(lat),
+        lng: roundDegrees(lng),
       }));
       return { ...plan, regions: [region] };
     };

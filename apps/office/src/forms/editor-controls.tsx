@@ -1,0 +1,124 @@
+import { FieldKey } from '@field-service/domain';
+import { ActionIcon, Button, Group, NumberInput, TextInput, type TextInputProps } from '@mantine/core';
+import { ArrowDown, ArrowUp, type LucideIcon, Trash2 } from 'lucide-react';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { capitalised } from '../ui/wording.ts';
+
+export function IconButton({
+  icon: Icon,
+  label,
+  disabled,
+  onClick,
+}: {
+  icon: LucideIcon;
+  label: string;
+  disabled?: boolean;
+  onClick(): void;
+}) {
+  return (
+    <ActionIcon variant="default" size={36} aria-label={label} title={label} disabled={disabled} onClick={onClick}>
+      <Icon size={16} />
+    </ActionIcon>
+  );
+}
+
+type ArrangeProps = { name: string; index: number; count: number; onMove(to: number): void; onRemove(): void };
+
+/** Moves or removes one item of a list. */
+export function Arrange({ name, index, count, onMove, onRemove }: ArrangeProps) {
+  return (
+    <Group gap={4} wrap="nowrap">
+      <IconButton icon={ArrowUp} label={`Move ${name} up`} disabled={index === 0} onClick={() => onMove(index - 1)} />
+      <IconButton
+        icon={ArrowDown}
+        label={`Move ${name} down`}
+        disabled={index === count - 1}
+        onClick={() => onMove(index + 1)}
+      />
+      <IconButton icon={Trash2} label={`Remove ${name}`} onClick={onRemove} />
+    </Group>
+  );
+}
+
+/** Asks for a name first, since the new item's key is made from it. */
+export function AddByName({ noun, onAdd }: { noun: string; onAdd(name: string): void }) {
+  const [name, setName] = useState('');
+  return (
+    <form
+      onSubmit={(event) => {
+        event.preventDefault();
+        onAdd(name.trim());
+        setName('');
+      }}
+    >
+      <Group gap={4} wrap="nowrap">
+        <TextInput
+          flex={1}
+          aria-label={`New ${noun}`}
+          placeholder={`New ${noun}`}
+          required
+          pattern=".*\S.*"
+          maxLength={500}
+          value={name}
+          onChange={({ target }) => setName(target.value)}
+        />
+        <Button type="submit" variant="default" px={12} aria-label={`Add ${noun}`}>
+          Add
+        </Button>
+      </Group>
+    </form>
+  );
+}
+
+type KeyProps = Omit<TextInputProps, 'value'> & { value: string; taken: string[]; onRename(key: string): void };
+
+/** Renames only once typing ends, since a half-typed key could be another's and would capture its rules. */
+export function KeyInput({ value, taken, onRename, ...props }: KeyProps) {
+  const [typed, setTyped] = useState<string | null>(null);
+  const isChanged = typed !== null && typed !== value;
+  const fault =
+    isChanged && (taken.includes(typed) ? 'is already in use' : v.safeParse(FieldKey, typed).issues?.[0].message);
+  return (
+    <TextInput
+      {...props}
+      styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
+      value={typed ?? value}
+      error={fault && `${capitalised(fault)}. It stays ${value}.`}
+      onChange={({ target }) => setTyped(target.value)}
+      onBlur={() => {
+        if (fault) return;
+        if (isChanged) onRename(typed);
+        setTyped(null);
+      }}
+    />
+  );
+}
+
+type LimitProps = {
+  label: string;
+  value: number | undefined;
+  whole?: boolean;
+  onChange(value: number | undefined): void;
+};
+
+/** Keeps what is typed, such as a lone minus sign, until it is a number. */
+export function LimitInput({ label, value, whole, onChange }: LimitProps) {
+  const [typed, setTyped] = useState<string | number | null>(null);
+  return (
+    <NumberInput
+      label={label}
+      placeholder="None"
+      hideControls
+      allowDecimal={!whole}
+      allowNegative={!whole}
+      value={typed ?? value ?? ''}
+      onChange={(next) => {
+        setTyped(next);
+        const number = Number.parseFloat(String(next));
+        onChange(Number.isFinite(number) ? number : undefined);
+      }}
+      onBlur={() => setTyped(null)}
+    />
+  );
+}

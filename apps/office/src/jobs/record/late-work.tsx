@@ -1,0 +1,80 @@
+import { ById, type JobRecord } from '@field-service/domain';
+import { Button, Group, Stack } from '@mantine/core';
+import { useNavigate } from 'react-router';
+import { call } from '../../api/call.ts';
+import { useChange } from '../../api/queries.ts';
+import { announce } from '../../ui/announce.ts';
+import { Failure } from '../../ui/page.tsx';
+import { Row, Section } from '../../ui/section.tsx';
+import { StatusStamp } from '../../ui/status-stamp.tsx';
+import { showTime } from '../../ui/wording.ts';
+import { AnswerList } from './answer-list.tsx';
+
+const REASONS: Record<string, string> = {
+  reassigned: 'the job had gone to someone else',
+  cancelled: 'the job had been cancelled',
+  in_review: 'the job had already reached QC',
+};
+
+function Work({ job, work }: { job: JobRecord; work: JobRecord['lateWork'][number] }) {
+  const navigate = useNavigate();
+  const settle = useChange(async (action: 'send' | 'dismiss') => {
+    const { id } = await call(ById, `/api/late-work/${work.id}`, { body: { action } });
+    announce(action === 'send' ? 'Sent to QC' : 'Dismissed');
+    if (id !== job.id) await navigate(`/jobs/${id}`);
+  });
+  const handedIn = job.status === 'submitted' || job.status === 'approved';
+  return (
+    <Row>
+      <Stack gap={8} align="flex-start">
+        <div>
+          <b>{work.authorName}</b> did this work, but {REASONS[work.reason]}. Last changed {showTime(work.updatedAt)}.
+        </div>
+        <details style={{ alignSelf: 'stretch' }}>
+          <summary>Answers by {work.authorName}</summary>
+          <AnswerList job={job} answers={work.answers} />
+        </details>
+        {work.state === 'open' ? (
+          <>
+            <div>
+              {handedIn
+                ? 'Sent to QC, it becomes a job of its own.'
+                : `Sent to QC, it becomes this job's work, under ${work.authorName}.`}
+            </div>
+            <Group gap={12}>
+              <Button disabled={settle.isPending} onClick={() => settle.mutate('send')}>
+                Send to QC
+              </Button>
+              <Button
+                variant="default"
+                disabled={settle.isPending}
+                onClick={() =>
+                  confirm('Dismiss this work? It stays on record, but can no longer go to QC.') &&
+                  settle.mutate('dismiss')
+                }
+              >
+                Dismiss
+              </Button>
+            </Group>
+            <Failure error={settle.error} />
+          </>
+        ) : work.state === 'sent' ? (
+          <StatusStamp status="submitted" label="Sent to QC" />
+        ) : (
+          <StatusStamp status="cancelled" label="Dismissed" />
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+export function LateWork({ job }: { job: JobRecord }) {
+  if (job.lateWork.length === 0) return null;
+  return (
+    <Section title="Late work">
+      {job.lateWork.map((work) => (
+        <Work key={work.id} job={job} work={work} />
+      ))}
+    </Section>
+  );
+}
