@@ -51,6 +51,7 @@ const FORMS = {
   semicolons: () => csv([HEADINGS, ...ROWS], ';'),
   tabs: () => csv([HEADINGS, ...ROWS], '\t'),
   'decimal commas': () => csv([HEADINGS, ...decimalCommas]),
+  'exponents and slips in a region': () => CLEAN.replace('28.6139', '2.86139E+01').replace('K-3,North', 'K-3,Ｎorth.'),
   'a BOM': () => `\ufeff${CLEAN}`,
   'Windows line ends': () => CLEAN.replaceAll('\n', '\r\n'),
   'title rows': () => csv([...TITLES, HEADINGS, ...ROWS]),

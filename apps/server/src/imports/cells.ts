@@ -23,14 +23,14 @@ export function readDegrees(cell: string, field: 'lat' | 'lng'): number | null {
   if (isBlank(cell)) return null;
   const [, number = '', side = ''] =
     cell.match(field === 'lat' ? /^(.*?)\s*°?\s*([NS]?)$/is : /^(.*?)\s*°?\s*([EW]?)$/is) ?? [];
-  const read = readTypedNumber(number);
+  const read = readTypedNumber(number.normalize('NFKC'));
   const value =
     read.kind === 'number'
       ? read.value
       : read.kind === 'ambiguous'
         ? read.readings[1]
-        : /^-?[\d.]+e-\d+$/i.test(number)
-          ? Number(number)
+        : /^-?[\d.,]+e[-+]?\d+$/i.test(number)
+          ? Number(number.replace(',', '.'))
           : Number.NaN;
   const most = field === 'lat' ? 90 : 180;
   if (!(Math.abs(value) <= most))

@@ -5,7 +5,7 @@ import { Refusal } from '../refusal.ts';
 /** Headings and keywords are compared without case, spaces or punctuation. */
 export const squash = (words: string): string =>
   words
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 

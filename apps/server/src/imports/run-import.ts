@@ -22,10 +22,14 @@ const PREVIEW_ROWS = 200;
 type AnyImporter = Importer<ImportKind, object, object>;
 type Read = { row: number; item: object };
 
+/** A slip of the keyboard must not found a region. */
+const regionKey = (name: string): string => plainName(name.normalize('NFKC')).replace(/\.+$/, '');
+
 async function getRegionIds(db: Db): Promise<RegionIds> {
   const regions = await db.selectFrom('regions').select(['id', 'name']).execute();
-  const ids = new Map(regions.map(({ id, name }) => [plainName(name), id]));
-  return (name) => ids.get(plainName(name)) ?? name;
+  const idsBy = (keyOf: typeof plainName) => new Map(regions.map(({ id, name }) => [keyOf(name), id]));
+  const [exact, alike] = [idsBy(plainName), idsBy(regionKey)];
+  return (name) => exact.get(plainName(name)) ?? alike.get(regionKey(name)) ?? name;
 }
 
 /** Does one row's work, and notes a refusal against that row. */
@@ -98,7 +102,7 @@ async function preview(db: Db, importer: AnyImporter, rows: Read[], outcome: Imp
         if (count < PREVIEW_ROWS)
           outcome.preview.push({ row: read.row, action: plan.action, name: plan.name, detail: plan.detail });
         for (const name of plan.regions ?? [])
-          if (regionId(name) === name && !newRegions.has(plainName(name))) newRegions.set(plainName(name), name);
+          if (regionId(name) === name && !newRegions.has(regionKey(name))) newRegions.set(regionKey(name), name);
       });
     }
   }

@@ -4,8 +4,9 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@field-service/domain';
 import { CsvError, parse } from 'csv-parse';
-import readWorkbook from 'read-excel-file/node';
 import { Refusal } from '../refusal.ts';
+import { cleanCell } from './clean-cell.ts';
+import { readWorkbook } from './workbooks.ts';
 
 /** Title rows and notes may stand above the headings. */
 const HEADING_WITHIN_ROWS = 30;
@@ -19,21 +20,6 @@ export type Sheet = { heading: SheetRow; rows: SheetRow[] };
 type Score = (cells: string[]) => number;
 
 const unreadable = (message: string): Refusal => new Refusal(400, 'unreadable_file', message);
-
-function cleanCell(cell: unknown): string {
-  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
-  return (
-    String(cell ?? '')
-      .replace(/\r\n?/g, '\n')
-      .replace(/[\u00a0\u202f]/g, ' ')
-      .replace(/[\u200b\ufeff]/g, '')
-      .trim()
-      // The two ways in which exports keep a spreadsheet from reading text as a number or formula.
-      .replace(/^="(.*)"$/, '$1')
-      .replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '')
-      .normalize('NFC')
-  );
-}
 
 /** The likeliest heading row: the one that names most wanted columns, and of those the first that is widest. */
 function findHeading(table: string[][], score: Score): { index: number; rank: number } {
@@ -81,15 +67,11 @@ async function readCsv(bytes: Buffer, score: Score): Promise<string[][]> {
 }
 
 async function readXlsx(bytes: Buffer, score: Score): Promise<string[][]> {
-  // A number stays as the file spells it, so that a long code loses no digit.
-  const workbook = await readWorkbook(bytes, { parseNumber: (digits) => digits }).catch(() => {
+  const workbook = await readWorkbook(bytes).catch(() => {
     throw unreadable('This file cannot be read as an .xlsx workbook. Save it again as .xlsx or "CSV UTF-8".');
   });
   const sheets = workbook
-    .map(({ sheet, data }) => {
-      const table = data.map((cells) => cells.map(cleanCell));
-      return { sheet, table, named: score(table[findHeading(table, score).index] ?? []) };
-    })
+    .map(({ sheet, table }) => ({ sheet, table, named: score(table[findHeading(table, score).index] ?? []) }))
     .filter(({ table }) => table.length > 0)
     .sort((one, other) => other.named - one.named);
   const [first, second] = sheets;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Equipment, EquipmentStatus } from '@field-service/domain';
 import { EQUIPMENT_STATUSES, normalSerial, text } from '@field-service/domain';
+import * as v from 'valibot';
 import { createEquipment, serialKeyOf, updateEquipment } from '../../outlets/equipment.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { badRow, readCode, readKeyword } from '../cells.ts';
@@ -10,11 +11,13 @@ import { findOutletsByCode, planRecord } from '../importer.ts';
 type Item = { serial: string; model: string; outletCode: string; status: EquipmentStatus | null };
 type Stored = Equipment & { outletCode: string | null };
 
+const Serial = v.pipe(text(100), v.regex(/^$|[\p{L}\p{N}]/u, 'must hold a letter or digit'));
+
 const toEquipment = ({ outletCode, ...unit }: Stored): Equipment => unit;
 
 export const equipmentImporter: Importer<'equipment', Item, Stored> = {
   read: ({ serial, model, outlet, status }) => ({
-    serial: parseOrRefuse(text(100), readCode(serial, 'serial'), 'serial'),
+    serial: parseOrRefuse(Serial, readCode(serial, 'serial'), 'serial'),
     model: parseOrRefuse(text(200), model, 'model'),
     outletCode: readCode(outlet, 'outlet'),
     status: status ? readKeyword(status, 'status', EQUIPMENT_STATUSES) : null,

@@ -59,6 +59,9 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
     const byUnpadded = new Map(
       rows.filter(({ code }) => /^0\d+$/.test(code)).map((row) => [`${row.code.replace(/^0+/, '')} ${row.name}`, row]),
     );
+    // Ids that lie together make a write touch a few pages of each index, where random ones would touch hundreds.
+    const batch = randomUUID();
+    let made = 0;
     return (item) => {
       const { region, ...given } = { ...item, regionId: regionId(item.region) };
       const stored = byCode.get(codeOf(item)) ?? (item.code ? undefined : byLikeness.get(likenessOf(given)));
@@ -71,7 +74,7 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
       const outlet: Outlet = {
         ...given,
         ...(pointOf(given) ?? pointOf(before)),
-        id: before?.id ?? randomUUID(),
+        id: before?.id ?? `${batch}-${made++}`,
         code: before?.code ?? codeOf(item),
         addressText: given.addressText || (before?.addressText ?? ''),
       };
