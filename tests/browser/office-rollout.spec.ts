@@ -111,7 +111,7 @@ test('from an empty install to a four-region rollout, and one visit back', async
   const email = 't0@example.com';
   await requestCode(connection, { email });
   await expect.poll(() => server.lastCode(email)).toBeTruthy();
-  let visited;
+  let visited: string;
   await onPhone(server, await verifyCode(connection, { email, code: server.lastCode(email) }), async (phone) => {
     const listed = await new Promise((resolve, reject) => observeJobList(phone).subscribe(resolve, reject));
     const views = await Promise.all(listed.map(({ id }) => getJobView(phone, id)));

@@ -11,6 +11,8 @@ export type Tx = {
   nextSeq(): number;
   /** Whether the database was ever restored, so that phones may know more than it does. */
   restored: boolean;
+  /** Changes with each restore. */
+  epoch: string;
   timeZone: string;
   /** Changes one of the dashboard's counts. Those of a whole commit are summed and written once. */
   tally(of: Tally, by: number): void;
@@ -64,7 +66,7 @@ export function createWriter(
       const locked = await transaction
         .updateTable('change_counter')
         .set({ value: sql.ref('value') })
-        .returning(['value', 'restored'])
+        .returning(['value', 'epoch', 'restored'])
         .executeTakeFirstOrThrow();
       let last = locked.value;
       const nextSeq = (): number => {
@@ -74,7 +76,8 @@ export function createWriter(
       const notify: Tx['notify'] = (audience, topic = 'sync') =>
         void notices.set(`${audience} ${topic}`, { audience, topic });
       const tally: Tx['tally'] = (of, count) => void tallies.push({ ...of, count });
-      const shared = { db: transaction, restored: locked.restored === 1, timeZone, nextSeq, notify, tally };
+      const { epoch, restored } = locked;
+      const shared = { db: transaction, epoch, restored: restored === 1, timeZone, nextSeq, notify, tally };
       for (const task of group) {
         await sql`savepoint task`.execute(transaction);
         const talliedBefore = tallies.length;

@@ -78,6 +78,9 @@ export function sendAttachment(reply: FastifyReply, name: string, mime: string, 
     .send(body);
 }
 
+/** Far above a phone's or a person's need; it stops only a program that has run away. */
+const SESSION_PER_MINUTE = 30_000;
+
 /** Declares a route once: its access rule and schemas guard it, type its handler and describe it in OpenAPI. */
 export function route<
   Who extends Access,
@@ -89,11 +92,12 @@ export function route<
   app: FastifyInstance,
   { method, url, bodyLimit, perMinute, handle, ...described }: Route<Who, Body, Query, Params, Reply>,
 ): void {
+  const max = perMinute ?? (typeof described.access === 'object' && SESSION_PER_MINUTE);
   app.route({
     method,
     url,
     bodyLimit,
-    config: { described, rateLimit: perMinute ? { max: perMinute, timeWindow: MINUTE } : undefined },
+    config: { described, rateLimit: max ? { max, timeWindow: MINUTE } : undefined },
     handler: async (request, reply) =>
       handle({
         ...request.signedIn,

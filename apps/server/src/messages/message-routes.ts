@@ -2,6 +2,7 @@ import { Message, MessagesReply, OutgoingMessage, ROLES, SinceQuery } from '@fie
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
+import { EpochQuery, requireEpoch } from '../sync/epoch.ts';
 import { pull } from '../sync/pull.ts';
 import { messageSource } from './message-pull.ts';
 import { postMessage } from './posting.ts';
@@ -13,9 +14,14 @@ export function messageRoutes(app: FastifyInstance, services: Services): void {
     summary: 'Send a message; a repeat of its id changes nothing',
     access: ROLES,
     perMinute: 600,
+    query: EpochQuery,
     body: OutgoingMessage,
     reply: Message,
-    handle: ({ user, body }) => services.write((tx) => postMessage(tx, user, body)),
+    handle: ({ user, body, query }) =>
+      services.write((tx) => {
+        requireEpoch(tx, query.epoch);
+        return postMessage(tx, user, body);
+      }),
   });
 
   route(app, {

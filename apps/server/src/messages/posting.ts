@@ -5,6 +5,7 @@ import type { Tx } from '../database/writer.ts';
 import { declareMedia, findMedia } from '../files/media-rows.ts';
 import { findJob, hasHeld } from '../jobs/job-rows.ts';
 import { Refusal } from '../refusal.ts';
+import { recordDeparture } from '../sync/departures.ts';
 import type { PushUnit } from '../sync/push-unit.ts';
 import { rowsOf } from '../sync/push-unit.ts';
 import { canSeeConversation, conversationOfJob, findConversation, notifyMembers } from './conversations.ts';
@@ -86,5 +87,8 @@ export async function postMessage(tx: Tx, user: User, outgoing: OutgoingMessage)
     .values({ ...message, seq: message.position })
     .execute();
   notifyMembers(tx, conversation, 'messages');
+  // A former assignee who wrote first made the conversation on their phone, after the job had left it.
+  if (!canSeeConversation(user, conversation))
+    await recordDeparture(tx, `user:${user.id}`, 'conversations', conversationId);
   return message;
 }

@@ -12,6 +12,7 @@ import { acceptDecision } from '../qc/decisions.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { acceptTemplate } from '../templates/template-pull.ts';
+import { requireEpoch } from './epoch.ts';
 import { type PushUnit, rowsOf } from './push-unit.ts';
 
 type Accept = (tx: Tx, unit: PushUnit) => Promise<Rejection[]>;
@@ -37,12 +38,15 @@ const ACCEPTORS = new Map<string, Accept>([
 
 const refuseTable: Accept = () => Promise.reject(new Refusal(403, 'read_only', 'Phones cannot write to this table.'));
 
+const MOST_UNITS = 5000;
+
 const ORDER = [...ACCEPTORS.values()];
 
 export async function push(
   { db, write, install }: Services,
   user: User,
   { changes, clockOffsetMs }: PushRequest,
+  knownEpoch?: string,
 ): Promise<PushReply> {
   const deletions: Rejection[] = [];
   const units = new Map<string, PushUnit & { accept: Accept }>();
@@ -64,13 +68,19 @@ export async function push(
     }
   }
 
+  if (units.size + deletions.length > MOST_UNITS)
+    throw new Refusal(413, 'too_large', `A push takes at most ${MOST_UNITS} jobs or other records.`);
+
   // A write for each unit, so that a refusal undoes only its own; they still share a commit.
   const outcomes = await Promise.all(
     [...units.values()]
       .sort((one, other) => ORDER.indexOf(one.accept) - ORDER.indexOf(other.accept))
       .map((unit) =>
-        write((tx) => unit.accept(tx, unit)).catch((error: unknown) => {
-          if (!(error instanceof Refusal)) throw error;
+        write((tx) => {
+          requireEpoch(tx, knownEpoch);
+          return unit.accept(tx, unit);
+        }).catch((error: unknown) => {
+          if (!(error instanceof Refusal) || error.code === 'restored') throw error;
           return unit.rows.map(({ table, row }) => ({ table, id: row.id, error: error.code, message: error.message }));
         }),
       ),

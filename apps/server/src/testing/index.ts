@@ -1,10 +1,8 @@
 // A real server on a loopback port with its own folder, and shortcuts to fill it.
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import type { JobType, Outlet, Role, Session, Step } from '@field-service/domain';
+import type { JobType, Outlet, Role, Session, Step, User } from '@field-service/domain';
 import { startSession } from '../auth/sessions.ts';
+import { restoreBackup } from '../backup/restore.ts';
 import { createJobs, findJob } from '../jobs/job-rows.ts';
 import { createOutlets } from '../outlets/outlets.ts';
 import { ensureRegion } from '../outlets/regions.ts';
@@ -13,10 +11,15 @@ import { openServices } from '../services.ts';
 import { readSettings } from '../settings.ts';
 import { getLatestTemplate, publishTemplate } from '../templates/templates.ts';
 import { addUser } from '../users/users.ts';
+import { createTestStorage } from './storage.ts';
 
+export { verifyRecords } from '../audit/verify.ts';
+export { takeBackup } from '../backup/backup.ts';
 export { seedDemo } from '../demo/seed.ts';
+export { readWhole } from '../files/file-store.ts';
 export { cancelJob, reassignJob } from '../jobs/assignment.ts';
 export { STARTER_FORMS } from '../templates/starters/forms.ts';
+export { createTestStorage, type TestStorage } from './storage.ts';
 
 /** A form small enough to read in a test. */
 export const SHORT_FORM: Step[] = [
@@ -48,31 +51,41 @@ export const SHORT_FORM: Step[] = [
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-export async function startTestServer(environment: Record<string, string> = {}) {
-  const dataDir = environment.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'field-service-')));
+export const restoreInto = (environment: Record<string, string>, folder: string) =>
+  restoreBackup(readSettings(environment), folder);
+
+/** With `DATA_DIR` it opens the caller's installation. Otherwise it makes one, and removes it on closing. */
+export async function startTestServer(environment: Record<string, string> = {}, now = Date.now) {
+  const storage = environment.DATA_DIR ? null : await createTestStorage();
   const clock = { aheadMs: 0 };
   const printed: string[] = [];
-  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'error', DATA_DIR: dataDir, ...environment });
+  const settings = readSettings({ PORT: '0', LOG_LEVEL: 'error', ...storage?.environment, ...environment });
   const services = await openServices(settings, {
-    now: () => Date.now() + clock.aheadMs,
+    now: () => now() + clock.aheadMs,
     print: (line) => printed.push(line),
   });
   const server = await startServer(services);
   const { write } = services;
   const regionId = async (name: string) => (await write((tx) => ensureRegion(tx, null, name))).id;
+  const signIn = async (user: User): Promise<Session> => ({
+    user,
+    token: await startSession(services, user.id),
+    serverId: services.install.serverId,
+  });
 
   return {
     ...server,
     services,
-    dataDir,
+    dataDir: settings.DATA_DIR,
     clock,
+    signIn,
     /** The code in the last mail to this address. */
     lastCode: (email: string) =>
       printed.findLast((line) => line.includes(` ${email}:`))?.match(/: (\d{6})/)?.[1] as string,
 
     async close() {
       await server.close();
-      if (!environment.DATA_DIR) await rm(dataDir, { recursive: true });
+      await storage?.remove();
     },
 
     /** Adds a user and signs them in. */
@@ -81,8 +94,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
       { regions = ['North'], name = role as string, email = `${randomUUID()}@example.com` } = {},
     ): Promise<Session> {
       const regionIds = await Promise.all(regions.map(regionId));
-      const user = await write((tx) => addUser(tx, null, { email, name, role, regionIds }));
-      return { user, token: await startSession(services, user.id), serverId: services.install.serverId };
+      return signIn(await write((tx) => addUser(tx, null, { email, name, role, regionIds })));
     },
 
     async addOutlet({ region = 'North', ...given }: Partial<Outlet> & { region?: string } = {}): Promise<Outlet> {

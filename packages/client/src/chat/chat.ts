@@ -13,12 +13,15 @@ export type Chat = {
 
 type Waiting = LocalMessage & { needsPush: number; refusal: string | null };
 
+/** Not final: after a restore, a job's conversation is closed until its technician has sent the job again. */
+const CLOSED = 'forbidden';
+
 /** A message needs its clip's row, and its job if that was started on this phone, to reach the server first. */
 const WAITING = `select messages.*,
     exists (select 1 from media_items where id = voiceId and _status != 'synced')
       or exists (select 1 from jobs where id = substr(conversationId, 5) and _status = 'created') as needsPush,
     (select error from refusals where unitId = voiceId and not stored) as refusal
-  from messages where position is null and problem is null order by localOrder`;
+  from messages where position is null and (problem is null or problem = '${CLOSED}') order by localOrder`;
 
 export function createChat(device: Device, transport: ChatTransport, requestSync: () => void): Chat {
   const { store, status } = device;
@@ -35,7 +38,10 @@ export function createChat(device: Device, transport: ChatTransport, requestSync
   }: Waiting): Promise<Partial<LocalMessage>> {
     if (refusal) return { problem: refusal };
     try {
-      return await transport.send({ id, conversationId, text, voiceMediaKey, durationS, sentAt });
+      return {
+        ...(await transport.send({ id, conversationId, text, voiceMediaKey, durationS, sentAt })),
+        problem: null,
+      };
     } catch (error) {
       const { status: code, code: problem } = asFailure(error);
       // Only a refusal of this very message lets the next ones go ahead of it.
@@ -46,10 +52,12 @@ export function createChat(device: Device, transport: ChatTransport, requestSync
 
   async function sendWaiting(): Promise<void> {
     const held = new Set<string>();
+    const closed = new Set<string>();
     for (const message of await store.select<Waiting>(WAITING)) {
       if (message.needsPush && !message.refusal) held.add(message.conversationId);
       if (held.has(message.conversationId) || status.get().closed) continue;
-      const outcome = await deliver(message);
+      const outcome = closed.has(message.conversationId) ? { problem: CLOSED } : await deliver(message);
+      if (outcome.problem === CLOSED) closed.add(message.conversationId);
       await store.write((edits) => edits.patch('messages', message.id, outcome));
     }
   }

@@ -3,6 +3,7 @@ import { getLastPulledAt } from '@nozbe/watermelondb/sync/impl/index.js';
 import { call } from '../api/http.ts';
 import type { Device } from '../phone.ts';
 import { createSignal } from '../store/signal.ts';
+import { epochQuery } from '../sync/epoch.ts';
 import { keepSocket } from './live-socket.ts';
 import type { ChatTransport } from './transport.ts';
 
@@ -61,7 +62,7 @@ export function createServerTransport(device: Device, requestSync: () => void): 
   }
 
   return {
-    send: (message) => call(connection, '/messages', Message, { json: message }),
+    send: (message) => call(connection, `/messages${epochQuery(device)}`, Message, { json: message }),
     subscribe,
     onConnectionChange: (listener) => link.subscribe(() => listener(link.get().live)),
   };

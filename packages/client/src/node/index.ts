@@ -3,24 +3,30 @@ import { hash, randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { Socket } from '../platform.ts';
 import { type FileStore, type Platform, type SqlConnection, systemClock } from '../platform.ts';
+
+const CACHED_STATEMENTS = 200;
 
 export function openNodeSql(file: string): SqlConnection {
   const database = new DatabaseSync(file);
   database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  const prepared = new Map<string, StatementSync>();
+  function prepare(sql: string): StatementSync {
+    if (prepared.size > CACHED_STATEMENTS) prepared.clear();
+    return prepared.get(sql) ?? (prepared.set(sql, database.prepare(sql)).get(sql) as StatementSync);
+  }
   return {
     query: async <Row>(sql: string, values: Parameters<SqlConnection['query']>[1]) =>
-      database
-        .prepare(sql)
+      prepare(sql)
         .all(...values)
         .map((row) => ({ ...row }) as Row),
     async transaction(statements) {
       database.exec('begin');
       try {
         for (const { sql, values } of statements) {
-          const statement = database.prepare(sql);
+          const statement = prepare(sql);
           for (const row of values) statement.run(...row);
         }
         database.exec('commit');

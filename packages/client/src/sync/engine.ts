@@ -5,7 +5,6 @@ import { prefetch } from '../files/prefetch.ts';
 import { reviveUploads, type Uploader } from '../files/uploads.ts';
 import { noteEvent, sendEvents } from '../monitoring.ts';
 import type { Device } from '../phone.ts';
-import { noticeEpoch } from './epoch.ts';
 import { createPuller } from './pull.ts';
 import { purge } from './purge.ts';
 import { pushChanges } from './push.ts';
@@ -70,9 +69,9 @@ export function createSyncEngine(device: Device, uploader: Uploader, chat: Chat)
     reconnected = false;
     const pushed = await pushChanges(device);
     if (pushed.acceptedAny) failedPasses = 0;
-    if (pushed.epoch && (await noticeEpoch(device, pushed.epoch))) return pass();
-    // A server that cannot store may still have news, so only a dead link or session ends the pass here.
-    if (pushed.failure && (pushed.failure.status ?? 0) < 500) throw pushed.failure;
+    // A server that cannot store, or was restored, still has news, so only a dead link or session ends the pass here.
+    if (pushed.failure && pushed.failure.code !== 'restored' && (pushed.failure.status ?? 0) < 500)
+      throw pushed.failure;
     const chatFailure = await chat.flush().catch(asFailure);
     await uploadForAWhile();
     const complete = await puller.run(() => {

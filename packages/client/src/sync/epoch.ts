@@ -7,7 +7,7 @@ import { selectIds } from '../store/store.ts';
 /** Stands for "no scope yet" after a restore, so that the next pull starts from 0. */
 const STALE = 'stale';
 
-const OWN_JOBS = "from jobs where assigneeId = ?1 and status != 'assigned'";
+const OWN_JOBS = 'from jobs where assigneeId = ?1';
 
 /** Rows that go again unchanged. Outlets and forms go too, since they may be newer than the backup. */
 const RESENT: [LocalTable, string][] = [
@@ -50,11 +50,15 @@ async function markOwnWorkUnsent({ store, memory, status }: Device): Promise<voi
   });
 }
 
+/** For the path of a request that stores something, so that a restored server turns it away until the phone knows. */
+export const epochQuery = ({ memory: { current } }: Device): string => (current.epoch ? `?epoch=${current.epoch}` : '');
+
 /** Returns true if the server was restored since the phone last heard from it; the pass must then start over. */
 export async function noticeEpoch(device: Device, epoch: string): Promise<boolean> {
   const known = device.memory.current.epoch;
   if (known === epoch) return false;
-  if (known !== null) await markOwnWorkUnsent(device);
+  // Messages can be sent before the first pull, to a server whose epoch is then unknown.
+  await markOwnWorkUnsent(device);
   await device.memory.update(known === null ? { epoch } : { epoch, scope: STALE });
   return known !== null;
 }

@@ -11,13 +11,14 @@ import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
 import { asFailure, type Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
-import type { Refusal } from '../store/schema.ts';
+import { NEVER_PUSHED, type Refusal, TABLES } from '../store/schema.ts';
+import { epochQuery } from './epoch.ts';
 import { ALL_WORK } from './unsent.ts';
 
 type Pushed = { table: string; row: LooseRow };
 type Unit = { key: string; table: string; id: string; rows: Pushed[]; bytes: number };
 
-export type PushOutcome = { epoch: string | null; acceptedAny: boolean; failure: Failure | null };
+export type PushOutcome = { acceptedAny: boolean; failure: Failure | null };
 
 const JOB_COLUMNS = [
   'round',
@@ -32,6 +33,10 @@ const JOB_COLUMNS = [
   'firstRound',
   'seal',
 ];
+
+const ANY_UNPUSHED = `${TABLES.filter((table) => !NEVER_PUSHED.has(table))
+  .map((table) => `select 1 from ${table} where _status in ('created', 'updated')`)
+  .join(' union all ')} limit 1`;
 
 function toWire(table: string, { _status, _changed, hidden, ...row }: LooseRow): LooseRow {
   if (table !== 'jobs' && table !== 'material_submissions') return row;
@@ -66,13 +71,16 @@ function nextBatch(units: Unit[], bytes: number): Unit[] {
   return firstLeftOut < 0 ? [...units] : units.slice(0, firstLeftOut);
 }
 
-function send({ connection, memory }: Device, batch: Unit[]): Promise<PushReply> {
+function send(device: Device, batch: Unit[]): Promise<PushReply> {
+  const { connection, memory } = device;
   const changes: PushRequest['changes'] = {};
   for (const { table, row } of batch.flatMap((unit) => unit.rows)) {
     changes[table] ??= { created: [], updated: [], deleted: [] };
     changes[table].updated.push(row);
   }
-  return call(connection, '/sync/push', PushReply, { json: { changes, clockOffsetMs: memory.current.clockOffsetMs } });
+  return call(connection, `/sync/push${epochQuery(device)}`, PushReply, {
+    json: { changes, clockOffsetMs: memory.current.clockOffsetMs },
+  });
 }
 
 /** Keeps what the server said of each unit, so that its job can show it. */
@@ -125,7 +133,7 @@ async function sendAll(device: Device, units: Unit[], outcome: PushOutcome): Pro
         batch.reduce((sum, unit) => sum + unit.bytes, 0),
         platform.clock.now() - started,
       );
-      Object.assign(outcome, { epoch: reply.epoch, acceptedAny: true });
+      outcome.acceptedAny = true;
       rejected = reply.rejected;
     } catch (error) {
       const failure = asFailure(error);
@@ -146,7 +154,8 @@ async function sendAll(device: Device, units: Unit[], outcome: PushOutcome): Pro
 }
 
 export async function pushChanges(device: Device): Promise<PushOutcome> {
-  const outcome: PushOutcome = { epoch: null, acceptedAny: false, failure: null };
+  const outcome: PushOutcome = { acceptedAny: false, failure: null };
+  if ((await device.store.select(ANY_UNPUSHED)).length === 0) return outcome;
   await synchronize({
     database: device.store.database,
     // `synchronize` always pulls first; an empty pull lets the push go ahead of uploads and the real pull.

@@ -1,0 +1,84 @@
+// What users have made, written down as they make it, to be looked for on the server at the end.
+import type { Account } from './account.ts';
+import type { ServerRecord } from './server-record.ts';
+
+type Row = Record<string, string | number | null>;
+
+type Kind = {
+  /** Finds on a phone the row that holds a value. */
+  find: string;
+  /** A later entry in the same place replaces an earlier one. */
+  place(row: Row): unknown[];
+  isKept(row: Row, record: ServerRecord): boolean;
+};
+
+const photoOf = ({ photoId, files }: { photoId?: unknown; files?: unknown }) =>
+  photoId ?? (files as Row[] | undefined)?.[0]?.id ?? null;
+
+const KINDS = {
+  answer: {
+    find: "select * from answers where id || ' ' || value = ?",
+    place: ({ deviceId, id, round }) => [deviceId, id, round],
+    isKept: ({ jobId, value }, { versionsOf }) =>
+      versionsOf(jobId as string).some((version) => version.value === value),
+  },
+  materials: {
+    find: 'select * from material_submissions where note = ?1 or photoId = ?1',
+    place: ({ deviceId, id, round }) => [deviceId, id, round],
+    isKept: ({ id, note, photoId }, { versionsOf }) =>
+      versionsOf(id as string).some((version) => version.note === note && photoOf(version) === photoId),
+  },
+  file: {
+    find: 'select media_items.* from media_items join files using (id) where sha256 = ? and not absent',
+    place: ({ id }) => [id],
+    isKept: ({ id, sha256 }, { storedHashes }) => storedHashes.get(id as string) === sha256,
+  },
+  message: {
+    find: 'select * from messages where text = ?1 or voiceId = ?1',
+    place: ({ id }) => [id],
+    isKept: ({ text, voiceId, authorId }, { messages }) =>
+      messages.some((kept) => kept.text === text && kept.voiceId === voiceId && kept.authorId === authorId),
+  },
+  decision: {
+    find: 'select * from qc_decisions where remark = ?',
+    place: ({ id }) => [id],
+    isKept: ({ id }, { decisions }) => decisions.some((kept) => kept.id === id),
+  },
+} satisfies Record<string, Kind>;
+
+export type Entry = { kind: keyof typeof KINDS; account: Account; value: string; row: Row };
+
+export const isKept = ({ kind, row }: Entry, record: ServerRecord): boolean => KINDS[kind].isKept(row, record);
+
+export function createLedger() {
+  const entries = new Map<string, Entry>();
+  let backedUp = new Set<Entry>();
+  const findRow = async (account: Account, kind: Entry['kind'], value: string) =>
+    (await account.select<Row>(KINDS[kind].find, value))[0];
+
+  return {
+    entries: () => [...entries.values()],
+
+    /** An action that was cut short may or may not have been saved. One that `finished` must have been. */
+    async enter(account: Account, kind: Entry['kind'], value: string, finished: boolean): Promise<Row | undefined> {
+      const row = await findRow(account, kind, value);
+      if (!row && finished) throw new Error(`Lost: ${account.name} was told that its ${kind} ${value} was saved.`);
+      if (row) entries.set([kind, ...KINDS[kind].place(row)].join(' '), { kind, account, value, row });
+      return row;
+    },
+
+    noteBackup(record: ServerRecord): void {
+      backedUp = new Set([...entries.values()].filter((entry) => isKept(entry, record)));
+    },
+
+    /** A restore owes only what is in the backup or still on the phone that made it. */
+    async noteRestore(): Promise<void> {
+      for (const [key, entry] of entries) {
+        const held = await findRow(entry.account, entry.kind, entry.value);
+        const same =
+          held && (entry.kind !== 'materials' || (held.note === entry.row.note && held.photoId === entry.row.photoId));
+        if (!same && !backedUp.has(entry)) entries.delete(key);
+      }
+    },
+  };
+}
