@@ -113,7 +113,7 @@ async function checkPhone(world: World, account: Account, record: ServerRecord):
   // What only a restore leaves behind, each shown to the user as failed: a file that is gone, a message to a job that is.
   const stranded = await select<Row>(
     `select coalesce(jobId, submissionId, conversationId) as id from files join media_items using (id) where problem = 'file_missing'
-     union select conversationId from messages where problem = 'forbidden'`,
+     union select conversationId from messages where position is null and problem in ('forbidden', 'unknown_clip')`,
   );
   if (!world.restored) same(`Stuck: ${name} has failed items`, stranded, []);
   same(`Stuck: ${name} has unsent work`, await getUnsentCount(account.phone as Phone), stranded.length);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { type Live, openPhone, type Platform } from '@field-service/client';
 import { nodePlatform } from '@field-service/client/node';
 import type { Session } from '@field-service/domain';
-import { startTestServer } from '@field-service/server/testing';
+import { createTestStorage, startTestServer } from '@field-service/server/testing';
 import { onTestFinished } from 'vitest';
 
 /** A server that is closed when the running test ends. */
@@ -12,6 +12,13 @@ export async function useServer(environment: Record<string, string> = {}) {
   const server = await startTestServer(environment);
   onTestFinished(() => server.close());
   return server;
+}
+
+/** An empty installation that is removed when the running test ends. */
+export async function useStorage(options = {}) {
+  const { environment, remove } = await createTestStorage(options);
+  onTestFinished(remove);
+  return environment;
 }
 
 /** The real client in a folder of its own, closed when the running test ends. */

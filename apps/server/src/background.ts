@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, MINUTE } from '@field-service/domain';
 import { createDueJobs } from './lifecycle/contracts.ts';
 import { checkNextPhotos } from './qc/reused-photos.ts';
@@ -5,6 +6,10 @@ import type { Services } from './services.ts';
 
 /** An upload that has not moved for this long starts again from its first byte. */
 const KEEP_PARTS_MS = 30 * DAY;
+
+/** Storing work comes first, so while jobs pour into the QC Queue only one is checked in each such pause. */
+const RUSH_PAUSE_MS = 500;
+const RUSH_JOBS = 3;
 
 export type Background = {
   /** Does all that is due now. */
@@ -31,8 +36,11 @@ export function startBackground(services: Services, onError: (error: unknown) =>
     };
   }
 
+  let arrivals: number[] = [];
   const checkPhotos = inTurn(async () => {
-    while (!stopped && (await checkNextPhotos(services)));
+    while (!stopped && (await checkNextPhotos(services))) {
+      if (performance.now() - (arrivals.at(-RUSH_JOBS) ?? -Infinity) < RUSH_PAUSE_MS) await sleep(RUSH_PAUSE_MS);
+    }
   });
   const keepHouse = inTurn(async () => {
     await createDueJobs(services);
@@ -54,7 +62,9 @@ export function startBackground(services: Services, onError: (error: unknown) =>
   const run = async (): Promise<void> => void (await Promise.all([checkPhotos(), keepHouse()]));
 
   const unsubscribe = services.bus.subscribe((notices) => {
-    if (notices.some(({ topic }) => topic === 'photos')) void checkPhotos();
+    if (!notices.some(({ topic }) => topic === 'photos')) return;
+    arrivals = [...arrivals, performance.now()].slice(-RUSH_JOBS);
+    void checkPhotos();
   });
   const timer = setInterval(run, 10 * MINUTE);
   void run();

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { createTokenReader } from './auth/sessions.ts';
 import type { Install, InstallKind } from './database/install.ts';
 import { openInstall } from './database/install.ts';
 import { migrate } from './database/migrate.ts';
@@ -30,6 +31,7 @@ export type Services = {
   files: FileStore;
   mail: Mailer;
   bus: Bus;
+  readToken(token: string): Promise<string>;
   now(): number;
   close(): Promise<void>;
 };
@@ -67,7 +69,19 @@ export async function openServices(
   try {
     await migrate(db, dialect);
     const install = await openInstall(write, settings, kind);
-    return { settings, install, db, dialect, write, files, mail: createMailer(settings, print), bus, now, close };
+    return {
+      settings,
+      install,
+      db,
+      dialect,
+      write,
+      files,
+      mail: createMailer(settings, print),
+      bus,
+      readToken: createTokenReader(install.secret),
+      now,
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

@@ -2,6 +2,7 @@ export * from './api/auth.ts';
 export * from './api/config.ts';
 export * from './api/files.ts';
 export * from './api/messages.ts';
+export * from './api/packing.ts';
 export * from './api/sync.ts';
 export * from './forms/answer-text.ts';
 export * from './forms/template.ts';

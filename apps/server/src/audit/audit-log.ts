@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { chunksOf } from '../database/chunks.ts';
-import type { AuditRow } from '../database/tables.ts';
+import { inserterOf, prepared } from '../database/prepared.ts';
+import type { AuditRow, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 
 /** The chain of whatever belongs to no outlet. No outlet id can be spelled so. */
@@ -27,11 +28,26 @@ export function hashEntry(previousHash: string, entry: Omit<AuditRow, 'hash'>): 
   return hash('sha256', header + entry.detail);
 }
 
+const findHeads = prepared((db, chains: string[]) =>
+  db.selectFrom('audit_chains').selectAll().where('chain', 'in', chains),
+);
+const storeHeads = prepared((db, heads: Tables['audit_chains'][]) =>
+  db
+    .insertInto('audit_chains')
+    .values(heads)
+    .onConflict((conflict) =>
+      conflict
+        .column('chain')
+        .doUpdateSet(({ ref }) => ({ length: ref('excluded.length'), hash: ref('excluded.hash') })),
+    ),
+);
+const insertEntries = inserterOf('audit_log');
+
 /** Appends entries to their outlets' hash chains, in the transaction of the change that they record. */
 export async function audit({ db, now }: Tx, entries: readonly AuditEntry[]): Promise<void> {
   for (const chunk of chunksOf(entries)) {
     const chains = [...new Set(chunk.map((entry) => entry.outletId ?? SYSTEM_CHAIN))];
-    const stored = await db.selectFrom('audit_chains').selectAll().where('chain', 'in', chains).execute();
+    const { rows: stored } = await findHeads(db, chains);
     const heads = new Map(stored.map((head) => [head.chain, head]));
     const rows = chunk.map(({ outletId: chain = SYSTEM_CHAIN, actorId, action, targetId, detail = {} }): AuditRow => {
       const head = heads.get(chain);
@@ -48,15 +64,7 @@ export async function audit({ db, now }: Tx, entries: readonly AuditEntry[]): Pr
       heads.set(chain, { chain, length: entry.position, hash: entryHash });
       return { ...entry, hash: entryHash };
     });
-    await db.insertInto('audit_log').values(rows).execute();
-    await db
-      .insertInto('audit_chains')
-      .values([...heads.values()])
-      .onConflict((conflict) =>
-        conflict
-          .column('chain')
-          .doUpdateSet(({ ref }) => ({ length: ref('excluded.length'), hash: ref('excluded.hash') })),
-      )
-      .execute();
+    await insertEntries(db, rows);
+    await storeHeads(db, [...heads.values()]);
   }
 }

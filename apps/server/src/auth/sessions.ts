@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, type User } from '@field-service/domain';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+import { prepared } from '../database/prepared.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
@@ -48,21 +50,34 @@ export async function deleteSession(
   return ended;
 }
 
-/** Role and regions are read afresh each time, so a change holds from the next request. */
-export async function authenticate(
-  { db, write, install, now }: Services,
-  token: string | undefined,
-): Promise<SignedIn> {
-  if (!token) throw new Refusal(401, 'not_signed_in', 'Sign in first, and send the token as a Bearer header.');
-  const verified = await jwtVerify(token, install.secret, { algorithms: ['HS256'] }).catch(() => null);
-  const sessionId = verified?.payload.jti ?? '';
-  const row = await db
+const selectSession = prepared((db, id: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('lastSeenAt')
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', id),
+);
+
+/** Gives the session that a token names, or '' if it is forged. A signature that held once need not be checked again. */
+export function createTokenReader(secret: Uint8Array): (token: string) => Promise<string> {
+  const known = new LRUCache<string, string>({ max: 20_000 });
+  return async (token) => {
+    const sessionId =
+      known.get(token) ?? (await jwtVerify(token, secret, { algorithms: ['HS256'] }).catch(() => null))?.payload.jti;
+    if (sessionId) known.set(token, sessionId);
+    return sessionId ?? '';
+  };
+}
+
+/** Role and regions are read afresh each time, so a change holds from the next request. */
+export async function authenticate(
+  { db, write, readToken, now }: Services,
+  token: string | undefined,
+): Promise<SignedIn> {
+  if (!token) throw new Refusal(401, 'not_signed_in', 'Sign in first, and send the token as a Bearer header.');
+  const sessionId = await readToken(token);
+  const [row] = (await selectSession(db, sessionId)).rows;
   if (!row?.active || now() - row.lastSeenAt > IDLE_LIMIT_MS)
     throw new Refusal(401, 'session_ended', 'This session has ended. Sign in again.');
   if (now() - row.lastSeenAt > RENEW_AFTER_MS) {

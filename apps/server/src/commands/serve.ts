@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { Command } from 'commander';
+import { Refusal } from '../refusal.ts';
 import { type RunningServer, startServer } from '../server.ts';
 import { openServices, type Services } from '../services.ts';
 import { readSettings } from '../settings.ts';
@@ -11,8 +13,25 @@ export async function serveUntilStopped(services: Services): Promise<RunningServ
   return server;
 }
 
+/** A wrong bucket or key would otherwise show only when the first photo came. */
+async function checkFileStore({ files, close }: Services): Promise<void> {
+  const key = `start-${randomUUID()}`;
+  try {
+    await files.put(key, new Uint8Array(1));
+    await files.remove(key);
+  } catch (error) {
+    await close();
+    throw new Refusal(
+      400,
+      'bad_setting',
+      `Files cannot be stored (${(error as Error).message}). Check S3_* or DATA_DIR.`,
+    );
+  }
+}
+
 export const serveCommand = new Command('serve').description('run the server on real data').action(async () => {
   const services = await openServices(readSettings(process.env), { kind: 'real' });
+  await checkFileStore(services);
   await services.write(publishStarters);
   const { url, app } = await serveUntilStopped(services);
   const { SMTP_URL, PUBLIC_URL, LISTEN_HOST, DATA_DIR } = services.settings;

@@ -1,3 +1,6 @@
+import type { Db } from '../database/tables.ts';
+import { ALL_TIME } from '../database/tallies.ts';
+
 // Counts come from tallies that each write keeps up, so this costs the same however many jobs there are.
 
 import type { JobType, Status } from '@field-service/domain';
@@ -12,6 +15,17 @@ import type { Services } from '../services.ts';
 import { queryUsers } from '../users/user-list.ts';
 
 const OLDEST_DAYS = 7;
+
+/** The months that have jobs, latest first. Each is one step back along an index. */
+async function getMonths(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ period: string }>`
+    with recursive months(period) as (
+      select substr(max("scheduledDate"), 1, 7) from jobs
+      union all
+      select (select substr(max("scheduledDate"), 1, 7) from jobs where "scheduledDate" < period) from months where period is not null
+    ) select period from months where period is not null`.execute(db);
+  return rows.map(({ period }) => period);
+}
 
 async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> {
   const waiting = await db
@@ -29,14 +43,12 @@ async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> 
 async function getDashboard(services: Services, month: string | undefined): Promise<Dashboard> {
   const { db, now } = services;
   const all = db.selectFrom('tallies').where('count', '>', 0);
-  const tallies = month ? all.where('period', 'like', `${month}%`) : all;
+  const tallies = all.where((row) =>
+    month ? row.between('period', month, `${month}-31`) : row('period', '=', ALL_TIME),
+  );
   const total = db.fn.sum<number>('count').as('count');
   const sumOf = (status: string) => sql<number>`sum(case when status = ${status} then count else 0 end)`;
-  const months = await all
-    .select(sql<string>`substr(period, 1, 7)`.as('month'))
-    .distinct()
-    .orderBy('month', 'desc')
-    .execute();
+
   const staff = await queryUsers(db, v.parse(UserFilter, { active: 'yes' }))
     .where('role', '!=', 'ops')
     .execute();
@@ -49,14 +61,14 @@ async function getDashboard(services: Services, month: string | undefined): Prom
         .executeTakeFirstOrThrow()
     ).count;
   return {
-    months: months.map((row) => row.month),
+    months: await getMonths(db),
     progress: await tallies
       .select(['regionId', 'subject as jobType', 'status', total])
       .where('status', 'in', STATUSES)
       .groupBy(['regionId', 'subject', 'status'])
       .$narrowType<{ jobType: JobType; status: Status }>()
       .execute(),
-    overdue: await tallies
+    overdue: await (month ? tallies : all)
       .select(['regionId', total])
       .where('status', 'in', NOT_HANDED_IN)
       .where('period', '<', todayOf(services))

@@ -26,7 +26,9 @@ export async function openInstall(write: Write, settings: Settings, kind?: Insta
     kind: kind ?? 'real',
     secret: randomBytes(32).toString('hex'),
   };
-  const rows = await write(async ({ db }) => {
+  const rows = await write(async ({ db, nextSeq }) => {
+    // Brings a restored counter up to the clock, so that no phone sees it run backwards.
+    nextSeq();
     await db
       .insertInto('meta')
       .values(Object.entries(fresh).map(([key, value]) => ({ key, value })))

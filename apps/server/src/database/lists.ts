@@ -10,24 +10,24 @@ export function anyContains(columns: string[], search: string): Expression<SqlBo
   return sql`(${sql.join(tests, sql` or `)})`;
 }
 
-/** One page of a sorted query, with a count that stops at the cap. */
+/** One page of a sorted query, with a count that stops `countAhead` rows after the page's start, or at the cap. */
 export async function readPage<Schema, From extends keyof Schema, Row>(
   db: Db,
   query: SelectQueryBuilder<Schema, From, Row>,
   page: string,
+  countAhead = LIST_COUNT_CAP,
 ): Promise<ListPage<Row>> {
-  const rows = await query
-    .limit(LIST_PAGE_SIZE)
-    .offset((Number(page) - 1) * LIST_PAGE_SIZE)
-    .execute();
+  const offset = (Number(page) - 1) * LIST_PAGE_SIZE;
+  const cap = Math.min(offset + countAhead, LIST_COUNT_CAP);
+  const rows = await query.limit(LIST_PAGE_SIZE).offset(offset).execute();
   const counted = query
     .clearSelect()
     .clearOrderBy()
     .select(sql.lit(1).as('one'))
-    .limit(LIST_COUNT_CAP + 1);
+    .limit(cap + 1);
   const count = await sql<{ total: number }>`select count(*) as total from ${counted} as counted`.execute(db);
   const total = count.rows[0]?.total ?? 0;
-  return { rows: rows as Row[], total: Math.min(total, LIST_COUNT_CAP), capped: total > LIST_COUNT_CAP };
+  return { rows: rows as Row[], total: Math.min(total, cap), capped: total > cap };
 }
 
 const BATCH_ROWS = 500;

@@ -1,8 +1,7 @@
-// Everything that differs between SQLite and PostgreSQL.
-import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
-import { Kysely, PostgresDialect, type SqliteDatabase, SqliteDialect, type SqliteStatement, sql } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { connectSqlite } from './sqlite-connection.ts';
 import type { Db } from './tables.ts';
 
 export type Dialect = {
@@ -40,37 +39,6 @@ const postgres: Dialect = {
       execute function refuse_change()`.execute(db);
   },
 };
-
-const CACHED_STATEMENTS = 500;
-
-function connectSqlite(file: string): SqliteDatabase {
-  const connection = new DatabaseSync(file, { timeout: 15_000 });
-  connection.exec('pragma journal_mode = wal; pragma synchronous = full');
-  const statements = new Map<string, SqliteStatement>();
-
-  function compile(text: string): SqliteStatement {
-    const statement = connection.prepare(text);
-    return {
-      reader: statement.columns().length > 0,
-      all: (values) => statement.all(...(values as SQLInputValue[])),
-      run: (values) => statement.run(...(values as SQLInputValue[])),
-      iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
-    };
-  }
-
-  return {
-    close: () => connection.close(),
-    get inTransaction() {
-      return connection.isTransaction;
-    },
-    prepare(text) {
-      if (statements.size > CACHED_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? compile(text);
-      statements.set(text, statement);
-      return statement;
-    },
-  };
-}
 
 function connectPostgres(connectionString: string): pg.Pool {
   // Times and counts are `bigint`, which `pg` would hand over as strings.

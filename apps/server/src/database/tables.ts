@@ -49,7 +49,7 @@ export type EquipmentRow = Records['equipment'] &
 export type JobRow = Omit<Job, 'assigneeName'> & {
   /** JSON: `StoredAnswers`. On the job's own row, since they are always read and written together. */
   answers: string;
-  /** JSON: the highest `rev` seen, by `<deviceId>.<fieldKey>`; the job's own status has an empty field key. */
+  /** JSON: pairs of a device id and its highest `rev` by field key; the job's own status has an empty key. */
   revs: string;
   /** The device that submitted the present round. */
   submittedFrom: string | null;

@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { Audience, Bus, Notice, Topic } from '../live/bus.ts';
-import { chunksOf } from './chunks.ts';
+import { prepared } from './prepared.ts';
 import type { Db, Tables, Tally } from './tables.ts';
+import { addTallies } from './tallies.ts';
 
 export type Tx = {
   db: Db;
@@ -29,23 +30,17 @@ export type Write = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Resul
 type Task = { work(tx: Tx): Promise<unknown>; resolve(result: unknown): void; reject(error: unknown): void };
 
 const GROUP_SIZE = 64;
+const SAVEPOINT = CompiledQuery.raw('savepoint task');
+const ROLL_BACK = CompiledQuery.raw('rollback to savepoint task');
+const RELEASE = CompiledQuery.raw('release savepoint task');
 
-async function addTallies(db: Db, changes: Tables['tallies'][]): Promise<void> {
-  const sums = [...Map.groupBy(changes, (row) => `${row.regionId} ${row.subject} ${row.status} ${row.period}`).values()]
-    .map((rows) => ({ ...(rows[0] as Tally), count: rows.reduce((sum, row) => sum + row.count, 0) }))
-    .filter(({ count }) => count !== 0);
-  for (const chunk of chunksOf(sums)) {
-    await db
-      .insertInto('tallies')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['status', 'period', 'regionId', 'subject'])
-          .doUpdateSet({ count: sql`tallies.count + excluded.count` }),
-      )
-      .execute();
-  }
-}
+const lockCounter = prepared((db, _none: object) =>
+  db
+    .updateTable('change_counter')
+    .set({ value: sql.ref('value') })
+    .returningAll(),
+);
+const setCounter = prepared((db, counter: { value: number }) => db.updateTable('change_counter').set(counter));
 
 export function createWriter(
   db: Db,
@@ -63,11 +58,7 @@ export function createWriter(
     const outcomes: (() => void)[] = [];
     await db.transaction().execute(async (transaction) => {
       // Locked until commit, the counter's values become visible in order, so that a pull can miss none.
-      const locked = await transaction
-        .updateTable('change_counter')
-        .set({ value: sql.ref('value') })
-        .returning(['value', 'epoch', 'restored'])
-        .executeTakeFirstOrThrow();
+      const [locked] = (await lockCounter(transaction, {})).rows as [Tables['change_counter']];
       let last = locked.value;
       const nextSeq = (): number => {
         last = Math.max(last + 1, now());
@@ -79,21 +70,21 @@ export function createWriter(
       const { epoch, restored } = locked;
       const shared = { db: transaction, epoch, restored: restored === 1, timeZone, nextSeq, notify, tally };
       for (const task of group) {
-        await sql`savepoint task`.execute(transaction);
+        await transaction.executeQuery(SAVEPOINT);
         const talliedBefore = tallies.length;
         try {
           const result = await task.work({ ...shared, now: now() });
           outcomes.push(() => task.resolve(result));
         } catch (error) {
           // A full disk ends the whole transaction, savepoint and all; its error is the one to report.
-          await sql`rollback to savepoint task`.execute(transaction).catch(() => Promise.reject(error));
+          await transaction.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
           tallies.length = talliedBefore;
           outcomes.push(() => task.reject(error));
         }
-        await sql`release savepoint task`.execute(transaction);
+        await transaction.executeQuery(RELEASE);
       }
       await addTallies(transaction, tallies);
-      if (last !== locked.value) await transaction.updateTable('change_counter').set({ value: last }).execute();
+      if (last !== locked.value) await setCounter(transaction, { value: last });
     });
     for (const settle of outcomes) settle();
     if (notices.size > 0) bus.publish([...notices.values()]);

@@ -1,13 +1,16 @@
 import { type MediaItem, mediaKey, type PulledMedia, type User } from '@field-service/domain';
 import { chunksOf } from '../database/chunks.ts';
+import { inserterOf, prepared } from '../database/prepared.ts';
 import type { Db, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 
+const selectMedia = prepared((db, ids: string[]) => db.selectFrom('media_items').selectAll().where('id', 'in', ids));
+const insertMedia = inserterOf('media_items');
+
 export async function findMedia(db: Db, ids: readonly string[]): Promise<MediaRow[]> {
   const rows: MediaRow[] = [];
-  for (const chunk of chunksOf(ids))
-    rows.push(...(await db.selectFrom('media_items').selectAll().where('id', 'in', chunk).execute()));
+  for (const chunk of chunksOf(ids)) rows.push(...(await selectMedia(db, chunk)).rows);
   return rows;
 }
 
@@ -18,7 +21,7 @@ export async function declareMedia(tx: Tx, owner: User, items: readonly MediaIte
   const fresh = new Map(
     items.map((item): [string, MediaRow] => [
       item.id,
-      { ...item, ownerId: owner.id, remoteKey: mediaKey(item), storedAt: null },
+      { ownerId: owner.id, remoteKey: mediaKey(item), storedAt: null, ...item },
     ]),
   );
   for (const known of await findMedia(tx.db, [...fresh.keys()])) {
@@ -28,7 +31,7 @@ export async function declareMedia(tx: Tx, owner: User, items: readonly MediaIte
     }
     fresh.delete(known.id);
   }
-  for (const chunk of chunksOf([...fresh.values()])) await tx.db.insertInto('media_items').values(chunk).execute();
+  await insertMedia(tx.db, [...fresh.values()]);
 }
 
 /** What the audit chain holds of a file. */

@@ -2,6 +2,7 @@
 // where every server process finds them; a file sent in one piece never goes there.
 import { hash } from 'node:crypto';
 import type { UploadProgress } from '@field-service/domain';
+import { prepared } from '../database/prepared.ts';
 import type { Db, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { onJobFileStored } from '../jobs/submission.ts';
@@ -10,19 +11,23 @@ import { onClipStored } from '../messages/posting.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 
-export async function getReceivedBytes(db: Db, mediaIds: string[]): Promise<Map<string, number>> {
-  if (mediaIds.length === 0) return new Map();
-  const rows = await db
+const sumParts = prepared((db, mediaIds: string[]) =>
+  db
     .selectFrom('upload_parts')
     .select(({ fn }) => ['mediaId', fn.sum<number>('length').as('received')])
     .where('mediaId', 'in', mediaIds)
-    .groupBy('mediaId')
-    .execute();
+    .groupBy('mediaId'),
+);
+const dropParts = prepared((db, mediaId: string) => db.deleteFrom('upload_parts').where('mediaId', '=', mediaId));
+const setStored = prepared((db, { id, storedAt }: Pick<MediaRow, 'id' | 'storedAt'>) =>
+  db.updateTable('media_items').set({ storedAt }).where('id', '=', id).where('storedAt', 'is', null),
+);
+
+export async function getReceivedBytes(db: Db, mediaIds: string[]): Promise<Map<string, number>> {
+  if (mediaIds.length === 0) return new Map();
+  const { rows } = await sumParts(db, mediaIds);
   return new Map(rows.map(({ mediaId, received }) => [mediaId, received]));
 }
-
-const dropParts = ({ db }: Tx, mediaId: string) =>
-  db.deleteFrom('upload_parts').where('mediaId', '=', mediaId).execute();
 
 /** A part that does not continue what is held is dropped; the reply says where to go on from. */
 async function keepPart(tx: Tx, item: MediaRow, offset: number, bytes: Uint8Array): Promise<UploadProgress> {
@@ -42,13 +47,8 @@ async function keepPart(tx: Tx, item: MediaRow, offset: number, bytes: Uint8Arra
 }
 
 async function markStored(tx: Tx, item: MediaRow): Promise<void> {
-  await tx.db
-    .updateTable('media_items')
-    .set({ storedAt: tx.now })
-    .where('id', '=', item.id)
-    .where('storedAt', 'is', null)
-    .execute();
-  await dropParts(tx, item.id);
+  await setStored(tx.db, { id: item.id, storedAt: tx.now });
+  await dropParts(tx.db, item.id);
   if (item.jobId) await onJobFileStored(tx, item.jobId);
   if (item.submissionId) await onMaterialsPhotoStored(tx, item.submissionId);
   if (item.conversationId) await onClipStored(tx, item.conversationId);
@@ -74,7 +74,7 @@ export async function receiveUpload(
   if (received !== offset) return { offset: received, stored: false };
   const whole = offset === 0 ? bytes : Buffer.concat([...parts.map((part) => part.bytes), bytes]);
   if (hash('sha256', whole) !== item.sha256) {
-    await write((tx) => dropParts(tx, item.id));
+    await write((tx) => dropParts(tx.db, item.id));
     throw new Refusal(
       422,
       'hash_mismatch',

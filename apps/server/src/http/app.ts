@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { Done } from '@field-service/domain';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -24,12 +23,12 @@ import type { Services } from '../services.ts';
 import { syncRoutes } from '../sync/routes.ts';
 import { templateRoutes } from '../templates/template-routes.ts';
 import { userRoutes } from '../users/user-routes.ts';
-import { contentPolicy } from './content-policy.ts';
 import { answerErrors } from './errors.ts';
 import { serveMetrics } from './metrics.ts';
 import { describeApi } from './openapi.ts';
 import { servePages } from './pages.ts';
 import { route } from './route.ts';
+import { sendSecurityHeaders } from './security-headers.ts';
 
 const FEATURES: ((app: FastifyInstance, services: Services) => void | Promise<void>)[] = [
   authRoutes,
@@ -68,14 +67,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   await serveMetrics(app, services);
   answerErrors(app);
-  // Whether a host is always to be reached by HTTPS is for the proxy that provides it to say.
-  await app.register(helmet, {
-    strictTransportSecurity: false,
-    // A Google Maps key that is limited to this site is checked against the origin.
-    referrerPolicy: { policy: 'strict-origin' },
-    contentSecurityPolicy: { directives: contentPolicy(services.settings) },
-  });
-  await app.register(compress, { globalDecompression: false });
+  sendSecurityHeaders(app, services.settings);
+  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await app.register(rateLimit, {
     global: false,
     keyGenerator: (request) => request.signedIn?.sessionId ?? request.ip,

@@ -1,11 +1,30 @@
-import { isEditable, type JobFilter, STATUSES } from '@field-service/domain';
-import { anyContains } from '../database/lists.ts';
+import { isEditable, type JobFilter, type ListedJob, type ListPage, STATUSES } from '@field-service/domain';
+import { sql } from 'kysely';
+import { anyContains, readPage } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
 
 export const NOT_HANDED_IN = STATUSES.filter((status) => isEditable({ status, round: 1, frozenRound: 0 }));
 
-/** Every job that the filter matches, in its order. Names are subqueries, so that counting reads only jobs. */
-export function queryJobs(db: Db, filter: JobFilter, today: string) {
+/** Filters that have an index in the list's order, the narrowest first. */
+const INDEXED = ['outletId', 'assigneeId', 'jobType', 'regionId', 'status'] as const;
+/** A search that finds more outlets than this meets their jobs sooner by going through the dates. */
+const FEW_OUTLETS = 250;
+const COUNT_AHEAD_IN_HISTORY = 1000;
+
+/** Approved jobs pile up for years; every other status is a small share. */
+const spansHistory = ({ status }: JobFilter): boolean => status === undefined || status === 'approved';
+
+const outletsMatching = (db: Db, search: string) =>
+  db
+    .selectFrom('outlets')
+    .select('outlets.id')
+    .where(anyContains(['name', 'code'], search));
+
+/**
+ * Every job that the filter matches, in its order. Names are subqueries, so that counting reads only jobs.
+ * `searchedIds` are the outlets that the search finds, if they are few.
+ */
+export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?: string[]) {
   let query = db
     .selectFrom('jobs')
     .select(['id', 'jobType', 'status', 'scheduledDate', 'templateVersion', 'outletId', 'assigneeId'])
@@ -20,27 +39,49 @@ export function queryJobs(db: Db, filter: JobFilter, today: string) {
         assignee.select('name').$asScalar().$notNull().as('assigneeName'),
       ];
     });
-  for (const column of ['jobType', 'regionId', 'assigneeId', 'outletId'] as const) {
-    const value = filter[column];
-    if (value) query = query.where(column, '=', value);
-  }
   const { search, status, from, to, sort, order } = filter;
+  // SQLite does not know which filter is the narrowest, so the others are written in a way that no index serves.
+  const leading =
+    searchedIds || filter.outletId
+      ? 'outletId'
+      : spansHistory(filter)
+        ? INDEXED.find((name) => filter[name])
+        : 'status';
+  const column = (name: (typeof INDEXED)[number]) =>
+    name === leading ? sql.ref<string>(name) : sql<string>`${sql.ref(name)} || ''`;
+
+  for (const name of INDEXED) {
+    const value = filter[name];
+    if (value && name !== 'status') query = query.where(column(name), '=', value);
+  }
   if (search)
-    query = query.where(
-      'outletId',
-      'in',
-      db
-        .selectFrom('outlets')
-        .select('outlets.id')
-        .where(anyContains(['name', 'code'], search)),
-    );
-  if (status === 'overdue') query = query.where('status', 'in', NOT_HANDED_IN).where('scheduledDate', '<', today);
+    query = query.where(column('outletId'), 'in', searchedIds ? ['', ...searchedIds] : outletsMatching(db, search));
+  if (status === 'overdue')
+    query = query.where(column('status'), 'in', NOT_HANDED_IN).where('scheduledDate', '<', today);
   else if (status === 'late')
     query = query.where('id', 'in', db.selectFrom('late_work').select('jobId').where('state', '=', 'open'));
   else if (status === 'held')
     query = query.where('id', 'in', db.selectFrom('effects').select('jobId').where('state', '=', 'held'));
-  else if (status) query = query.where('status', '=', status);
+  else if (status) query = query.where(column('status'), '=', status);
   if (from) query = query.where('scheduledDate', '>=', from);
   if (to) query = query.where('scheduledDate', '<=', to);
   return query.orderBy(sort, order).orderBy('id', order);
+}
+
+export async function listJobs(db: Db, filter: JobFilter, today: string): Promise<ListPage<ListedJob>> {
+  const outlets = filter.search
+    ? await outletsMatching(db, filter.search)
+        .limit(FEW_OUTLETS + 1)
+        .execute()
+    : undefined;
+  const searchedIds = outlets && outlets.length <= FEW_OUTLETS ? outlets.map(({ id }) => id) : undefined;
+  // Counting costs little where one index answers the filter, or where the jobs to look at do not grow with the years.
+  const countsCheaply =
+    !spansHistory(filter) || filter.from || (!filter.search && INDEXED.filter((name) => filter[name]).length <= 1);
+  return readPage(
+    db,
+    queryJobs(db, filter, today, searchedIds),
+    filter.page,
+    countsCheaply ? undefined : COUNT_AHEAD_IN_HISTORY,
+  );
 }

@@ -31,7 +31,7 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   if (stray) throw new Refusal(400, 'invalid', `This job's form has no field "${stray.fieldKey}".`);
   await declareMedia(tx, user, rowsOf(unit, 'media_items', MediaItem));
 
-  const { job, losers, late, superseded } = mergeEdits(
+  const { job, standing, losers, late, superseded } = mergeEdits(
     stored,
     { authorId: user.id, state, answers, clockOffsetMs: unit.clockOffsetMs },
     tx.now,
@@ -54,7 +54,10 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   // A phone keeps its unsent status against a pull, so whenever that is not what stands it must be sent the job again.
   const outOfStep =
     superseded.length > 0 || (state !== undefined && (state.status !== job.status || state.round !== job.round));
-  const saved = await settleJob(tx, stored, job, outOfStep && job.assigneeId === user.id);
+  const saved = await settleJob(tx, stored, job, {
+    resend: outOfStep && job.assigneeId === user.id,
+    answers: standing,
+  });
 
   const rejected = superseded.map((row) => ({ ...row, error: SUPERSEDED, message: WHY_LATE[reason] }));
   if (state?.status === 'submitted' && saved.status === 'draft' && saved.problem && !wasReassigned) {

@@ -13,11 +13,10 @@ import {
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { todayOf } from '../calendar.ts';
-import { readPage } from '../database/lists.ts';
 import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
 import { changeJobs } from './bulk-changes.ts';
-import { queryJobs } from './job-list.ts';
+import { listJobs } from './job-list.ts';
 import { getJobRecord } from './job-record.ts';
 import { settleLateWork } from './late-sending.ts';
 import { rollOut } from './rollout.ts';
@@ -32,7 +31,7 @@ export function jobRoutes(app: FastifyInstance, services: Services): void {
     access: ['ops'],
     query: JobFilter,
     reply: listPageOf(ListedJob),
-    handle: ({ query }) => readPage(db, queryJobs(db, query, todayOf(services)), query.page),
+    handle: ({ query }) => listJobs(db, query, todayOf(services)),
   });
 
   route(app, {

@@ -1,6 +1,7 @@
 import { isEditable, type Outlet, type VisibleForm, visibleForm } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
-import { chunksOf } from '../database/chunks.ts';
+import { changedColumns } from '../audit/differences.ts';
+import { inserterOf, prepared } from '../database/prepared.ts';
 import type { Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { followJob } from '../messages/conversations.ts';
@@ -8,12 +9,21 @@ import { announce } from '../sync/work-source.ts';
 import { getSteps, type TemplateRef } from '../templates/templates.ts';
 import { readStoredAnswers, valuesOf } from './stored-answers.ts';
 
-export function findJob(db: Db, id: string): Promise<JobRow | undefined> {
-  return db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
+const selectJob = prepared((db, id: string) => db.selectFrom('jobs').selectAll().where('id', '=', id));
+const updateJob = prepared((db, { id, ...columns }: Partial<JobRow>) =>
+  db
+    .updateTable('jobs')
+    .set(columns)
+    .where('id', '=', id as string),
+);
+const insertJobs = inserterOf('jobs');
+
+export async function findJob(db: Db, id: string): Promise<JobRow | undefined> {
+  return (await selectJob(db, id)).rows[0];
 }
 
-export async function getForm(db: Db, job: JobRow): Promise<VisibleForm> {
-  return visibleForm(await getSteps(db, job.templateId), valuesOf(readStoredAnswers(job)));
+export async function getForm(db: Db, job: JobRow, answers = readStoredAnswers(job)): Promise<VisibleForm> {
+  return visibleForm(await getSteps(db, job.templateId), valuesOf(answers));
 }
 
 /** Open work is counted by day, so that what is overdue can be told; the rest by month. */
@@ -33,8 +43,11 @@ export type NewJob = {
 
 export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly NewJob[]): Promise<JobRow[]> {
   const rows = jobs.map(
-    ({ outlet, template, ...job }): JobRow => ({
-      ...job,
+    ({ id, outlet, template, equipmentId, assigneeId, scheduledDate }): JobRow => ({
+      id,
+      equipmentId,
+      assigneeId,
+      scheduledDate,
       jobType: template.jobType,
       templateId: template.id,
       templateVersion: template.version,
@@ -57,7 +70,7 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       answers: '{}',
       returnedAnswers: null,
       effect: null,
-      revs: '{}',
+      revs: '[]',
       formerAssignees: '[]',
       createdBy: actorId,
       createdAt: tx.now,
@@ -66,7 +79,7 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       reviewSeq: null,
     }),
   );
-  for (const chunk of chunksOf(rows)) await tx.db.insertInto('jobs').values(chunk).execute();
+  await insertJobs(tx.db, rows);
   await audit(
     tx,
     rows.map(({ id, outletId, jobType, templateVersion, assigneeId, scheduledDate }) => ({
@@ -91,10 +104,10 @@ export async function saveJob(tx: Tx, before: JobRow, changed: JobRow): Promise<
   )
     await followJob(tx, changed);
   const after = announce(tx, before, changed, changed.assigneeId);
-  const differences = Object.fromEntries(
-    Object.entries(after).filter(([column, value]) => before[column as keyof JobRow] !== value),
+  await updateJob(
+    tx.db,
+    Object.fromEntries(['id' as const, ...changedColumns(before, after)].map((column) => [column, after[column]])),
   );
-  await tx.db.updateTable('jobs').set(differences).where('id', '=', after.id).execute();
   tallyJob(tx, before, -1);
   tallyJob(tx, after, 1);
   return after;

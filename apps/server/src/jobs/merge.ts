@@ -7,6 +7,8 @@ export type JobEdits = { authorId: string; state: PushedJob | undefined; answers
 
 export type Merged = {
   job: JobRow;
+  /** The job's answers, parsed. */
+  standing: StoredAnswers;
   /** Values that lost to, or were replaced from, another device or round. */
   losers: (StoredAnswer & { fieldKey: string })[];
   /** What came too late to change the job. */
@@ -18,17 +20,24 @@ export type Merged = {
 export function mergeEdits(stored: JobRow, edits: JobEdits, now: number): Merged {
   const job = { ...stored };
   const answers = readStoredAnswers(job);
-  const revs: Record<string, number> = JSON.parse(job.revs);
-  const merged: Merged = { job, losers: [], late: { answers: {}, submittedAt: null }, superseded: [] };
+  const revs = new Map<string, Record<string, number>>(JSON.parse(job.revs));
+  const merged: Merged = {
+    job,
+    standing: answers,
+    losers: [],
+    late: { answers: {}, submittedAt: null },
+    superseded: [],
+  };
 
   const isLate = (round: number): boolean =>
     edits.authorId !== job.assigneeId || round < job.firstRound || isClosedTo(job, round);
 
   /** True only the first time that a device's edit, or a later one of its own, is seen. */
   function takeRev(deviceId: string, fieldKey: string, rev: number): boolean {
-    const key = `${deviceId}.${fieldKey}`;
-    if (rev <= (revs[key] ?? -1)) return false;
-    revs[key] = rev;
+    const seen = revs.get(deviceId) ?? {};
+    if (rev <= (seen[fieldKey] ?? -1)) return false;
+    seen[fieldKey] = rev;
+    revs.set(deviceId, seen);
     return true;
   }
 
@@ -91,6 +100,6 @@ export function mergeEdits(stored: JobRow, edits: JobEdits, now: number): Merged
   for (const answer of edits.answers.toSorted((one, other) => one.round - other.round)) mergeAnswer(answer);
   if (edits.state) mergeState(edits.state);
   job.answers = JSON.stringify(answers);
-  job.revs = JSON.stringify(revs);
+  job.revs = JSON.stringify([...revs]);
   return merged;
 }

@@ -12,6 +12,7 @@ import {
   type VisitFacts,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
+import { changedColumns } from '../audit/differences.ts';
 import type { Db, JobRow, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findMedia, toAuditedFile } from '../files/media-rows.ts';
@@ -20,6 +21,7 @@ import { applyHeldDecision } from '../qc/decisions.ts';
 import { queuePhotoCheck } from '../qc/reused-photos.ts';
 import { findJob, getForm, saveJob } from './job-rows.ts';
 import { jobReview } from './review.ts';
+import { readStoredAnswers, type StoredAnswers } from './stored-answers.ts';
 
 function findProblem(job: JobRow, form: VisibleForm, media: MediaRow[]): string | null {
   const faults = checkForm(form);
@@ -67,8 +69,8 @@ async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFa
 }
 
 /** An invalid submission becomes a draft again; a valid one enters the QC Queue once its files are stored. */
-async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
-  const form = await getForm(tx.db, job);
+async function judge(tx: Tx, job: JobRow, answers = readStoredAnswers(job)): Promise<JobRow> {
+  const form = await getForm(tx.db, job, answers);
   const needed = [...new Set(listedMediaIds(form.fields, form.answers))];
   const media = await findMedia(tx.db, needed);
   const problem = findProblem(job, form, media);
@@ -82,7 +84,7 @@ async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
     round: job.round,
     templateId: job.templateId,
     submittedAt: job.submittedAt,
-    answers: JSON.parse(job.answers),
+    answers,
     files,
     flags,
   };
@@ -94,10 +96,22 @@ async function judge(tx: Tx, job: JobRow): Promise<JobRow> {
   return { ...job, effect, frozenRound: job.round, queuedAt: tx.now, flags: JSON.stringify(flags), updatedAt: tx.now };
 }
 
-/** Saves a job, first taking a submission as far towards QC as it can go. `resend` saves it even if unchanged. */
-export async function settleJob(tx: Tx, before: JobRow, changed: JobRow, resend = false): Promise<JobRow> {
-  const job = canReopen(changed) ? await judge(tx, changed) : changed;
-  const differs = Object.entries(job).some(([column, value]) => before[column as keyof JobRow] !== value);
+type Settling = {
+  /** Saves the job even if it is unchanged. */
+  resend?: boolean;
+  /** The changed job's answers, if the caller has them parsed. */
+  answers?: StoredAnswers;
+};
+
+/** Saves a job, first taking a submission as far towards QC as it can go. */
+export async function settleJob(
+  tx: Tx,
+  before: JobRow,
+  changed: JobRow,
+  { resend, answers }: Settling = {},
+): Promise<JobRow> {
+  const job = canReopen(changed) ? await judge(tx, changed, answers) : changed;
+  const differs = changedColumns(before, job).length > 0;
   if (!differs && !resend) return before;
   const saved = await saveJob(tx, before, differs ? { ...job, updatedAt: tx.now } : job);
   if (saved.frozenRound > before.frozenRound) await applyHeldDecision(tx, jobReview, saved);

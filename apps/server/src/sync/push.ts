@@ -71,6 +71,7 @@ export async function push(
   if (units.size + deletions.length > MOST_UNITS)
     throw new Refusal(413, 'too_large', `A push takes at most ${MOST_UNITS} jobs or other records.`);
 
+  let epoch: string | undefined;
   // A write for each unit, so that a refusal undoes only its own; they still share a commit.
   const outcomes = await Promise.all(
     [...units.values()]
@@ -78,6 +79,7 @@ export async function push(
       .map((unit) =>
         write((tx) => {
           requireEpoch(tx, knownEpoch);
+          epoch = tx.epoch;
           return unit.accept(tx, unit);
         }).catch((error: unknown) => {
           if (!(error instanceof Refusal) || error.code === 'restored') throw error;
@@ -85,6 +87,6 @@ export async function push(
         }),
       ),
   );
-  const { epoch } = await db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow();
+  epoch ??= (await db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow()).epoch;
   return { epoch, rejected: [...deletions, ...outcomes.flat()] };
 }

@@ -1,4 +1,13 @@
-import { LIMITS, PullReply, PushReply, PushRequest, ROLES, SinceQuery, SUPERSEDED } from '@field-service/domain';
+import {
+  LIMITS,
+  PullReply,
+  PushReply,
+  PushRequest,
+  packRows,
+  ROLES,
+  SinceQuery,
+  SUPERSEDED,
+} from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
@@ -14,7 +23,15 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     access: ROLES,
     query: SinceQuery,
     reply: PullReply,
-    handle: ({ user, query }) => pull(services, user, query),
+    async handle({ user, query }) {
+      const page = await pull(services, user, query);
+      if (!query.packed) return page;
+      const tables = Object.entries(page.changes).map(([table, { updated, deleted }]) => [
+        table,
+        { columns: packRows(table, updated), deleted },
+      ]);
+      return { ...page, changes: Object.fromEntries(tables) };
+    },
   });
 
   route(app, {

@@ -57,7 +57,8 @@ export function nodePlatform(folder: string): Platform {
   return {
     files: openNodeFiles(join(folder, 'files')),
     sql: openNodeSql(join(folder, 'phone.sqlite')),
-    fetch: (url, init) => fetch(url, init),
+    // What Expo's fetch offers on Android. Over plain HTTP, Node's would offer only gzip.
+    fetch: (url, init) => fetch(url, { ...init, headers: { 'accept-encoding': 'zstd, br, gzip', ...init.headers } }),
     openSocket: (url) => new WebSocket(url) as Socket,
     clock: systemClock,
     randomId: randomUUID,

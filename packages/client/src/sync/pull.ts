@@ -1,4 +1,4 @@
-import { type LooseRow, Profile, PullReply, SECOND } from '@field-service/domain';
+import { type LooseRow, Profile, type PullReply } from '@field-service/domain';
 import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
 import type { Device } from '../phone.ts';
@@ -6,9 +6,7 @@ import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.t
 import { AMONG, selectIds } from '../store/store.ts';
 import { resolveConflict } from './conflicts.ts';
 import { noticeEpoch } from './epoch.ts';
-
-/** Less than this is as likely to be the link's delay as the clock's error. */
-const CLOCK_TOLERANCE_MS = 20 * SECOND;
+import { fetchPage } from './fetch-page.ts';
 
 export type Puller = {
   /** Pulls to the end. Returns false if it met a restored server instead, which must be pushed to first. */
@@ -74,34 +72,15 @@ function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
 }
 
 export function createPuller(device: Device): Puller {
-  const { connection, memory, pace, platform, status, store } = device;
+  const { connection, memory, status, store } = device;
   // A pull from 0 for a changed scope. Only the end is remembered, so after a crash it starts again.
   let refetch: { scope: string; epoch: string; since: number; began: number; sent: Set<string> } | null = null;
 
-  async function fetchPage(since: number): Promise<PullReply> {
-    const started = platform.clock.now();
-    const began = refetch?.began ?? memory.current.firstPullBegan;
-    const reply = await call(
-      connection,
-      `/sync/pull?since=${since}&pageSize=${pace.pull.size}${began ? `&began=${began}` : ''}`,
-      PullReply,
-    ).catch((error: unknown) => {
-      // Twice, since each failure of a page that is too large costs a whole time-out.
-      pace.pull.failed();
-      pace.pull.failed();
-      throw error;
-    });
-    const arrived = platform.clock.now();
-    pace.pull.succeeded(pace.pull.size, arrived - started);
-    const clockOffsetMs = Math.round(reply.now - arrived);
-    if (Math.abs(clockOffsetMs - memory.current.clockOffsetMs) > CLOCK_TOLERANCE_MS)
-      await memory.update({ clockOffsetMs });
-    if (JSON.stringify(reply.config) !== JSON.stringify(memory.current.config)) {
-      await memory.update({ config: reply.config });
-      status.update({ config: reply.config });
-    }
-    return reply;
-  }
+  /** The next page, which comes down while the one before it is stored. */
+  let ahead: Promise<PullReply> | null = null;
+
+  const fetchFrom = (since: number): Promise<PullReply> =>
+    fetchPage(device, since, refetch?.began ?? memory.current.firstPullBegan);
 
   async function pullPage(): Promise<'more' | 'done' | 'restored'> {
     let outcome: 'more' | 'done' | 'restored' = 'more';
@@ -112,7 +91,8 @@ export function createPuller(device: Device): Puller {
       conflictResolver: resolveConflict,
       async pullChanges({ lastPulledAt }) {
         const nothing = { changes: {}, timestamp: lastPulledAt ?? 1 };
-        const reply = await fetchPage(refetch?.since ?? nothing.timestamp);
+        const reply = await (ahead ?? fetchFrom(refetch?.since ?? nothing.timestamp));
+        ahead = null;
         if (await noticeEpoch(device, reply.epoch)) {
           outcome = 'restored';
           return nothing;
@@ -127,6 +107,9 @@ export function createPuller(device: Device): Puller {
           refetch = { scope: reply.scope, epoch: reply.epoch, since: 0, began: reply.now, sent: new Set() };
           return nothing;
         }
+        ahead = reply.hasMore ? fetchFrom(reply.timestamp) : null;
+        // Its failure is met when its turn comes, if it does.
+        ahead?.catch(() => {});
         await dropOverruled(device, reply);
         applied = reply;
         return { changes: await toLocalChanges(device, reply), timestamp: reply.timestamp };
@@ -142,6 +125,7 @@ export function createPuller(device: Device): Puller {
 
   return {
     async run(onPage) {
+      ahead = null;
       for (let page = await pullPage(); page !== 'done'; page = await pullPage()) {
         if (page === 'restored') return false;
         onPage();

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Count } from '../records/basics.ts';
 import type { Records, Table } from '../records/pulled.ts';
 import { AppConfig } from './config.ts';
+import type { Columns } from './packing.ts';
 
 export type TableChanges<Row> = { created: Row[]; updated: Row[]; deleted: string[] };
 export type Changes = { [Name in Table]?: TableChanges<Records[Name]> };
@@ -13,17 +14,14 @@ const LooseRow = v.custom<{ id: string } & Record<string, unknown>>(
 );
 export type LooseRow = v.InferOutput<typeof LooseRow>;
 
-const LooseChanges = v.record(
-  v.string(),
-  v.object({
-    created: v.optional(v.array(LooseRow), []),
-    updated: v.optional(v.array(LooseRow), []),
-    deleted: v.optional(v.array(v.string()), []),
-  }),
-);
+const LooseChanges = v.object({
+  created: v.optional(v.array(LooseRow), []),
+  updated: v.optional(v.array(LooseRow), []),
+  deleted: v.optional(v.array(v.string()), []),
+});
 
 export const PushRequest = v.object({
-  changes: LooseChanges,
+  changes: v.record(v.string(), LooseChanges),
   /** How far the phone's clock is behind the server's, as the phone last measured it. */
   clockOffsetMs: v.optional(v.pipe(v.number(), v.safeInteger()), 0),
 });
@@ -51,12 +49,20 @@ export const SinceQuery = v.object({
   since: v.optional(WholeNumberText, '0'),
   /** While paging through a pull from 0: the `now` of its first page, which spares it long-finished work. */
   began: v.optional(WholeNumberText),
+  /** Asks for each table's updated rows as `columns`. */
+  packed: v.optional(v.literal('1')),
   /** Counted in jobs. A phone on a weak link asks for smaller pages. */
   pageSize: v.optional(v.pipe(WholeNumberText, v.minValue(1), v.maxValue(MAX_PAGE_SIZE)), String(MAX_PAGE_SIZE)),
 });
 
 export const PullReply = v.object({
-  changes: LooseChanges,
+  changes: v.record(
+    v.string(),
+    v.object({
+      ...LooseChanges.entries,
+      columns: v.optional(v.custom<Columns>((columns) => typeof columns === 'object')),
+    }),
+  ),
   timestamp: Count,
   hasMore: v.boolean(),
   epoch: v.string(),

@@ -105,7 +105,6 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .execute();
   await addIndex(db, 'jobs', ['assigneeId', 'status', 'seq']);
   await addIndex(db, 'jobs', ['regionId', 'status', 'reviewSeq'], 'reviewSeq');
-  await addIndex(db, 'jobs', ['outletId']);
 
   await db.schema
     .createTable('late_work')

@@ -6,9 +6,10 @@ export async function prepareOffice(db: Db): Promise<void> {
   await addIndex(db, 'equipment', ['serial', 'id']);
   await addIndex(db, 'jobs', ['equipmentId'], 'equipmentId');
   // Each gives the job list its order. Of their columns, a phone's push changes only the status.
-  await addIndex(db, 'jobs', ['scheduledDate', 'id']);
-  for (const column of ['status', 'assigneeId', 'regionId', 'jobType'])
+  await addIndex(db, 'jobs', ['scheduledDate', 'id', 'outletId']);
+  for (const column of ['status', 'assigneeId', 'regionId', 'outletId'])
     await addIndex(db, 'jobs', [column, 'scheduledDate', 'id']);
+  await addIndex(db, 'jobs', ['jobType', 'scheduledDate', 'id', 'regionId']);
 
   await db.schema
     .createTable('tallies')

@@ -1,0 +1,44 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
+const CLI = join(import.meta.dirname, '../../apps/server/src/cli.ts');
+
+/** Runs a command to its end. */
+export function runCli(
+  environment: Record<string, string>,
+  ...args: string[]
+): Promise<{ code: unknown; output: string }> {
+  return new Promise((resolve) =>
+    execFile(process.execPath, [CLI, ...args], { env: environment }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+    ),
+  );
+}
+
+/** `field-service serve` as a process of its own. `command` is what runs the command line. */
+export async function spawnServer(environment: Record<string, string>, [program, ...args] = [process.execPath, CLI]) {
+  const child = spawn(program as string, [...args, 'serve'], {
+    env: { PATH: process.env.PATH, NODE_OPTIONS: process.env.SERVER_NODE_OPTIONS, PORT: '0', ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const lines: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface({ input: child.stdout }).on('line', (line) => {
+      lines.push(line);
+      const [, address] = line.match(/Server listening at (http:\/\/127[\d.:]+)/) ?? [];
+      if (address) resolve(address);
+    });
+    void exited.then(() => reject(new Error(`The server did not start:\n${lines.join('\n')}`)));
+  });
+  /** Resolves with the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
+    child.kill(signal);
+    return (await exited)[0];
+  }
+  return { url, lines, stop, pid: child.pid as number, [Symbol.asyncDispose]: async () => void (await stop()) };
+}
