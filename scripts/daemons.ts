@@ -52,7 +52,7 @@ export async function startDaemon(
   }
 }
 
-export async function startPostgres(): Promise<Daemon> {
+export async function startPostgres(...settings: string[]): Promise<Daemon> {
   const bin = globSync('/usr/lib/postgresql/*/bin/initdb').map(dirname).at(-1) ?? join(ensureTool('postgresql'), 'bin');
   const cwd = await mkdtemp(join(tmpdir(), 'field-postgres-'));
   const [port] = await freePorts(1);
@@ -66,7 +66,7 @@ export async function startPostgres(): Promise<Daemon> {
   );
   const daemon = await startDaemon(
     join(bin, 'postgres'),
-    ['-D', 'data', '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-N', '300'],
+    ['-D', 'data', '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-N', '300', ...settings],
     { cwd, killSignal: 'SIGQUIT', ...nobody },
     async () => execFileSync(join(bin, 'pg_isready'), ['-h', '127.0.0.1', '-p', `${port}`]),
   );
@@ -108,6 +108,8 @@ export async function startS3(): Promise<Daemon> {
       '-master.volumeSizeLimitMB=256',
       '-master.telemetry=false',
       '-s3.port.iceberg=0',
+      `-filer.localSocket=${cwd}/filer.sock`,
+      `-s3.localSocket=${cwd}/s3.sock`,
       ...flags.map((flag, index) => `-${flag}=${ports[index]}`),
     ],
     { cwd, env: { ...process.env, AWS_ACCESS_KEY_ID: accessKeyId, AWS_SECRET_ACCESS_KEY: secretAccessKey } },

@@ -4,7 +4,8 @@ import { startPostgres, startS3 } from './daemons.ts';
 import { ROOT } from './run.ts';
 
 // Runs the server's tests on a real PostgreSQL and a real S3 store, with those for several processes.
-await using postgres = await startPostgres();
+// No test cuts PostgreSQL's power, and each makes and drops a database, which flushing would slow.
+await using postgres = await startPostgres('--fsync=off');
 await using s3 = await startS3();
 const settings = Object.entries({ ...postgres.environment, ...s3.environment }).map(([name, value]) => [
   `TEST_${name}`,

@@ -7,14 +7,20 @@ export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 const CLI = join(import.meta.dirname, '../../apps/server/src/cli.ts');
 
+/** Halves the start of each process after the first. */
+const NODE_COMPILE_CACHE = join(import.meta.dirname, '../../node_modules/.cache/node');
+
 /** Runs a command to its end. */
 export function runCli(
   environment: Record<string, string>,
   ...args: string[]
 ): Promise<{ code: unknown; output: string }> {
   return new Promise((resolve) =>
-    execFile(process.execPath, [CLI, ...args], { env: environment }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+    execFile(
+      process.execPath,
+      [CLI, ...args],
+      { env: { NODE_COMPILE_CACHE, ...environment } },
+      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, output: stdout + stderr }),
     ),
   );
 }
@@ -22,7 +28,13 @@ export function runCli(
 /** `field-service serve` as a process of its own. `command` is what runs the command line. */
 export async function spawnServer(environment: Record<string, string>, [program, ...args] = [process.execPath, CLI]) {
   const child = spawn(program as string, [...args, 'serve'], {
-    env: { PATH: process.env.PATH, NODE_OPTIONS: process.env.SERVER_NODE_OPTIONS, PORT: '0', ...environment },
+    env: {
+      PATH: process.env.PATH,
+      NODE_COMPILE_CACHE,
+      NODE_OPTIONS: process.env.SERVER_NODE_OPTIONS,
+      PORT: '0',
+      ...environment,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

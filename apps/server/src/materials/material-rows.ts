@@ -31,7 +31,7 @@ export const materialSource = workSource<MaterialRow, 'submitterId'>(
   'material_submissions',
   'submitterId',
   async (db, rows, page) => {
-    for (const { authorName, deviceId, rev, editedAt, revs, createdAt, seq, reviewSeq, ...sheet } of rows)
+    for (const { authorName, editedAt, revs, createdAt, seq, reviewSeq, ...sheet } of rows)
       page.add('material_submissions', { ...sheet, submitterName: authorName, updatedAt: editedAt });
     for (const item of await findMedia(
       db,

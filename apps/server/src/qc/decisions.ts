@@ -81,6 +81,8 @@ export async function acceptDecision<Work extends Reviewed>(
       work !== undefined && (pushed.round <= work.frozenRound || (restored && pushed.round < work.round));
     // Only after a restore can a reviewer have seen a round that the server has not.
     if (!reviewable && !restored) throw new Refusal(409, 'not_in_review', 'This work is not waiting for review.');
+    // After a restore, the job may have been given out again before its approval came back.
+    const overtaken = pushed.decision === 'approved' && pushed.round < (work?.round ?? 0);
     const decision: DecisionRow = {
       ...pushed,
       fieldNotes: JSON.stringify(pushed.fieldNotes),
@@ -88,12 +90,14 @@ export async function acceptDecision<Work extends Reviewed>(
       reviewerName: user.name,
       decidedAt: Math.min(pushed.decidedAt, tx.now),
       receivedAt: tx.now,
-      outcome: first ? 'superseded' : reviewable ? 'applied' : 'held',
+      outcome: first || overtaken ? 'superseded' : reviewable ? 'applied' : 'held',
     };
     await tx.db.insertInto('qc_decisions').values(decision).execute();
     if (work && decision.outcome !== 'held') await record(tx, target, work, decision);
   }
   if (!first || first.id === pushed.id) return [];
+  // The phone may have lost the first reply, and kept its own decision against a pull since.
+  if (repeat && work) await target.resend(tx, work);
   return [
     {
       table: 'qc_decisions',

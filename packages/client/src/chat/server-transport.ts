@@ -51,7 +51,7 @@ export function createServerTransport(device: Device, requestSync: () => void): 
 
     poll();
     const closeSocket = keepSocket(device, (nudge) => {
-      if (link.get().live === (nudge === 'lost')) link.update({ live: nudge !== 'lost' });
+      if (nudge === (link.get().live ? 'lost' : 'ready')) link.update({ live: nudge === 'ready' });
       if (nudge === 'messages') fetchSoon();
       if (nudge === 'sync' || nudge === 'ready') requestSync();
     });

@@ -17,6 +17,7 @@ const RESENT: [LocalTable, string][] = [
     `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1`,
   ],
   ['answers', `select id from answers where jobId in (select id ${OWN_JOBS})`],
+  ['material_submissions', 'select id from material_submissions where submitterId = ?1'],
   ['qc_decisions', 'select id from qc_decisions where reviewerId = ?1'],
 ];
 
@@ -25,13 +26,8 @@ async function markOwnWorkUnsent({ store, memory, status }: Device): Promise<voi
   const userId = status.get().user.id;
   await store.write(async (edits) => {
     for (const [table, sql] of RESENT) for (const id of await selectIds(store, sql, userId)) edits.patch(table, id, {});
-    for (const [table, sql] of [
-      ['jobs', `select id ${OWN_JOBS}`],
-      ['material_submissions', 'select id from material_submissions where submitterId = ?1'],
-    ] as const) {
-      for (const id of await selectIds(store, sql, userId))
-        edits.patch(table, id, { deviceId: memory.current.deviceId, rev: memory.nextRev() });
-    }
+    for (const id of await selectIds(store, `select id ${OWN_JOBS}`, userId))
+      edits.patch('jobs', id, { deviceId: memory.current.deviceId, rev: memory.nextRev() });
     const sent = await selectIds(
       store,
       'select id from messages where authorId = ? and position is not null order by position',

@@ -133,7 +133,7 @@ export type Records = {
   form_templates: FormTemplate & Sealed;
   jobs: Job & Sealed;
   answers: Answer;
-  material_submissions: MaterialSubmission;
+  material_submissions: MaterialSubmission & Pick<Answer, 'deviceId' | 'rev'>;
   material_names: MaterialName;
   media_items: PulledMedia;
   qc_decisions: QcDecision;
