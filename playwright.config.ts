@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium.ts';
 
 export default defineConfig({
-  testDir: 'tests/browser',
+  testDir: process.env.INSTALLED_COMMAND ? 'tests/package' : 'tests/browser',
   fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },

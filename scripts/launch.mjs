@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { delimiter, dirname, join } from 'node:path';
+import { delimiter, dirname, join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = dirname(dirname(fileURLToPath(import.meta.url)));
@@ -13,6 +13,18 @@ function setUp(what, command, args, advice) {
   if (spawnSync(command, args, { cwd: root, stdio: ['ignore', 2, 2] }).status === 0) return;
   console.error(advice);
   process.exit(1);
+}
+
+const stamp = join(root, 'node_modules/.installed');
+const lock = createHash('sha256')
+  .update(readFileSync(join(root, 'package-lock.json')))
+  .digest('hex');
+
+// npm prepares after each install. Only an install from a git URL, begun in another folder, needs the package built.
+const { npm_lifecycle_event: event, npm_command: command, INIT_CWD: begunIn } = process.env;
+if (event === 'prepare' && command !== 'pack' && command !== 'publish') {
+  if (!relative(root, begunIn).startsWith('..')) process.exit(0);
+  writeFileSync(stamp, lock);
 }
 
 let node = process.execPath;
@@ -29,10 +41,6 @@ if (Number.parseInt(process.versions.node, 10) < 24) {
 }
 process.env.PATH = [dirname(node), join(root, 'node_modules/.bin'), process.env.PATH].join(delimiter);
 
-const stamp = join(root, 'node_modules/.installed');
-const lock = createHash('sha256')
-  .update(readFileSync(join(root, 'package-lock.json')))
-  .digest('hex');
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {
   setUp(
     'Installing packages',
@@ -44,4 +52,6 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {
 }
 
 const [task, ...args] = process.argv.slice(2);
-process.exit(spawnSync(node, [join(root, task), ...args], { stdio: 'inherit' }).status ?? 1);
+process.exit(
+  spawnSync(node, [join(root, task), ...args], { stdio: ['inherit', event === 'prepare' ? 2 : 1, 2] }).status ?? 1,
+);

@@ -1,6 +1,3 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { promisify } from 'node:util';
 import {
   addCapture,
   getJobView,
@@ -14,37 +11,19 @@ import {
 import { test as base, expect } from '@playwright/test';
 import readWorkbook from 'read-excel-file/node';
 import sharp from 'sharp';
+import { runCli, spawnServer } from '../support/server-process.ts';
 import { onPhone } from './support/node-phone.ts';
 import { officeOn } from './support/office.ts';
 
-const CLI = 'apps/server/src/cli.ts';
 const REGIONS = ['North', 'South', 'East', 'West'];
 
 /** The `serve` command on an empty folder, with its first user. */
 const test = base.extend({
   server: async ({ baseURL: _ }, use, testInfo) => {
-    const env = { ...process.env, DATA_DIR: testInfo.outputPath('data'), PORT: '0' };
-    await promisify(execFile)(process.execPath, [CLI, 'user', 'add', 'ops@example.com', '--role', 'ops'], { env });
-    const child = spawn(process.execPath, [CLI, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    const ended = once(child, 'exit');
-    let printed = '';
-    child.stdout.on('data', (text) => {
-      printed += text;
-    });
-    try {
-      await expect.poll(() => printed).toContain('running at');
-      await use({
-        url: printed.match(/running at (http:[^"\s]+)/)[1],
-        lastCode: (email) =>
-          printed
-            .split('\n')
-            .findLast((line) => line.includes(` ${email}:`))
-            ?.match(/: (\d{6})/)?.[1],
-      });
-    } finally {
-      child.kill();
-      await ended;
-    }
+    const environment = { DATA_DIR: testInfo.outputPath('data') };
+    await runCli(environment, 'user', 'add', 'ops@example.com', '--role', 'ops');
+    await using server = await spawnServer(environment);
+    await use(server);
   },
 });
 

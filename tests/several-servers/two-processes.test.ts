@@ -31,8 +31,8 @@ test('a code, a session, a nudge and a sign-out from one process hold on the oth
   const [one, other] = await useTwoProcesses(environment);
   const via = ({ url }) => ({ fetch, clock: systemClock, serverUrl: url });
   await requestCode(via(one), user);
-  await expect.poll(() => one.lines.join()).toMatch(/: \d{6} /);
-  const request = { email: user.email, code: one.lines.join().match(/: (\d{6}) /)[1] };
+  await expect.poll(() => one.lastCode(user.email)).toBeTruthy();
+  const request = { email: user.email, code: one.lastCode(user.email) };
   const session = await verifyCode(via(other), request);
   await expect(verifyCode(via(one), request)).rejects.toMatchObject({ code: 'link_expired' });
 

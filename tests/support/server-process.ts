@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { lastCodeIn } from '@field-service/server/testing';
+
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 const CLI = join(import.meta.dirname, '../../apps/server/src/cli.ts');
@@ -25,9 +27,12 @@ export function runCli(
   );
 }
 
-/** `field-service serve` as a process of its own. `command` is what runs the command line. */
-export async function spawnServer(environment: Record<string, string>, [program, ...args] = [process.execPath, CLI]) {
-  const child = spawn(program as string, [...args, 'serve'], {
+/** The server as a process of its own. */
+export async function spawnServer(
+  environment: Record<string, string>,
+  [program, ...args] = [process.execPath, CLI, 'serve'],
+) {
+  const child = spawn(program as string, args, {
     env: {
       PATH: process.env.PATH,
       NODE_COMPILE_CACHE,
@@ -42,7 +47,7 @@ export async function spawnServer(environment: Record<string, string>, [program,
   const url = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).on('line', (line) => {
       lines.push(line);
-      const [, address] = line.match(/Server listening at (http:\/\/127[\d.:]+)/) ?? [];
+      const [, address] = line.match(/(http:\/\/127[\d.:]+)/) ?? [];
       if (address) resolve(address);
     });
     void exited.then(() => reject(new Error(`The server did not start:\n${lines.join('\n')}`)));
@@ -52,5 +57,12 @@ export async function spawnServer(environment: Record<string, string>, [program,
     child.kill(signal);
     return (await exited)[0];
   }
-  return { url, lines, stop, pid: child.pid as number, [Symbol.asyncDispose]: async () => void (await stop()) };
+  return {
+    url,
+    lines,
+    stop,
+    lastCode: (email: string) => lastCodeIn(lines, email),
+    pid: child.pid as number,
+    [Symbol.asyncDispose]: async () => void (await stop()),
+  };
 }

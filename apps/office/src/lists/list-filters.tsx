@@ -57,6 +57,7 @@ export function ListFilters({
   filters: Filter[];
 }) {
   const [typed, setTyped] = useState<string | null>(null);
+  const dates = filters.filter(({ options }) => !options);
   const searchSoon = useDebouncedCallback((search: string) => address.set({ search }, { replace: true }), 250);
   return (
     <Group px={24} py={12} gap={12} align="flex-end" role="search">
@@ -77,24 +78,30 @@ export function ListFilters({
           setTyped(null);
         }}
       />
-      {filters.map(({ name, label, options }) =>
-        options ? (
-          <Select
-            key={name}
-            label={label}
-            placeholder="All"
-            w={150}
-            comboboxProps={{ width: 240, position: 'bottom-start' }}
-            data={options}
-            searchable={options.length > 10}
-            clearable
-            clearButtonProps={{ 'aria-label': `Clear ${label}` }}
-            value={address.filter[name] ?? null}
-            onChange={(value) => address.set({ [name]: value })}
-          />
-        ) : (
-          <DateFilter key={name} {...{ name, label, address }} />
-        ),
+      {filters.map(
+        ({ name, label, options }) =>
+          options && (
+            <Select
+              key={name}
+              label={label}
+              placeholder="All"
+              w={150}
+              comboboxProps={{ width: 240, position: 'bottom-start' }}
+              data={options}
+              searchable={options.length > 10}
+              clearable
+              clearButtonProps={{ 'aria-label': `Clear ${label}` }}
+              value={address.filter[name] ?? null}
+              onChange={(value) => address.set({ [name]: value })}
+            />
+          ),
+      )}
+      {dates.length > 0 && (
+        <Group gap={12}>
+          {dates.map((filter) => (
+            <DateFilter key={filter.name} {...filter} address={address} />
+          ))}
+        </Group>
       )}
       {isNarrowed(address) && (
         <Button variant="default" onClick={address.clear}>

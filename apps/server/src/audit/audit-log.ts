@@ -5,7 +5,7 @@ import type { AuditRow, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 
 /** The chain of whatever belongs to no outlet. No outlet id can be spelled so. */
-export const SYSTEM_CHAIN = '.system';
+const SYSTEM_CHAIN = '.system';
 
 export type AuditEntry = {
   outletId?: string;

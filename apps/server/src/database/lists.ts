@@ -30,7 +30,8 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
   return { rows: rows as Row[], total: Math.min(total, cap), capped: total > cap };
 }
 
-const BATCH_ROWS = 500;
+/** Few enough to be garbage before the collector would move them to its old space. */
+const BATCH_ROWS = 100;
 
 /**
  * All rows of a query, in batches that each start where the last one ended, so that other requests get their turn.

@@ -42,11 +42,17 @@ function cellOf(field: FieldDef, value: unknown, outletNames: Record<string, str
 
 /** A column for each field key of the forms that these jobs use, headed as its newest version words it. */
 async function getAnswerColumns(db: Db, jobs: ReturnType<typeof queryJobs>): Promise<Map<string, string>> {
+  const used = new Set(['']);
+  for await (const batch of readBatches(jobs.clearSelect().select(['id', 'templateId']), {
+    key: sql.ref('scheduledDate'),
+    order: 'asc',
+  }))
+    for (const { templateId } of batch) used.add(templateId);
   const columns = new Map<string, string>();
   for (const { id } of await db
     .selectFrom('form_templates')
     .select('id')
-    .where('id', 'in', jobs.clearSelect().clearOrderBy().select('templateId'))
+    .where('id', 'in', [...used])
     .orderBy('jobType')
     .orderBy('version')
     .execute()) {

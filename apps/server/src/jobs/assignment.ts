@@ -1,4 +1,4 @@
-import { canReassign } from '@field-service/domain';
+import { isEditable } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -9,8 +9,9 @@ import { saveJob } from './job-rows.ts';
 import { keepLateWork } from './late-work.ts';
 import { readStoredAnswers } from './stored-answers.ts';
 
+/** Operations may change only work that nobody has handed in. */
 function requireOpen(job: JobRow, change: string): void {
-  if (!canReassign(job)) throw new Refusal(409, 'job_closed', `A job that is ${job.status} cannot be ${change}.`);
+  if (!isEditable(job)) throw new Refusal(409, 'job_closed', `A job that is ${job.status} cannot be ${change}.`);
 }
 
 export async function reassignJob(tx: Tx, actorId: string | null, job: JobRow, assigneeId: string): Promise<JobRow> {

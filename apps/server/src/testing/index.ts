@@ -51,6 +51,10 @@ export const SHORT_FORM: Step[] = [
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+/** The code in the last mail to an address, among the lines that a server printed. */
+export const lastCodeIn = (printed: string[], email: string) =>
+  printed.findLast((line) => line.includes(` ${email}:`))?.match(/: (\d{6})/)?.[1] as string;
+
 export const restoreInto = (environment: Record<string, string>, folder: string) =>
   restoreBackup(readSettings(environment), folder);
 
@@ -79,9 +83,7 @@ export async function startTestServer(environment: Record<string, string> = {}, 
     dataDir: settings.DATA_DIR,
     clock,
     signIn,
-    /** The code in the last mail to this address. */
-    lastCode: (email: string) =>
-      printed.findLast((line) => line.includes(` ${email}:`))?.match(/: (\d{6})/)?.[1] as string,
+    lastCode: (email: string) => lastCodeIn(printed, email),
 
     async close() {
       await server.close();

@@ -6,7 +6,7 @@ import type { LocalFile } from '../store/schema.ts';
 import { selectIds } from '../store/store.ts';
 
 /** The waits after a first, second and third failure. After the fourth, the file is marked failed. */
-export const BACKOFF_MS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE] as const;
+const BACKOFF_MS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE] as const;
 
 /** Few, so that a voice clip or a submitted job soon gets ahead of a long backlog. */
 const FILES_PER_TURN = 8;

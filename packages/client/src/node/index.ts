@@ -38,7 +38,7 @@ export function openNodeSql(file: string): SqlConnection {
   };
 }
 
-export function openNodeFiles(folder: string): FileStore {
+function openNodeFiles(folder: string): FileStore {
   mkdirSync(folder, { recursive: true });
   return {
     write: (name, bytes) => writeFile(join(folder, name), bytes),

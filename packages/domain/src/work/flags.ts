@@ -28,8 +28,6 @@ export type PhotoMatch = {
   outletName: string;
 };
 
-export type FlagCode = Flag['code'];
-
 /** What the server knows about a visit besides its answers. */
 export type VisitFacts = {
   outlet: Point | null;

@@ -8,7 +8,7 @@ export type Progress = {
   frozenRound: number;
 };
 
-export const isFrozen = (work: Progress): boolean => work.frozenRound >= work.round;
+const isFrozen = (work: Progress): boolean => work.frozenRound >= work.round;
 
 export const isEditable = (work: Progress): boolean =>
   work.status === 'assigned' || work.status === 'draft' || work.status === 'returned';
@@ -19,9 +19,6 @@ export const isWaitingForQc = (work: Progress): boolean => work.status === 'subm
 export const canReopen = (work: Progress): boolean => work.status === 'submitted' && !isFrozen(work);
 
 export const isFinished = (work: Progress): boolean => work.status === 'approved' || work.status === 'cancelled';
-
-/** Operations may reassign, reschedule or cancel only work that nobody has handed in. */
-export const canReassign = isEditable;
 
 /** Where an edit leaves editable work: always a draft, and in a new round if it was returned. */
 export function afterEdit(work: Progress): { status: 'draft'; round: number } {
