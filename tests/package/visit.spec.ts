@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect } from '@playwright/test';
 import { test as base } from '../browser/support/devices.ts';
 import { fillForm, startJob, submitForm } from '../browser/support/form.ts';
 import { officeOn } from '../browser/support/office.ts';

@@ -1,6 +1,6 @@
 // A full-sized visit as a phone sends it: 30 answers, six of them photos.
 import { hash, randomInt, randomUUID } from 'node:crypto';
-import { answerId, type FieldDef, type FieldKind, type Step } from '@field-service/domain';
+import { answerId, type FieldDef, type FieldKind, mediaIdFor, type Step } from '@field-service/domain';
 
 export const PHOTOS_PER_JOB = 6;
 
@@ -54,7 +54,7 @@ export function makeVisit(
     if (kind === 'choice') return OPTIONS[randomInt(OPTIONS.length)];
     if (kind === 'text') return Array.from({ length: randomInt(2, 9) }, () => WORDS[randomInt(WORDS.length)]).join(' ');
     if (kind === 'checkbox') return true;
-    const id = randomUUID();
+    const id = mediaIdFor(jobId, randomUUID());
     const { bytes, ...photo } = photos[media.length] as Photo;
     if (bytes) files.set(id, bytes);
     media.push({ id, jobId, fieldKey, kind, mime: 'image/jpeg', ...photo, capturedAt: updatedAt, ...place });

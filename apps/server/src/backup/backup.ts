@@ -82,11 +82,10 @@ export async function takeBackup(
   const { rows } = await sql<{ name: string }>`select max(name) as name from kysely_migration`.execute(db);
   const names = (await db.introspection.getTables()).map(({ name }) => name).filter((name) => !LEFT_OUT.includes(name));
   await dialect.snapshot(db, async (snapshot) => {
-    for (const name of names) {
+    for (const name of names)
       await writeTable(snapshot, name as keyof Tables, tablePath(folder, name), settings.SESSION_SECRET);
-      tables[name] = await hashOfFile(tablePath(folder, name));
-    }
   });
+  for (const name of names) tables[name] = await hashOfFile(tablePath(folder, name));
   const faults = withFiles ? await copyFiles(listStoredFiles(db), files, openFolderStore(join(folder, 'files'))) : [];
   const manifest: Manifest = {
     format: 1,

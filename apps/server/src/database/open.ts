@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@field-service/domain';
 import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -45,7 +46,14 @@ function connectPostgres(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 15 * SECOND,
+    // A machine that drops off the network in a write would otherwise hold the change counter's lock for hours.
+    idle_in_transaction_session_timeout: MINUTE,
+  });
   // The pool drops an idle connection that fails; unheard, the event would end the process.
   pool.on('error', () => {});
   // The same for one that is in use, whose query fails by itself.

@@ -1,4 +1,4 @@
-import { describeIssues, MediaItem, mediaKey, type Point, type PulledMedia } from '@field-service/domain';
+import { describeIssues, MediaItem, mediaIdFor, mediaKey, type Point, type PulledMedia } from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
@@ -55,7 +55,7 @@ export async function keepCapture(
     ...described,
     lat: place?.lat,
     lng: place?.lng,
-    id: platform.randomId(),
+    id: mediaIdFor('jobId' in home ? home.jobId : '', platform.randomId()),
     sizeBytes: bytes.length,
     sha256: await platform.sha256(bytes),
     capturedAt: device.now(),

@@ -61,3 +61,6 @@ export function mediaKey(item: Pick<MediaItem, 'id' | 'jobId' | 'submissionId' |
 export function idOfKey(key: string): string {
   return key.slice(key.lastIndexOf('/') + 1, key.lastIndexOf('.'));
 }
+
+/** A file's id starts with the end of its job's, so that a job's files lie together in the server's index. */
+export const mediaIdFor = (jobId: string, randomId: string): string => jobId.slice(-6) + randomId;
