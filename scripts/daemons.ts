@@ -10,6 +10,7 @@ import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CreateBucketCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { ensureTool } from './conda.ts';
+import { endWithUs } from './run.ts';
 
 /** `environment` holds the server's settings for reaching it. */
 export type Daemon = AsyncDisposable & { environment: Record<string, string> };
@@ -30,7 +31,7 @@ export async function startDaemon(
   isReady: () => Promise<unknown>,
 ): Promise<AsyncDisposable> {
   const child = spawn(command, args, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
-  const exited = once(child, 'exit');
+  const exited = endWithUs(child, options.killSignal);
   let log = '';
   child.stderr?.on('data', (text) => {
     log = (log + text).slice(-4000);

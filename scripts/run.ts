@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { type ChildProcess, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { dirname } from 'node:path';
 
 export const ROOT = dirname(import.meta.dirname);
@@ -12,4 +13,14 @@ export function run(command: string, args: string[], { cwd = ROOT, env = {} } = 
   });
   if (error) console.error(error.message);
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Resolves when a child has exited, and sees to it that it does not outlive this process. */
+export function endWithUs(
+  child: ChildProcess,
+  signal: NodeJS.Signals | number = 'SIGKILL',
+): Promise<[code: number | null]> {
+  const end = (): boolean => child.kill(signal);
+  process.on('exit', end);
+  return once(child, 'exit').finally(() => process.off('exit', end)) as Promise<[number | null]>;
 }

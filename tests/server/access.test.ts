@@ -47,6 +47,7 @@ const ROUTES = {
     stranger: 200,
     request: ({ media }) => ({ keys: media.map(({ remoteKey }) => remoteKey) }),
   },
+  'PUT /media/files': { stranger: 404, query: ({ media }) => `?ids=${media.map(({ id }) => id)}` },
   'POST /sync/push': {
     stranger: 200,
     request({ jobId, sheetId, outlet, media }) {
@@ -155,7 +156,7 @@ test('no route serves the signed-out, and none lets a stranger learn or change a
     for (const [who, session] of Object.entries({ ...scene.signedOut, ...scene.strangers })) {
       const { status, body } = await server.call(
         session,
-        path,
+        path + (row.query?.(scene) ?? ''),
         method[0] === 'P' ? (row.request?.(scene) ?? {}) : undefined,
         method,
       );

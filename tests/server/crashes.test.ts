@@ -37,7 +37,10 @@ test(`nothing that was confirmed is missing after ${KILLS} kills under load`, { 
     confirmed.messages.push(
       (await api.post('/messages', { id, conversationId: `job.${id}`, text: 'Done', sentAt: 1 })).id,
     );
-    await uploadFiles(api, visit.files, (mediaId) => confirmed.files.push(mediaId));
+    for (const some of [[...visit.files].slice(0, 1), [...visit.files].slice(1)].map((files) => new Map(files))) {
+      await uploadFiles(api, some);
+      confirmed.files.push(...some.keys());
+    }
     confirmed.inQc.push(id);
   }
 

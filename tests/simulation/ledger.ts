@@ -53,6 +53,8 @@ export const isKept = ({ kind, row }: Entry, record: ServerRecord): boolean => K
 export function createLedger() {
   const entries = new Map<string, Entry>();
   let backedUp = new Set<Entry>();
+  /** Taken from the server by a restore, so that a user who types over one before it is sent again ends it. */
+  const onlyOnPhone = new Set<Entry>();
   const findRow = async (account: Account, kind: Entry['kind'], value: string) =>
     (await account.select<Row>(KINDS[kind].find, value))[0];
 
@@ -63,6 +65,8 @@ export function createLedger() {
     async enter(account: Account, kind: Entry['kind'], value: string, finished: boolean): Promise<Row | undefined> {
       const row = await findRow(account, kind, value);
       if (!row && finished) throw new Error(`Lost: ${account.name} was told that its ${kind} ${value} was saved.`);
+      for (const [key, entry] of entries)
+        if (onlyOnPhone.has(entry) && entry.account === account && entry.row.id === row?.id) entries.delete(key);
       if (row) entries.set([kind, ...KINDS[kind].place(row)].join(' '), { kind, account, value, row });
       return row;
     },
@@ -77,7 +81,9 @@ export function createLedger() {
         const held = await findRow(entry.account, entry.kind, entry.value);
         const same =
           held && (entry.kind !== 'materials' || (held.note === entry.row.note && held.photoId === entry.row.photoId));
-        if (!same && !backedUp.has(entry)) entries.delete(key);
+        if (backedUp.has(entry)) continue;
+        if (same) onlyOnPhone.add(entry);
+        else entries.delete(key);
       }
     },
   };

@@ -44,9 +44,11 @@ async function calmDown(world: World): Promise<void> {
   for (const account of world.accounts) {
     Object.assign(account, { fates: [], mishap: null, online: true });
     if (!account.phone) await account.launch();
-    // A decision made in a region that has since been taken away rightly waits until it is given back.
-    if ((await account.select("select id from qc_decisions where _status != 'synced'")).length > 0)
-      await setRegions(world, 2);
+    // A decision or message in a region that has since been taken away rightly waits until it is given back.
+    const waiting = await account.select(
+      "select id from qc_decisions where _status != 'synced' union select id from messages where position is null",
+    );
+    if (account.name === 'north' && waiting.length > 0) await setRegions(world, 2);
   }
   world.network.releaseAll();
   await world.settle();

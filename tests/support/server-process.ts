@@ -1,9 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-
 import { lastCodeIn } from '@field-service/server/testing';
+import { endWithUs } from '../../scripts/run.ts';
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
@@ -42,7 +41,7 @@ export async function spawnServer(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = endWithUs(child);
   const lines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).on('line', (line) => {

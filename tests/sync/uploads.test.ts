@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { addCapture, getJobView, setAnswer, submitJob, systemClock } from '@field-service/client';
+import { addCapture, getJobView, hasLostFiles, setAnswer, submitJob, systemClock } from '@field-service/client';
 import { expect, test } from 'vitest';
+import { photo, useField } from '../support/field.ts';
 import { usePhone, useServer } from '../support/phones.ts';
 
 /** A submitted job with one photo, on a phone whose uploads go through `put`. */
@@ -59,4 +60,20 @@ test('an expired upload URL is replaced within the pass', async () => {
   await phone.sync.run();
   expect(statuses.slice(0, 2)).toEqual([403, 200]);
   expect(await state()).toEqual(['synced', 1]);
+});
+
+test('small files go in one request, and a damaged one among them holds no other back', async () => {
+  const { phone, network, submit, isInQc, jobIds } = await useField({ jobs: 3 });
+  const puts = [];
+  network.intercept = ({ method, path }) => void (method === 'PUT' && puts.push(path));
+  await submit(jobIds[0], [photo(100), photo(200), photo(300)]);
+  await phone.sync.run();
+  expect(puts).toEqual(['/media/files']);
+
+  const [damaged] = await submit(jobIds[1], [photo(100)]);
+  await submit(jobIds[2], [photo(100), photo(100)]);
+  await phone.platform.files.write(`${damaged.id}.jpg`, new Uint8Array(100));
+  await phone.sync.run();
+  expect(await Promise.all(jobIds.map(isInQc))).toEqual([true, false, true]);
+  expect(hasLostFiles(await getJobView(phone, jobIds[1]))).toBe(true);
 });

@@ -71,7 +71,7 @@ export async function openPhone(platform: Platform, serverUrl: string, { token, 
     pace: {
       push: createPace(KB, 48 * KB, LIMITS.pushBytes / 4),
       pull: createPace(1, MAX_PAGE_SIZE, MAX_PAGE_SIZE),
-      upload: createPace(4 * KB, 24 * KB, 1024 * KB),
+      upload: createPace(4 * KB, 24 * KB, 2048 * KB),
       download: createPace(8 * KB, 48 * KB, 4096 * KB),
     },
     now: () => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs)),

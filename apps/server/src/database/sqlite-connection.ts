@@ -5,7 +5,8 @@ import { LRUCache } from 'lru-cache';
 const PRAGMAS = [
   'journal_mode = wal',
   'synchronous = full',
-  'cache_size = -65536',
+  // A commit that splits a page goes through the whole cache, so a larger one is slower.
+  'cache_size = -16384',
   // Each write has a savepoint, whose journal would otherwise spill into a file.
   'temp_store = memory',
   // A page that many commits change is then copied into the database once.

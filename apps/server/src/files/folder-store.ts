@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import type { FileStore } from './file-store.ts';
 
 async function flushFolder(path: string): Promise<void> {
@@ -9,25 +10,37 @@ async function flushFolder(path: string): Promise<void> {
 }
 
 export function openFolderStore(root: string): FileStore {
+  /** Files that arrive together share their folder's making, and none is confirmed before the folder's name lasts. */
+  const folders = new LRUCache<string, Promise<void>>({
+    max: 1000,
+    memoMethod: (path) =>
+      makeFolder(path).catch((error: unknown) => {
+        folders.delete(path);
+        throw error;
+      }),
+  });
+
+  async function makeFolder(path: string): Promise<void> {
+    if (relative(root, path) !== '') await folders.memo(dirname(path));
+    await mkdir(path, { recursive: true });
+    await flushFolder(dirname(path));
+  }
+
   return {
     async put(key, bytes) {
       const path = join(root, key);
-      const folder = dirname(path);
-      const firstMade = await mkdir(folder, { recursive: true });
+      await folders.memo(dirname(path));
       // Written beside its place and then renamed, so that a crash leaves no half file under the key.
       const temporary = `${path}.${randomUUID()}.tmp`;
       try {
         await writeFile(temporary, bytes, { flush: true });
         await rename(temporary, path);
       } catch (error) {
+        folders.clear();
         await rm(temporary, { force: true });
         throw error;
       }
-      // A name lasts only once its folder is flushed, and so does each new folder's name.
-      const changed = [folder];
-      for (let made = folder; firstMade && made.startsWith(firstMade); made = dirname(made))
-        changed.push(dirname(made));
-      await Promise.all(changed.map(flushFolder));
+      await flushFolder(dirname(path));
     },
     async read(key, range) {
       try {

@@ -1,4 +1,5 @@
 import {
+  Done,
   DownloadUrlsReply,
   DownloadUrlsRequest,
   idOfKey,
@@ -16,7 +17,7 @@ import type { Services } from '../services.ts';
 import { canDownload, findStoredFile, readScaled } from './downloads.ts';
 import { findMedia } from './media-rows.ts';
 import { checkSignedUrl, Signed, signedUrl } from './signed-urls.ts';
-import { getReceivedBytes, receiveUpload } from './uploads.ts';
+import { getReceivedBytes, receiveTogether, receiveUpload } from './uploads.ts';
 
 const FilePath = v.object({ '*': v.string() });
 
@@ -66,13 +67,34 @@ function urlRoutes(app: FastifyInstance, services: Services): void {
 function transferRoutes(app: FastifyInstance, services: Services): void {
   takeRawBodies(app);
   // Before the body is read, so that a stranger cannot make the server take in a large one.
-  app.addHook('onRequest', async ({ method, params, query }) => {
+  app.addHook('onRequest', async ({ method, params, query, signedIn }) => {
+    if (signedIn) return;
     checkSignedUrl(
       services,
       method === 'PUT' ? 'PUT' : 'GET',
       parseOrRefuse(FilePath, params)['*'],
       parseOrRefuse(Signed, query),
     );
+  });
+
+  route(app, {
+    method: 'PUT',
+    url: '/media/files',
+    summary: 'Upload several whole files, one after another in the body; `ids` is a comma-separated list',
+    access: ROLES,
+    bodyLimit: LIMITS.mediaBytes,
+    query: v.object({
+      ids: v.pipe(
+        v.string(),
+        v.transform((list) => list.split(',')),
+        UploadUrlsRequest.entries.ids,
+      ),
+    }),
+    reply: Done,
+    async handle({ user, query, request }) {
+      await receiveTogether(services, user, query.ids, rawBodyOf(request));
+      return { ok: true as const };
+    },
   });
 
   route(app, {

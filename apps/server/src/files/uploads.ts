@@ -1,7 +1,7 @@
 // A file may come in parts, so that a weak link loses little when it is cut. Parts wait in the database,
 // where every server process finds them; a file sent in one piece never goes there.
 import { hash } from 'node:crypto';
-import type { UploadProgress } from '@field-service/domain';
+import type { UploadProgress, User } from '@field-service/domain';
 import { prepared } from '../database/prepared.ts';
 import type { Db, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -10,6 +10,7 @@ import { onMaterialsPhotoStored } from '../materials/material-push.ts';
 import { onClipStored } from '../messages/posting.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { findMedia } from './media-rows.ts';
 
 const sumParts = prepared((db, mediaIds: string[]) =>
   db
@@ -46,20 +47,60 @@ async function keepPart(tx: Tx, item: MediaRow, offset: number, bytes: Uint8Arra
   return { offset: offset + bytes.length, stored: false };
 }
 
-async function markStored(tx: Tx, item: MediaRow): Promise<void> {
-  await setStored(tx.db, { id: item.id, storedAt: tx.now });
-  await dropParts(tx.db, item.id);
-  if (item.jobId) await onJobFileStored(tx, item.jobId);
-  if (item.submissionId) await onMaterialsPhotoStored(tx, item.submissionId);
-  if (item.conversationId) await onClipStored(tx, item.conversationId);
+async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
+  for (const item of items) {
+    await setStored(tx.db, { id: item.id, storedAt: tx.now });
+    await dropParts(tx.db, item.id);
+    if (item.submissionId) await onMaterialsPhotoStored(tx, item.submissionId);
+    if (item.conversationId) await onClipStored(tx, item.conversationId);
+  }
+  for (const jobId of new Set(items.flatMap((item) => item.jobId ?? []))) await onJobFileStored(tx, jobId);
+}
+
+/** Stores whole files, if each is the one that was declared. */
+async function storeFiles({ write, files }: Services, uploads: { item: MediaRow; bytes: Uint8Array }[]): Promise<void> {
+  const damaged = uploads.find(({ item, bytes }) => hash('sha256', bytes) !== item.sha256);
+  if (damaged) {
+    await write((tx) => dropParts(tx.db, damaged.item.id));
+    throw new Refusal(
+      422,
+      'hash_mismatch',
+      'The file that arrived differs from the one that was declared. Send it again from the start.',
+    );
+  }
+  await Promise.all(uploads.map(({ item, bytes }) => files.put(item.remoteKey, bytes)));
+  await write((tx) =>
+    markStored(
+      tx,
+      uploads.map(({ item }) => item),
+    ),
+  );
+}
+
+/** Takes several of a user's files, one after another in one body. */
+export async function receiveTogether(services: Services, user: User, ids: string[], body: Buffer): Promise<void> {
+  const declared = await findMedia(services.db, ids);
+  let end = 0;
+  const uploads = ids.map((id) => {
+    const item = declared.find((row) => row.id === id && row.ownerId === user.id);
+    if (!item) throw new Refusal(404, 'not_found', 'You have not declared all of these files.');
+    end += item.sizeBytes;
+    return { item, bytes: body.subarray(end - item.sizeBytes, end) };
+  });
+  if (end !== body.length) throw new Refusal(400, 'invalid', `These files were declared as ${end} bytes in all.`);
+  await storeFiles(
+    services,
+    uploads.filter(({ item }) => item.storedAt === null),
+  );
 }
 
 export async function receiveUpload(
-  { db, write, files }: Services,
+  services: Services,
   item: MediaRow,
   offset: number,
   bytes: Uint8Array,
 ): Promise<UploadProgress> {
+  const { db, write } = services;
   const done = { offset: item.sizeBytes, stored: true };
   if (item.storedAt !== null) return done;
   const end = offset + bytes.length;
@@ -73,15 +114,6 @@ export async function receiveUpload(
   const received = parts.reduce((sum, part) => sum + part.bytes.length, 0);
   if (received !== offset) return { offset: received, stored: false };
   const whole = offset === 0 ? bytes : Buffer.concat([...parts.map((part) => part.bytes), bytes]);
-  if (hash('sha256', whole) !== item.sha256) {
-    await write((tx) => dropParts(tx.db, item.id));
-    throw new Refusal(
-      422,
-      'hash_mismatch',
-      'The file that arrived differs from the one that was declared. Send it again from the start.',
-    );
-  }
-  await files.put(item.remoteKey, whole);
-  await write((tx) => markStored(tx, item));
+  await storeFiles(services, [{ item, bytes: whole }]);
   return done;
 }

@@ -43,7 +43,8 @@ export async function claimJob(tx: Tx, unit: PushUnit, pushed: PushedJob | undef
   const { user } = unit;
   const job = (await findJob(tx.db, unit.id)) ?? (await adoptJob(tx, unit, pushed));
   const sealed = pushed !== undefined && isSealed(tx, unit, pushed);
-  if (sealed && pushed.firstRound > job.firstRound && job.status !== 'approved')
+  // A round that has reached QC since the restore stands, and this phone's work is then kept as late.
+  if (sealed && pushed.firstRound > Math.max(job.firstRound, job.frozenRound) && job.status !== 'approved')
     return handOver(tx, user.id, job, user.id, pushed.firstRound);
   if (hasHeld(job, user.id)) return job;
   if (sealed)

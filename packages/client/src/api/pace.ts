@@ -20,6 +20,7 @@ export function createPace(least: number, initial: number, most: number): Pace {
       // A small request that went quickly says little about the link, so it never shrinks the size.
       if (ms > AIM_MS || fitting > size) resize(Math.min(fitting, size * 8));
     },
-    failed: () => resize(size / 2),
+    // A size that was learned on Wi-Fi would take many time-outs to halve down to what 2G carries.
+    failed: () => resize(Math.min(size / 2, initial)),
   };
 }

@@ -1,9 +1,9 @@
-import { MINUTE, SECOND, UploadProgress, UploadUrlsReply } from '@field-service/domain';
-import { call } from '../api/http.ts';
+import { MINUTE, SECOND } from '@field-service/domain';
 import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
 import { selectIds } from '../store/store.ts';
+import { getTickets, sendParts, sendTogether, type Ticket } from './transfer.ts';
 
 /** The waits after a first, second and third failure. After the fourth, the file is marked failed. */
 const BACKOFF_MS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE] as const;
@@ -13,8 +13,6 @@ const FILES_PER_TURN = 8;
 
 /** Trying again cannot mend these. */
 const FINAL = new Set(['file_missing', 'hash_mismatch']);
-
-type Ticket = UploadProgress & { url: string };
 
 export type Uploader = {
   /** Uploads until nothing is due; resolves with whether any file was finished. */
@@ -29,7 +27,7 @@ const WAITING = `from files join media_items on media_items.id = files.id left j
   where files.uploadState = 'pending' and media_items._status = 'synced'`;
 
 export function createUploader(device: Device): Uploader {
-  const { store, connection, status, pace, platform } = device;
+  const { store, status, pace, platform } = device;
   const { clock } = platform;
   let running: Promise<boolean> | null = null;
   let stopped = false;
@@ -43,13 +41,6 @@ export function createUploader(device: Device): Uploader {
       clock.now(),
       clock.now() + BACKOFF_MS[2],
     );
-
-  async function getTickets(files: LocalFile[]): Promise<Map<string, Ticket>> {
-    const { uploads } = await call(connection, '/media/upload-urls', UploadUrlsReply, {
-      json: { ids: files.map((file) => file.id) },
-    });
-    return new Map(uploads.map((upload) => [upload.id, upload]));
-  }
 
   async function noteFailure(file: LocalFile, failure: Failure, progressed: boolean): Promise<void> {
     // Time offline or signed out is not the file's fault.
@@ -70,39 +61,11 @@ export function createUploader(device: Device): Uploader {
     });
   }
 
-  /** Sends parts until the ticket says that the file is stored, keeping the ticket up to date. */
-  async function sendParts(file: LocalFile, ticket: Ticket): Promise<void> {
-    const bytes = ticket.stored ? new Uint8Array() : await platform.files.read(file.name);
-    if (!ticket.stored && bytes?.length !== file.sizeBytes)
-      throw new Failure('file_missing', 'The file is no longer on this phone.');
-    let renewed = false;
-    while (bytes && !ticket.stored && canGoOn()) {
-      status.update({ upload: { id: file.id, sentBytes: ticket.offset, sizeBytes: file.sizeBytes } });
-      const part = bytes.slice(ticket.offset, ticket.offset + pace.upload.size);
-      const started = clock.now();
-      try {
-        Object.assign(
-          ticket,
-          await call(connection, `${ticket.url}&offset=${ticket.offset}`, UploadProgress, {
-            method: 'PUT',
-            bytes: part,
-          }),
-        );
-        pace.upload.succeeded(part.length, clock.now() - started);
-        renewed = false;
-      } catch (error) {
-        if (asFailure(error).status !== 403 || renewed) throw error;
-        Object.assign(ticket, (await getTickets([file])).get(file.id));
-        renewed = true;
-      }
-    }
-  }
-
   async function upload(file: LocalFile, ticket: Ticket | undefined): Promise<boolean> {
     const from = ticket?.offset ?? 0;
     try {
       if (!ticket) throw new Failure('not_declared', 'The server does not know this file.');
-      await sendParts(file, ticket);
+      await sendParts(device, file, ticket, canGoOn);
     } catch (error) {
       const failure = asFailure(error);
       if (failure.code === 'unreachable' || failure.status === 413) pace.upload.failed();
@@ -120,12 +83,16 @@ export function createUploader(device: Device): Uploader {
   async function runAll(): Promise<boolean> {
     let finishedAny = false;
     for (let due = await getDue(); due.length > 0 && canGoOn(); due = await getDue()) {
-      const tickets = await getTickets(due).catch(asFailure);
+      const tickets = await getTickets(device, due).catch(asFailure);
       if (tickets instanceof Failure) {
         for (const file of due) await noteFailure(file, tickets, false);
         break;
       }
-      for (const file of due) finishedAny = (canGoOn() && (await upload(file, tickets.get(file.id)))) || finishedAny;
+      for (const [index, file] of due.entries()) {
+        if (!canGoOn()) break;
+        await sendTogether(device, due.slice(index), tickets);
+        finishedAny = (await upload(file, tickets.get(file.id))) || finishedAny;
+      }
     }
     return finishedAny;
   }

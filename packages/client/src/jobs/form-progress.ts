@@ -5,7 +5,8 @@ import type { JobView, MediaView } from './job-view.ts';
 export type FormPlace = { stepIndex: number; fieldKey?: string };
 
 /** A file that can never be sent, so that its job waits until it is captured again. */
-export const isLost = (media: MediaView | undefined): boolean => media?.uploadProblem === 'file_missing';
+export const isLost = (media: MediaView | undefined): boolean =>
+  media?.uploadProblem === 'file_missing' || media?.uploadProblem === 'hash_mismatch';
 
 export const hasLostFiles = (view: JobView): boolean =>
   listedMediaIds(view.form.fields, view.form.answers).some((id) => isLost(view.media.get(id)));
