@@ -66,7 +66,8 @@ function checkOrder(world: World, { jobs, lateWork, messages }: ServerRecord): v
       );
     }
   }
-  const written = entries.filter(({ kind }) => kind === 'message');
+  // After a restore, a user's second phone sends their texts again, but a clip must wait for the phone that recorded it.
+  const written = entries.filter(({ kind, row }) => kind === 'message' && !(world.restored && row.voiceId));
   for (const thread of Map.groupBy(written, ({ account, row }) => `${account.name} ${row.conversationId}`).values()) {
     const ids = thread.map(({ row }) => row.id);
     same(

@@ -54,6 +54,7 @@ async function answer(
   fieldKey: string,
   value: unknown,
 ): Promise<boolean> {
+  await world.ledger.noteIfUnsent(account, `${jobId}.${fieldKey}`);
   const finished = await attempt(client.setAnswer(phone, jobId, fieldKey, value));
   await world.ledger.enter(account, 'answer', `${jobId}.${fieldKey} ${JSON.stringify(value)}`, finished);
   return finished;

@@ -50,10 +50,12 @@ export type Entry = { kind: keyof typeof KINDS; account: Account; value: string;
 
 export const isKept = ({ kind, row }: Entry, record: ServerRecord): boolean => KINDS[kind].isKept(row, record);
 
+const keyOf = (kind: Entry['kind'], row: Row): string => [kind, ...KINDS[kind].place(row)].join(' ');
+
 export function createLedger() {
   const entries = new Map<string, Entry>();
   let backedUp = new Set<Entry>();
-  /** Taken from the server by a restore, so that a user who types over one before it is sent again ends it. */
+  /** Not yet sent, or taken from the server by a restore. A user who types over such a value ends it, whatever its round. */
   const onlyOnPhone = new Set<Entry>();
   const findRow = async (account: Account, kind: Entry['kind'], value: string) =>
     (await account.select<Row>(KINDS[kind].find, value))[0];
@@ -67,8 +69,18 @@ export function createLedger() {
       if (!row && finished) throw new Error(`Lost: ${account.name} was told that its ${kind} ${value} was saved.`);
       for (const [key, entry] of entries)
         if (onlyOnPhone.has(entry) && entry.account === account && entry.row.id === row?.id) entries.delete(key);
-      if (row) entries.set([kind, ...KINDS[kind].place(row)].join(' '), { kind, account, value, row });
+      if (row) entries.set(keyOf(kind, row), { kind, account, value, row });
       return row;
+    },
+
+    /** Call it before an answer is changed. */
+    async noteIfUnsent(account: Account, answerId: string): Promise<void> {
+      const [unsent] = await account.select<Row>(
+        "select * from answers where id = ? and _status != 'synced'",
+        answerId,
+      );
+      const entry = unsent && entries.get(keyOf('answer', unsent));
+      if (entry) onlyOnPhone.add(entry);
     },
 
     noteBackup(record: ServerRecord): void {

@@ -14,6 +14,8 @@ import { type Action, plans, type Step } from './plan.ts';
 import { createWorld, type Tamper, type World } from './world.ts';
 import { setRegions, WORLD_ACTIONS } from './world-actions.ts';
 
+const WAITING_WORDS =
+  "select id from qc_decisions where _status != 'synced' union select id from messages where position is null";
 const STEP_MS = 400;
 const MOST_QUIET_ROUNDS = 10;
 
@@ -44,16 +46,13 @@ async function calmDown(world: World): Promise<void> {
   for (const account of world.accounts) {
     Object.assign(account, { fates: [], mishap: null, online: true });
     if (!account.phone) await account.launch();
-    // A decision or message in a region that has since been taken away rightly waits until it is given back.
-    const waiting = await account.select(
-      "select id from qc_decisions where _status != 'synced' union select id from messages where position is null",
-    );
-    if (account.name === 'north' && waiting.length > 0) await setRegions(world, 2);
   }
   world.network.releaseAll();
   await world.settle();
   let before = '';
   for (let round = 0; round < MOST_QUIET_ROUNDS; round++) {
+    // A decision or message in a region that has since been taken away rightly waits until it is given back.
+    if ((await world.north.select(WAITING_WORDS)).length > 0) await setRegions(world, 2);
     for (const { phone } of world.accounts) for (const online of [false, true]) phone?.sync.setOnline(online);
     await world.settle();
     const { db } = world.server.services;

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { getUnsentCount, type Phone } from '@field-service/client';
 import { generalConversationId, jobConversationId, MINUTE, SECOND, type Session } from '@field-service/domain';
 import { restoreInto, takeBackup } from '@field-service/server/testing';
-import type { Account } from './account.ts';
 import { knowsOfRestore, pick, type Turn } from './field-actions.ts';
 import { readServerRecord } from './server-record.ts';
 import type { World } from './world.ts';
@@ -15,7 +14,7 @@ const changeJob = ({ world, what }: Turn, change: object) =>
 
 /** Gives the northern supervisor the first `count` regions. */
 export function setRegions(world: World, count: number): Promise<number> {
-  const { user } = (world.accounts.find(({ name }) => name === 'north') as Account).session;
+  const { user } = world.north.session;
   const regionIds = world.outlets.slice(0, count).map(({ regionId }) => regionId);
   return world.asOps(`/api/users/${user.id}`, { ...user, active: true, regionIds }, 'PUT');
 }

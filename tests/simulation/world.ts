@@ -54,6 +54,8 @@ export async function createWorld(note: (event: string) => void, tamper: Tamper 
     faults,
     note,
     technicians: [asha, bala],
+    /** The supervisor whose regions change. */
+    north: accounts.find(({ name }) => name === 'north') as Account,
     ops: await server.addUser('ops'),
     /** The shared phone's accounts, the one that is signed in first. */
     shared,

@@ -42,8 +42,12 @@ export async function pushVisit(api: ApiClient, body: string | Buffer): Promise<
 }
 
 /** As the client does on a fast link. */
-export async function uploadFiles(api: ApiClient, files: Map<string, Buffer>): Promise<void> {
+export async function uploadFiles(
+  api: ApiClient,
+  files: Map<string, Buffer>,
+  body = Buffer.concat([...files.values()]),
+): Promise<void> {
   const ids = [...files.keys()];
   await api.post('/media/upload-urls', { ids });
-  await api.send('PUT', `/media/files?ids=${ids}`, Buffer.concat([...files.values()]), 'application/octet-stream');
+  await api.send('PUT', `/media/files?ids=${ids}`, body, 'application/octet-stream');
 }

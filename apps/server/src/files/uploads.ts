@@ -1,6 +1,3 @@
-// A file may come in parts, so that a weak link loses little when it is cut. Parts wait in the database,
-// where every server process finds them; a file sent in one piece never goes there.
-import { hash } from 'node:crypto';
 import type { UploadProgress, User } from '@field-service/domain';
 import { prepared } from '../database/prepared.ts';
 import type { Db, MediaRow } from '../database/tables.ts';
@@ -59,7 +56,13 @@ async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
 
 /** Stores whole files, if each is the one that was declared. */
 async function storeFiles({ write, files }: Services, uploads: { item: MediaRow; bytes: Uint8Array }[]): Promise<void> {
-  const damaged = uploads.find(({ item, bytes }) => hash('sha256', bytes) !== item.sha256);
+  // This kind of digest is made off the main thread.
+  const digests = await Promise.all(
+    uploads.map(({ bytes }) => crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)),
+  );
+  const damaged = uploads.find(
+    ({ item }, index) => Buffer.from(digests[index] as ArrayBuffer).toString('hex') !== item.sha256,
+  );
   if (damaged) {
     await write((tx) => dropParts(tx.db, damaged.item.id));
     throw new Refusal(

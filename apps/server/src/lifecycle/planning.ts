@@ -1,3 +1,5 @@
+import { prepared } from '../database/prepared.ts';
+
 // Gathers what the lifecycle rules need to know of a visit, and words what they decide.
 
 import type {
@@ -30,22 +32,26 @@ export function visitTimeOf(job: JobRow, form: VisibleForm): number {
   return Math.min(arrivalFix(form)?.capturedAt ?? submittedAt, submittedAt);
 }
 
+const selectUnits = prepared((db, [outletId, id, ...serialKeys]: [string, string, string, string]) =>
+  db
+    .selectFrom('equipment')
+    .selectAll()
+    .where((unit) =>
+      unit.or([unit('outletId', '=', outletId), unit('id', '=', id), unit('serialKey', 'in', serialKeys)]),
+    )
+    .orderBy('id'),
+);
+
 export async function planApproval({ db, timeZone }: Tx, job: JobRow, form: VisibleForm): Promise<Plan> {
   const report = readReport(job.jobType, form);
   const at = visitTimeOf(job, form);
   const day = dayOf(at, timeZone);
-  const units = await db
-    .selectFrom('equipment')
-    .selectAll()
-    .where((unit) =>
-      unit.or([
-        unit('outletId', '=', job.outletId),
-        unit('id', '=', job.equipmentId ?? ''),
-        unit('serialKey', 'in', [serialKeyOf(report.serial) ?? '', serialKeyOf(report.newSerial) ?? '']),
-      ]),
-    )
-    .orderBy('id')
-    .execute();
+  const { rows: units } = await selectUnits(db, [
+    job.outletId,
+    job.equipmentId ?? '',
+    serialKeyOf(report.serial) ?? '',
+    serialKeyOf(report.newSerial) ?? '',
+  ]);
   const outcome = planEffect(report, {
     outletId: job.outletId,
     at,

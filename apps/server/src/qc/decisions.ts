@@ -114,6 +114,7 @@ export async function applyHeldDecision<Work extends Reviewed>(
   target: ReviewTarget<Work>,
   work: Work,
 ): Promise<void> {
+  if (!tx.restored) return;
   const held = await decisionsFor(tx.db, { targetType: target.type, targetId: work.id, round: work.round })
     .where('outcome', '=', 'held')
     .orderBy('receivedAt')

@@ -62,11 +62,18 @@ async function save(database: Database, edited: Map<LocalTable, Map<string, Edit
       .fetch();
     for (const record of records) found.set(`${table} ${record.id}`, record);
   }
-  await database.batch(
-    [...edited].flatMap(([table, edits]) =>
-      [...edits].flatMap(([id, edit]) => prepare(database, table, found.get(`${table} ${id}`), edit) ?? []),
-    ),
-  );
+  const statuses = [...found.values()].map(({ _raw }) => [_raw, _raw._status] as const);
+  try {
+    await database.batch(
+      [...edited].flatMap(([table, edits]) =>
+        [...edits].flatMap(([id, edit]) => prepare(database, table, found.get(`${table} ${id}`), edit) ?? []),
+      ),
+    );
+  } catch (error) {
+    // WatermelonDB marks a record as deleted before it saves that, and would refuse every later edit of it.
+    for (const [raw, status] of statuses) raw._status = status;
+    throw error;
+  }
 }
 
 /** For `where id ${AMONG}`, with the ids bound as one JSON list. */

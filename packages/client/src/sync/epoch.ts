@@ -9,9 +9,12 @@ const STALE = 'stale';
 
 const OWN_JOBS = 'from jobs where assigneeId = ?1';
 
+/** An unplanned job would be started on the first of its type. */
+const FORMS_BY_AGE = 'select id, rank() over (partition by jobType order by version desc) as place from form_templates';
+
 /** Rows that go again unchanged. Outlets and forms go too, since they may be newer than the backup. */
 const RESENT: [LocalTable, string][] = [
-  ['form_templates', `select distinct templateId as id ${OWN_JOBS}`],
+  ['form_templates', `select templateId as id ${OWN_JOBS} union select id from (${FORMS_BY_AGE}) where place = 1`],
   [
     'outlets',
     `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1`,
