@@ -5,7 +5,7 @@ import { Readable } from 'node:stream';
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { simulate } from './simulation.ts';
 
-const RUNS_PER_SEED = 50;
+const RUNS_PER_SEED = 100;
 
 if (isMainThread) {
   const [runs = 10_000, firstSeed = 1000] = process.argv.slice(2).map(Number);

@@ -1,5 +1,5 @@
 import type { Changes, Records, Table, User } from '@field-service/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Install } from '../database/install.ts';
 import type { Db } from '../database/tables.ts';
 
@@ -41,7 +41,8 @@ export type PullRange = {
   now: number;
   after: number;
   upTo: number;
-  limit: number;
+  /** Spelled out, since SQLite plans a statement again each time that its limit is bound. */
+  limit: RawBuilder<number>;
   /** When the phone began with nothing, if this pull is part of that: it holds no work finished earlier. */
   began: number | undefined;
 };

@@ -1,4 +1,5 @@
 import type { Changes, PullReply, SinceQuery, User } from '@field-service/domain';
+import { sql } from 'kysely';
 import type * as v from 'valibot';
 import { jobSource } from '../jobs/job-pull.ts';
 import { materialSource } from '../materials/material-rows.ts';
@@ -42,13 +43,13 @@ export async function pull(
     now: now(),
     after: since,
     upTo: head,
-    limit: 0,
+    limit: sql.lit(0),
     began: since <= 1 ? now() : began,
   };
   const found: [PullSource, { seq: number }[]][] = [];
   for (const source of since < head ? sources : []) {
     const limit = Math.ceil(pageSize / source.weight);
-    const rows = await source.find(db, { ...range, limit: limit + 1 });
+    const rows = await source.find(db, { ...range, limit: sql.lit(limit + 1) });
     const firstLeftOut = rows[limit];
     if (firstLeftOut) range.upTo = firstLeftOut.seq - 1;
     found.push([source, rows]);
