@@ -1,11 +1,14 @@
+import type { JobType, Session } from '@field-service/domain';
+
 // Sets the scene through the server and the real client, for tests whose subject comes later.
 
+import type { TestServer } from '@field-service/server/testing';
 import { startSession } from '../../../apps/server/src/auth/sessions.ts';
-import { sendSampleVisit } from '../../../apps/server/src/demo/sample-visit.ts';
+import { sendSampleVisit, type Visit } from '../../../apps/server/src/demo/sample-visit.ts';
 import { addDocument } from '../../../apps/server/src/documents/documents.ts';
 import { toUser } from '../../../apps/server/src/users/users.ts';
 
-export async function sessionOf(server, name) {
+export async function sessionOf(server: TestServer, name: string): Promise<Session> {
   const { db, install } = server.services;
   const user = toUser(
     await db.selectFrom('users').selectAll().where('email', '=', `${name}@example.com`).executeTakeFirstOrThrow(),
@@ -14,7 +17,7 @@ export async function sessionOf(server, name) {
 }
 
 /** The first technician's job at an outlet. */
-export function jobAt(server, outletName) {
+export function jobAt(server: TestServer, outletName: string) {
   return server.services.db
     .selectFrom('jobs')
     .innerJoin('outlets', 'outlets.id', 'outletId')
@@ -26,13 +29,13 @@ export function jobAt(server, outletName) {
 }
 
 /** Submits that job with sample answers. `more` may give the place, the serial or the bytes of photos. */
-export async function submitAt(server, outletName, more = {}) {
+export async function submitAt(server: TestServer, outletName: string, more: Partial<Visit> = {}) {
   const job = await jobAt(server, outletName);
   const { user } = await sessionOf(server, 'tech');
   await sendSampleVisit(server.services, {
     job,
     author: user,
-    place: { lat: job.lat, lng: job.lng },
+    place: { lat: job.lat ?? 0, lng: job.lng ?? 0 },
     serial: `VC-${job.code}`,
     submit: true,
     ...more,
@@ -41,5 +44,5 @@ export async function submitAt(server, outletName, more = {}) {
   return job;
 }
 
-export const publishDocument = (server, title, bytes, jobTypes = []) =>
+export const publishDocument = (server: TestServer, title: string, bytes: Buffer, jobTypes: JobType[] = []) =>
   addDocument(server.services, null, { title, jobTypes }, bytes);
