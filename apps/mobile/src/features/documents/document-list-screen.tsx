@@ -1,6 +1,5 @@
 import type { DocumentItem } from '@field-service/client';
 import { observeDocuments } from '@field-service/client';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,7 +10,7 @@ import { useFormats } from '../../locales/formats';
 import { useLive, usePhoneStatus } from '../../session';
 import { Empty, LinkRow, Loaded, Screen } from '../../ui';
 import { isOffline } from '../sync/connection-banner';
-import { useSyncRefresh } from '../sync/sync-controls';
+import { SyncedList } from '../sync/synced-list';
 
 export function DocumentRow({ item }: { item: DocumentItem }): ReactElement {
   const { t } = useTranslation('documents');
@@ -30,17 +29,15 @@ export function DocumentRow({ item }: { item: DocumentItem }): ReactElement {
 
 export function DocumentListScreen(): ReactElement {
   const { t } = useTranslation('documents');
-  const refresh = useSyncRefresh();
+
   return (
     <Screen title={t('common:tabs.documents')} scroll={false}>
       <Loaded from={useLive(observeDocuments)}>
         {(items) => (
-          <FlashList
-            {...refresh}
-            data={items}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <DocumentRow item={item} />}
-            ListEmptyComponent={<Empty icon={BookOpen} title={t('empty')} message={t('emptyMessage')} />}
+          <SyncedList
+            items={items}
+            Item={DocumentRow}
+            empty={<Empty icon={BookOpen} title={t('empty')} message={t('emptyMessage')} />}
           />
         )}
       </Loaded>

@@ -1,31 +1,19 @@
 import { filterJobs, JOB_TABS, type JobListItem, type JobTab, observeJobList, TAB_OF } from '@field-service/client';
 import { JOB_TYPES, type JobType } from '@field-service/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLive, usePhoneStatus } from '../../session';
-import {
-  BandTabs,
-  Button,
-  Empty,
-  Filter,
-  IconButton,
-  Loaded,
-  Loading,
-  Screen,
-  space,
-  TextField,
-  themedStyles,
-} from '../../ui';
+import { useLive } from '../../session';
+import { BandTabs, Button, Empty, Filter, IconButton, Loaded, Screen, space, TextField, themedStyles } from '../../ui';
 import { Notices } from '../sync/notices';
-import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
+import { SyncButton } from '../sync/sync-controls';
+import { SyncedList } from '../sync/synced-list';
 import { JobRow } from './job-row';
 import { ScanToJob } from './scan-to-job';
 import { UnplannedJobFlow } from './unplanned-job';
@@ -40,8 +28,7 @@ function byTab(jobs: JobListItem[]): Record<JobTab, JobListItem[]> {
 
 function NoJobs({ tab, onShowAll }: { tab: JobTab; onShowAll: (() => void) | null }): ReactElement {
   const { t } = useTranslation('jobs');
-  const firstSync = usePhoneStatus((status) => status.lastSyncAt === null && status.syncing);
-  if (firstSync) return <Loading />;
+
   if (!onShowAll)
     return <Empty icon={ClipboardList} title={t(`empty.${tab}.title`)} message={t(`empty.${tab}.message`)} />;
   return (
@@ -54,27 +41,24 @@ function NoJobs({ tab, onShowAll }: { tab: JobTab; onShowAll: (() => void) | nul
   );
 }
 
-const renderJob = ({ item }: { item: JobListItem }): ReactElement => <JobRow job={item} />;
-const keyOf = (job: JobListItem): string => job.id;
-
 export function JobListScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('jobs');
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = JOB_TABS.find((name) => name === params.tab) ?? 'assigned';
-  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
   const [jobType, setJobType] = useState<JobType | null>(null);
   const [adding, setAdding] = useState(false);
-  const search = useDeferredValue(typed);
+
   const jobs = useLive(observeJobList);
-  const refresh = useSyncRefresh();
+
   const tabs = useMemo(
     () => byTab(filterJobs(jobs.state === 'ready' ? jobs.value : [], { search, jobType })),
     [jobs, search, jobType],
   );
 
   function showAll(): void {
-    setTyped('');
+    setSearch('');
     setJobType(null);
   }
 
@@ -84,7 +68,7 @@ export function JobListScreen(): ReactElement {
       scroll={false}
       actions={
         <>
-          <ScanToJob onSearch={setTyped} />
+          <ScanToJob onSearch={setSearch} />
           <IconButton label={t('unplanned.title')} icon={Plus} color="onBand" onPress={() => setAdding(true)} />
           <SyncButton />
         </>
@@ -104,11 +88,11 @@ export function JobListScreen(): ReactElement {
             hideLabel
             placeholder={t('search')}
             icon={Search}
-            value={typed}
-            onChangeText={setTyped}
+            value={search}
+            onChangeText={setSearch}
             autoCorrect={false}
             enterKeyHint="search"
-            end={typed ? <IconButton label={t('clearSearch')} icon={X} onPress={() => setTyped('')} /> : null}
+            end={search ? <IconButton label={t('clearSearch')} icon={X} onPress={() => setSearch('')} /> : null}
           />
         </View>
         <Filter<JobType | null>
@@ -126,15 +110,11 @@ export function JobListScreen(): ReactElement {
       {adding && <UnplannedJobFlow onClose={() => setAdding(false)} />}
       <Loaded from={jobs}>
         {() => (
-          <FlashList
+          <SyncedList
             key={tab}
-            {...refresh}
-            data={tabs[tab]}
-            renderItem={renderJob}
-            keyExtractor={keyOf}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={<NoJobs tab={tab} onShowAll={search || jobType ? showAll : null} />}
+            items={tabs[tab]}
+            Item={JobRow}
+            empty={<NoJobs tab={tab} onShowAll={search || jobType ? showAll : null} />}
           />
         )}
       </Loaded>

@@ -18,7 +18,7 @@ export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduled
   );
 }
 
-export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): ReactElement {
+export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem }): ReactElement {
   const { t } = useTranslation();
   const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' ? job.problem : null;
   return (

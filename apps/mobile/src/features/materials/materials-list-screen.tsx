@@ -1,6 +1,5 @@
 import type { JobListItem, MaterialsView } from '@field-service/client';
 import { filterJobs, observeJobList, observeMaterialsList } from '@field-service/client';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,7 +11,8 @@ import { useFormats } from '../../locales/formats';
 import { useLive, usePhone } from '../../session';
 import { Banner, Button, Empty, LinkRow, Loaded, layout, Row, Screen, Section, Text, WorkStamps } from '../../ui';
 import { OutletSheet } from '../outlets/outlet-sheet';
-import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
+import { SyncButton } from '../sync/sync-controls';
+import { SyncedList } from '../sync/synced-list';
 import { openMaterials } from './open-materials';
 
 const JOBS_OFFERED = 8;
@@ -71,7 +71,7 @@ function JobOffers({ search, onPick }: { search: string; onPick(job: JobListItem
 export function MaterialsListScreen(): ReactElement {
   const { t } = useTranslation('materials');
   const phone = usePhone();
-  const refresh = useSyncRefresh();
+
   const [choosing, setChoosing] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
@@ -91,13 +91,10 @@ export function MaterialsListScreen(): ReactElement {
       {error ? <Banner tone="bad" message={describeFailure(error)} /> : null}
       <Loaded from={useLive(observeMaterialsList)}>
         {(items) => (
-          <FlashList
-            {...refresh}
-            data={items}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <MaterialsRow item={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={<Empty icon={Package} title={t('empty')} message={t('emptyMessage')} />}
+          <SyncedList
+            items={items}
+            Item={MaterialsRow}
+            empty={<Empty icon={Package} title={t('empty')} message={t('emptyMessage')} />}
           />
         )}
       </Loaded>

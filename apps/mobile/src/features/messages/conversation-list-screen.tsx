@@ -1,7 +1,6 @@
 import type { ConversationItem } from '@field-service/client';
 import { observeConversations, observeUnreadCount } from '@field-service/client';
 import { generalConversationId } from '@field-service/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Headset from 'lucide-react-native/icons/headset';
@@ -12,7 +11,8 @@ import { View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive, useUser } from '../../session';
 import { Empty, Loaded, Row, Screen, Text, UnreadCount } from '../../ui';
-import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
+import { SyncButton } from '../sync/sync-controls';
+import { SyncedList } from '../sync/synced-list';
 
 /** A field user's own channel bears their name for operations, and the word "Operations" for them. */
 export function useConversationTitle(): (id: string, title: string) => string {
@@ -49,18 +49,15 @@ function ConversationRow({ item: { id, title, jobType, last, unread } }: { item:
 
 export function ConversationListScreen(): ReactElement {
   const { t } = useTranslation('messages');
-  const refresh = useSyncRefresh();
+
   return (
     <Screen title={t('common:tabs.messages')} scroll={false} actions={<SyncButton />}>
       <Loaded from={useLive(observeConversations)}>
         {(items) => (
-          <FlashList
-            {...refresh}
-            data={items}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <ConversationRow item={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={<Empty icon={MessageSquare} title={t('empty')} message={t('emptyList')} />}
+          <SyncedList
+            items={items}
+            Item={ConversationRow}
+            empty={<Empty icon={MessageSquare} title={t('empty')} message={t('emptyList')} />}
           />
         )}
       </Loaded>

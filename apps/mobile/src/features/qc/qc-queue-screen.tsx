@@ -1,6 +1,5 @@
 import type { DecidedJob, QueueFilter, QueueItem } from '@field-service/client';
 import { filterQueue, observeDecidedJobs, observeQcQueue, observeRegions } from '@field-service/client';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
@@ -10,9 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive } from '../../session';
 import { BandTabs, Empty, Filter, Loaded, layout, Row, Screen, StatusStamp, space, Text } from '../../ui';
+import { Button } from '../../ui/button';
 import { Photo } from '../evidence/photo';
 import { Notices } from '../sync/notices';
-import { SyncButton, useSyncRefresh } from '../sync/sync-controls';
+import { SyncButton } from '../sync/sync-controls';
+import { SyncedList } from '../sync/synced-list';
 import { FlagStamps } from './flag-stamp';
 import { queueFilter, reviewPath } from './queue-state';
 
@@ -43,7 +44,7 @@ function QueueRow({ item }: { item: QueueItem }): ReactElement {
   );
 }
 
-function DecidedRow({ job }: { job: DecidedJob }): ReactElement {
+function DecidedRow({ item: job }: { item: DecidedJob }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row onPress={() => router.navigate(reviewPath({ id: job.id, targetType: 'job' }))}>
@@ -92,15 +93,29 @@ function Filters({ items, filter }: { items: QueueItem[]; filter: QueueFilter })
   );
 }
 
+const showAll = (): void => queueFilter.update({ regionId: null, flag: null });
+
+function NothingWaiting({ filtered }: { filtered: boolean }): ReactElement {
+  const { t } = useTranslation('qc');
+  if (!filtered) return <Empty icon={ClipboardCheck} title={t('empty')} message={t('emptyMessage')} />;
+  return (
+    <Empty
+      icon={ClipboardCheck}
+      title={t('noMatch')}
+      action={<Button kind="secondary" label={t('showAll')} onPress={showAll} />}
+    />
+  );
+}
+
 export function QcQueueScreen(): ReactElement {
   const { t } = useTranslation('qc');
   const [tab, setTab] = useState<(typeof TABS)[number]>('waiting');
   const filter = useSyncExternalStore(queueFilter.subscribe, queueFilter.get);
   const queue = useLive(observeQcQueue);
   const recent = useLive(observeDecidedJobs);
-  const refresh = useSyncRefresh();
+
   // The next user of this phone has other regions.
-  useEffect(() => () => queueFilter.update({ regionId: null, flag: null }), []);
+  useEffect(() => showAll, []);
 
   const all = queue.state === 'ready' ? queue.value : [];
   const decided = recent.state === 'ready' ? recent.value : [];
@@ -121,23 +136,23 @@ export function QcQueueScreen(): ReactElement {
       {tab === 'waiting' && <Filters items={all} filter={filter} />}
       <Notices />
       <Loaded from={queue}>
-        {() => (
-          <FlashList<QueueItem | DecidedJob>
-            key={tab}
-            {...refresh}
-            data={lists[tab]}
-            keyExtractor={(item) => item.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => ('targetType' in item ? <QueueRow item={item} /> : <DecidedRow job={item} />)}
-            ListEmptyComponent={
-              <Empty
-                icon={ClipboardCheck}
-                title={t(tab === 'waiting' ? 'empty' : 'nothingHere')}
-                message={t(tab === 'waiting' ? 'emptyMessage' : `emptyTab.${tab}`)}
-              />
-            }
-          />
-        )}
+        {() =>
+          tab === 'waiting' ? (
+            <SyncedList
+              key={tab}
+              items={lists.waiting}
+              Item={QueueRow}
+              empty={<NothingWaiting filtered={all.length > 0} />}
+            />
+          ) : (
+            <SyncedList
+              key={tab}
+              items={lists[tab]}
+              Item={DecidedRow}
+              empty={<Empty icon={ClipboardCheck} title={t('nothingHere')} message={t(`emptyTab.${tab}`)} />}
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );
