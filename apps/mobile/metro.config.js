@@ -4,4 +4,19 @@ const config = getDefaultConfig(__dirname);
 // SQLite on the web is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// They are installed only as the router's peers. The gesture library loads them if it finds them, which would add
+// a sixth to the page.
+const UNUSED_ON_WEB = ['react-native-reanimated', 'react-native-worklets'];
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web' && UNUSED_ON_WEB.includes(name) ? `${name}/absent` : name,
+    platform,
+  );
+
+// A page runs a module when it is first used, so that it starts sooner.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

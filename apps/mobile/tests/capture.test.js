@@ -84,11 +84,18 @@ test('rows 3, 4, 6 and 22: photos are upright and small, and outlast a cancelled
   expect((await getJobView(phone(), jobId)).syncState).toBe('synced');
 });
 
-test('row 5: an empty recording is refused at once', async () => {
+test('row 5: an empty or failed recording is refused at once, and the next is kept without a question', async () => {
   await openJob('Lotus Bakery', { visit_outcome: 'shop_closed' });
+  device.locationPermission = 'undetermined';
   device.recording = new Uint8Array(0);
+  device.microphoneBusy = true;
   await tap('Record voice note');
   await tap('Start recording');
+  await sees(/The recording did not work/);
+
+  device.microphoneBusy = false;
+  await tap('Start recording');
+  await sees('Stop');
   await pause(600);
   await tap('Stop');
   await sees(/Nothing was recorded/);
@@ -96,28 +103,32 @@ test('row 5: an empty recording is refused at once', async () => {
 
   device.recording = usual.recording;
   await tap('Start recording');
+  await sees('Stop');
   await pause(600);
   await tap('Stop');
   await tap('Use recording');
   await waitFor(async () => expect(await files()).toContain(`${(await answers()).outcome_voice}.m4a`));
+  expect(device.locationPermission).toBe('undetermined');
 });
 
 test('rows 18 and 19: numbers are read as people type them, and the back button goes a step back', async () => {
   const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   await openJob('City Chemist', { found_state: 'cooling' });
   const temperature = await field('found_c');
-  async function type(text) {
+  async function type(text, meaning) {
     await fireEvent.changeText(temperature.getByLabelText('Temperature as found'), text);
-    await pause(50);
-    return (await answers()).found_c;
+    await waitFor(async () => expect((await answers()).found_c).toBe(meaning));
   }
-  await type('18.5');
+  await type('18.5', 18.5);
   await tap('Plus or minus', temperature);
   await waitFor(async () => expect((await answers()).found_c).toBe(-18.5));
-  expect([await type('4,5'), await type('२३'), await type('0'), await type('1,250')]).toEqual([4.5, 23, 0, '1,250']);
+  await type('4,5', 4.5);
+  await type('२३', 23);
+  await type('0', 0);
+  await type('1,250', '1,250');
   await tap('1.25', temperature);
   await waitFor(async () => expect((await answers()).found_c).toBe(1.25));
-  await type('1.2.3');
+  await type('1.2.3', '1.2.3');
   await tap('Next');
   await sees('Enter a number, such as 12 or 4.5.');
 
@@ -134,7 +145,7 @@ test('row 21: a GPS call that never answers times out, and a photo still saves',
 
   const timers = jest.spyOn(global, 'setTimeout');
   await tap('Capture position');
-  await pause(50);
+  await waitFor(() => expect(timers).toHaveBeenCalledWith(expect.any(Function), 30_000, null));
   const [timeOut, , value] = timers.mock.calls.findLast(([, ms]) => ms === 30_000);
   timers.mockRestore();
   await act(async () => timeOut(value));

@@ -1,5 +1,6 @@
 import { type GeoTag, MINUTE, type Point, SECOND } from '@field-service/domain';
 import * as Location from 'expo-location';
+import { ensurePermission, getPermission } from './permissions';
 
 export type Fix = Omit<GeoTag, 'capturedAt'>;
 
@@ -17,14 +18,12 @@ function within<Value>(ms: number, work: Promise<Value>): Promise<Value | null> 
   });
 }
 
-/** A browser that is allowed but has no fix yet answers with this status and `granted: false`. */
-export async function askForLocation(): Promise<boolean> {
-  return (await Location.requestForegroundPermissionsAsync()).status === Location.PermissionStatus.GRANTED;
-}
-
 /** A new fix, or null if none comes in time: the device's own call may never answer. */
-export async function takeFix(): Promise<Fix | null> {
-  const position = await within(FIX_TIMEOUT_MS, Location.getCurrentPositionAsync(FRESH));
+export async function takeFix({ mayShowUserSettingsDialog = true } = {}): Promise<Fix | null> {
+  const position = await within(
+    FIX_TIMEOUT_MS,
+    Location.getCurrentPositionAsync({ ...FRESH, mayShowUserSettingsDialog }),
+  );
   if (!position) return null;
   const { latitude, longitude, accuracy } = position.coords;
   return {
@@ -35,15 +34,19 @@ export async function takeFix(): Promise<Fix | null> {
   };
 }
 
+async function findQuietly(mayAsk: boolean): Promise<Fix | null> {
+  const permission = await getPermission('location');
+  const allowed =
+    permission === 'undetermined' ? mayAsk && (await ensurePermission('location')) : permission === 'granted';
+  return allowed ? takeFix({ mayShowUserSettingsDialog: false }) : null;
+}
+
 /**
  * Starts looking for the place of a capture. The returned function gives the best that is known by then,
  * after a second at most, so evidence never waits for satellites.
  */
-export function startFindingPlace(): () => Promise<Point | null> {
-  const fresh = askForLocation().then(
-    (allowed) => (allowed ? takeFix() : null),
-    () => null,
-  );
+export function startFindingPlace({ mayAsk = true } = {}): () => Promise<Point | null> {
+  const fresh = findQuietly(mayAsk).catch(() => null);
   return async () => {
     const [fix, recent] = await Promise.all([
       within(SECOND, fresh),

@@ -18,26 +18,16 @@ async function encode(image: ImageRef, [compress, ...lower]: number[]): Promise<
   return encode(image, lower);
 }
 
-/** Decoding applies the EXIF rotation, so the sides are measured after it and the result needs no tag. */
+/** Decoding applies the EXIF rotation, and shrinks as it goes: a whole 50-megapixel photo would exhaust a cheap phone. */
 export async function takePhoto(camera: CameraView): Promise<Shot> {
   const original = await camera.takePictureAsync({ quality: 0.92, imageType: 'jpg' });
-  const context = ImageManipulator.manipulate(original.uri);
-  const images: ImageRef[] = [];
+  const side = LIMITS.photoLongestSidePx;
+  const context = ImageManipulator.manipulate(original.uri, { maxWidth: side, maxHeight: side });
   try {
-    let image = await context.renderAsync();
-    images.push(image);
-    const longest = LIMITS.photoLongestSidePx;
-    if (Math.max(image.width, image.height) > longest) {
-      image = await context.resize(image.width > image.height ? { width: longest } : { height: longest }).renderAsync();
-      images.push(image);
-    }
-    return await encode(image, QUALITIES);
+    const image = await context.renderAsync();
+    return await encode(image, QUALITIES).finally(() => image.release());
   } finally {
-    // A decoded photo holds tens of megabytes that the garbage collector does not see.
-    for (const image of images) {
-      if ('uri' in image && typeof image.uri === 'string') discardCapturedFile(image.uri);
-      image.release();
-    }
+    // A decoded photo holds megabytes that the garbage collector is slow to see.
     context.release();
     discardCapturedFile(original.uri);
   }

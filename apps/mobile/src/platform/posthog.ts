@@ -7,20 +7,15 @@ class EventsOnly extends PostHog {
   override async reloadRemoteConfigAsync(): Promise<undefined> {}
 }
 
-/**
- * A client for one upload. It keeps nothing, so a failed upload is dropped, and it sends only each event's
- * name and time with the user's id: the library would add the device, screen and language.
- */
-export async function uploadEvents(
-  { key, host }: NonNullable<AppConfig['posthog']>,
-  userId: string,
-  events: MonitoredEvent[],
-): Promise<void> {
-  const client = new EventsOnly(key, {
+type Service = NonNullable<AppConfig['posthog']>;
+
+/** It sends only each event's name and time with the user's id: the library would add the device, screen and language. */
+function createClient({ key, host }: Service, userId: string): PostHog {
+  return new EventsOnly(key, {
     host,
     persistence: 'memory',
     bootstrap: { distinctId: userId, isIdentifiedId: true },
-    flushAt: events.length + 1,
+    flushAt: Number.MAX_SAFE_INTEGER,
     flushInterval: 0,
     fetchRetryCount: 0,
     captureAppLifecycleEvents: false,
@@ -32,6 +27,16 @@ export async function uploadEvents(
     before_send: (event) =>
       event && { ...event, $set: undefined, $set_once: undefined, properties: { $geoip_disable: true } },
   });
+}
+
+/** Each is made once, since a client listens to the app's state for ever, even after its shutdown. */
+const clients = new Map<string, PostHog>();
+
+/** Nothing is kept, so a failed upload is dropped. */
+export async function uploadEvents(service: Service, userId: string, events: MonitoredEvent[]): Promise<void> {
+  const owner = `${service.host} ${service.key} ${userId}`;
+  const client = clients.get(owner) ?? createClient(service, userId);
+  clients.set(owner, client);
   await client.ready();
   for (const { id, name, at } of events) client.capture(name, {}, { uuid: id, timestamp: new Date(at) });
   await client.flush().catch(() => {});

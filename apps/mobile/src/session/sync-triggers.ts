@@ -1,5 +1,5 @@
 import type { Phone } from '@field-service/client';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
 import { HOST } from '../platform/host';
 
@@ -9,7 +9,8 @@ export function startSyncing({ sync, status }: Phone): () => void {
   function follow(state: NetworkState): void {
     const joinedWifi = HOST.isUnmetered(state) && !status.get().unmetered;
     status.update({ unmetered: HOST.isUnmetered(state) });
-    sync.setOnline(state.isConnected !== false);
+    // On Android a kind of link that Expo does not know counts as not connected.
+    sync.setOnline(state.isConnected !== false || state.type === NetworkStateType.UNKNOWN);
     if (joinedWifi) sync.request();
   }
   const network = addNetworkStateListener(follow);

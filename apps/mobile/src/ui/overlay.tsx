@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from '../platform/layer';
 import { Button } from './button';
 import { Screen, ScreenNotices, type ScreenProps } from './screen';
 import { Text } from './text';
@@ -9,15 +11,16 @@ import { size, space, themedStyles } from './theme';
 
 /** A whole screen over the present one. Mount it to open it. */
 export function Sheet(props: ScreenProps & { onClose: () => void }): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal aria-label={props.title} statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+    <Layer label={props.title} onClose={props.onClose}>
+      {/* A layer lies outside the app's gesture root. */}
       <GestureHandlerRootView>
         <ScreenNotices value={null}>
           <Screen {...props} />
         </ScreenNotices>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -34,7 +37,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + size.touch }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
@@ -50,7 +53,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -14,10 +14,15 @@ export const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resol
 export const phone = () => appSession.get().account.phone;
 export const sees = async (text) => (await screen.findAllByText(text))[0];
 
+const tapped = new WeakSet();
+
 export async function tap(name, within = screen) {
-  // The app takes two taps in quick succession as one.
-  await pause(360);
-  await fireEvent.press((await within.findAllByRole('button', { name })).at(-1));
+  const find = async () => (await within.findAllByRole('button', { name, disabled: false, busy: false })).at(-1);
+  // The app takes two quick taps on one button as one.
+  await pause(tapped.has(await find()) ? 360 : 0);
+  const button = await find();
+  tapped.add(button);
+  await fireEvent.press(button);
 }
 
 export async function launch() {

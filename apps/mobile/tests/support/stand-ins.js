@@ -11,6 +11,8 @@ global.device = {
   networkListeners: new Set(),
   locate: async () => ({ coords: { latitude: 12.976, longitude: 77.59, accuracy: 8 } }),
   cameraAllowed: true,
+  locationPermission: 'granted',
+  microphoneBusy: false,
   shot: { width: 4000, height: 3000, orientation: 1 },
   recording: new Uint8Array(900),
   snapshot: 'drawn',
@@ -24,10 +26,8 @@ process.env.EXPO_PUBLIC_SERVER_URL = outside.url;
 
 jest.doMock('expo-file-system', () => require('./file-system'));
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.doMock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  isSharedValue: () => false,
-}));
+// The app's gestures all run in JavaScript, and Reanimated's own stand-in lacks what the gesture library asks of it.
+jest.doMock('react-native-gesture-handler/src/handlers/gestures/reanimatedWrapper', () => ({}));
 jest.doMock('react-native-reanimated/src/initializers', () => ({}));
 
 jest.doMock('../../src/locales/files', () => {
@@ -93,7 +93,7 @@ jest.doMock('expo-crypto', () => {
 });
 
 jest.doMock('expo-network', () => ({
-  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },
+  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET', UNKNOWN: 'UNKNOWN' },
   getNetworkStateAsync: async () => device.network,
   addNetworkStateListener(listener) {
     device.networkListeners.add(listener);
@@ -103,16 +103,18 @@ jest.doMock('expo-network', () => ({
 
 jest.doMock('expo-location', () => ({
   Accuracy: { High: 4 },
-  PermissionStatus: { GRANTED: 'granted' },
-  requestForegroundPermissionsAsync: async () => ({ status: 'granted', granted: true }),
-  getForegroundPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  async requestForegroundPermissionsAsync() {
+    device.locationPermission = 'granted';
+    return { status: 'granted' };
+  },
+  getForegroundPermissionsAsync: async () => ({ status: device.locationPermission }),
   getCurrentPositionAsync: () => device.locate(),
   getLastKnownPositionAsync: async () => null,
 }));
 
 jest.doMock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = require('react');
-  const permission = async () => ({ granted: device.cameraAllowed });
+  const permission = async () => ({ status: device.cameraAllowed ? 'granted' : 'denied' });
   async function takePictureAsync() {
     const { orientation, ...size } = device.shot;
     return {
@@ -138,13 +140,15 @@ jest.doMock('expo-camera', () => {
 jest.doMock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate(uri) {
-      const picture = outside.sharp(uri.replace('file://', '')).autoOrient();
-      const context = {
-        resize: (size) => picture.resize(size.width, size.height) && context,
+    manipulate(uri, { maxWidth, maxHeight }) {
+      const picture = outside
+        .sharp(uri.replace('file://', ''))
+        .autoOrient()
+        .resize(maxWidth, maxHeight, { fit: 'inside' });
+      return {
         release() {},
         async renderAsync() {
-          const { data, info } = await picture.clone().jpeg().toBuffer({ resolveWithObject: true });
+          const { data, info } = await picture.jpeg().toBuffer({ resolveWithObject: true });
           return {
             width: info.width,
             height: info.height,
@@ -153,23 +157,28 @@ jest.doMock('expo-image-manipulator', () => ({
           };
         },
       };
-      return context;
     },
   },
 }));
 
 jest.doMock('expo-audio', () => {
   const recorder = {
-    prepareToRecordAsync: async () => {},
-    record() {},
+    async prepareToRecordAsync() {
+      if (recorder.prepared) throw new Error('AudioRecorder has already been prepared');
+      recorder.prepared = true;
+    },
+    record() {
+      if (device.microphoneBusy) throw new Error('start failed');
+    },
     async stop() {
+      recorder.prepared = false;
       recorder.uri = await device.cached(device.recording);
     },
   };
   return {
     AudioQuality: {},
     IOSOutputFormat: {},
-    requestRecordingPermissionsAsync: async () => ({ granted: true }),
+    getRecordingPermissionsAsync: async () => ({ status: 'granted' }),
     setAudioModeAsync: async () => {},
     useAudioRecorder: () => recorder,
     useAudioPlayer: () => ({}),

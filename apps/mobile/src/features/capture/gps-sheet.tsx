@@ -1,11 +1,10 @@
 import { distanceM, LIMITS, type Point, showPoint } from '@field-service/domain';
-import { getForegroundPermissionsAsync } from 'expo-location';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { askForLocation, type Fix, takeFix } from '../../platform/location';
+import { type Fix, takeFix } from '../../platform/location';
 import { Banner, Button, layout, Text, useColors } from '../../ui';
 import { PlaceMap } from '../maps/place-map';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
@@ -42,7 +41,7 @@ export function FixReading({ fix, pin }: { fix: Fix; pin: Point | null }): React
 
 export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & { pin: Point | null }): ReactNode {
   const { t } = useTranslation('capture');
-  const permission = usePermission(askForLocation, getForegroundPermissionsAsync);
+  const permission = usePermission('location');
   const [found, setFound] = useState<Fix | 'finding' | 'none'>('finding');
   const searching = permission.state === 'granted' && found === 'finding';
   useEffect(() => {

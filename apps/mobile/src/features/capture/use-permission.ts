@@ -1,25 +1,28 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { ensurePermission, getPermission, type Sensor } from '../../platform/permissions';
 
-export type Permission = { state: 'asking' | 'granted' | 'denied'; askAgain(): void };
+type Permission = { state: 'asking' | 'granted' | 'denied'; askAgain(): void };
 
 /** Asks at once. After a refusal it looks again, without asking, whenever the user comes back from the settings. */
-export function usePermission(ask: () => Promise<boolean>, look: () => Promise<{ granted: boolean }>): Permission {
+export function usePermission(sensor: Sensor): Permission {
   const [state, setState] = useState<Permission['state']>('asking');
   const askAgain = useCallback(() => {
     setState('asking');
-    ask().then(
+    ensurePermission(sensor).then(
       (granted) => setState(granted ? 'granted' : 'denied'),
       () => setState('denied'),
     );
-  }, [ask]);
+  }, [sensor]);
+
   useEffect(askAgain, [askAgain]);
   useEffect(() => {
     if (state !== 'denied') return;
-    const returning = AppState.addEventListener('change', (app) => {
-      if (app === 'active') void look().then(({ granted }) => granted && setState('granted'), askAgain);
+    const returning = AppState.addEventListener('change', async (app) => {
+      if (app === 'active' && (await getPermission(sensor)) === 'granted') setState('granted');
     });
     return () => returning.remove();
-  }, [state, look, askAgain]);
+  }, [state, sensor]);
+
   return { state, askAgain };
 }

@@ -1,17 +1,11 @@
 import type { Capture } from '@field-service/client';
 import { LIMITS, type Point, SECOND } from '@field-service/domain';
-import {
-  AudioQuality,
-  IOSOutputFormat,
-  type RecordingOptions,
-  requestRecordingPermissionsAsync,
-  setAudioModeAsync,
-  useAudioRecorder,
-} from 'expo-audio';
+import { AudioQuality, IOSOutputFormat, type RecordingOptions, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { discardCapturedFile, readCapturedFile } from '../../platform/captured-file';
 import { startFindingPlace } from '../../platform/location';
+import { ensurePermission } from '../../platform/permissions';
 import { toPlayableVoice } from '../../platform/voice-file';
 
 /** The library's low-quality preset is AMR on Android, which browsers and iPhones cannot play. */
@@ -90,15 +84,17 @@ export function useVoiceRecorder(
   }
 
   async function record(ended: Promise<boolean>): Promise<VoiceRecorder['problem']> {
-    if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+    if (!(await ensurePermission('microphone'))) return 'denied';
     if (lastUri.current) discardCapturedFile(lastUri.current);
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
-    const findPlace = withPlace ? startFindingPlace() : async () => null;
-    const durationS = await recordUntil(ended);
-    await recorder.stop();
-    // While recording is allowed, an iPhone plays through the earpiece.
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    // Android counts a permission question as leaving the app, which would end the recording.
+    const findPlace = withPlace ? startFindingPlace({ mayAsk: false }) : async () => null;
+    // Stopped after a failed start too, or Android would refuse to prepare this recorder again.
+    const durationS = await recordUntil(ended).finally(async () => {
+      await recorder.stop();
+      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    });
     const { uri } = recorder;
     lastUri.current = uri;
     if (!(await ended)) return null;

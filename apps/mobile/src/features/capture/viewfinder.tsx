@@ -1,4 +1,4 @@
-import { Camera, CameraView, type CameraViewProps } from 'expo-camera';
+import { CameraView, type CameraViewProps } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { type ReactNode, type Ref, useRef, useState } from 'react';
@@ -8,8 +8,6 @@ import { raiseResolution } from '../../platform/camera-setup';
 import { Banner, Button, IconButton, layout } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
-
-const askForCamera = async (): Promise<boolean> => (await Camera.requestCameraPermissionsAsync()).granted;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: '#000000' },
@@ -24,7 +22,7 @@ type Props = Pick<CameraViewProps, 'onBarcodeScanned' | 'barcodeScannerSettings'
 /** The live picture of the back camera, or why there is none. */
 export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
   const { t } = useTranslation('capture');
-  const permission = usePermission(askForCamera, Camera.getCameraPermissionsAsync);
+  const permission = usePermission('camera');
   const frame = useRef<ViewInstance>(null);
   const [lit, setLit] = useState(false);
   const [broken, setBroken] = useState(false);
