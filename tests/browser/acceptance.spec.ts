@@ -78,7 +78,7 @@ test('check 6: a return needs a remark and reopens the job', async ({ signIn }) 
   await supervisor.tap(/Lakeview Stores.*Demo Technician ·/);
   await supervisor.tap('Return');
   await supervisor.tap('Send back');
-  await expect(supervisor.text('Say what must be mended.')).toBeVisible();
+  await expect(supervisor.text('Say what must be corrected.')).toBeVisible();
   await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('Retake the plate');
   await supervisor.tap('Send back');
   await expect(supervisor.button('Sync now')).toBeVisible();

@@ -20,7 +20,9 @@ test('a returned field takes the technician straight to it, and the resubmission
   await supervisor.tap('Add a note: Live to neutral');
   await supervisor.page.getByLabel('Note for the technician').fill('Did you mean 230?');
   await supervisor.tap('Keep note');
+  await expect(supervisor.button('Keep note')).toBeHidden();
   await supervisor.page.keyboard.press('r');
+  await expect(supervisor.page.getByRole('textbox', { name: 'Remark' })).toHaveValue('Did you mean 230?');
   await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('Check the voltage');
   await supervisor.tap('Send back');
 
@@ -32,8 +34,7 @@ test('a returned field takes the technician straight to it, and the resubmission
   await expect(field.getByText('Did you mean 230?')).toBeInViewport();
   await tech.picture('returned-field');
   await field.getByRole('textbox').fill('230');
-  await tech.tap('Steps');
-  await tech.tap(/Review/);
+  await tech.tap('Next');
   await tech.tap('Submit');
 
   await supervisor.tap('Flags');
@@ -48,6 +49,7 @@ test('a returned field takes the technician straight to it, and the resubmission
   await supervisor.page.keyboard.press('a');
   await expect(supervisor.page.getByRole('heading', { name: 'Lakeview Stores' })).toBeVisible();
 
+  await expect(supervisor.text('Approved: City Chemist')).toBeVisible();
   await tech.tap(/City Chemist.*Approved/);
   const download = tech.page.waitForEvent('download');
   await tech.tap('Service report (PDF)');
@@ -73,4 +75,29 @@ test('a reused photo is shown beside the earlier one, and a wrong pin is moved',
   await supervisor.picture('reused');
   await supervisor.tap('Approve');
   await expect.poll(() => jobAt(server, 'City Chemist')).toMatchObject({ status: 'approved', lat: 13.1, lng: 77.6 });
+});
+
+test('a decision made offline is listed as decided, and one that came second is told in the chosen language', async ({
+  signIn,
+}) => {
+  const [late, first] = [await signIn('supervisor'), await signIn('supervisor')];
+  await late.setOffline(true);
+  await late.tap(/Lakeview Stores.*Demo Technician ·/);
+  await late.tap('Approve');
+  await late.tab('Decided');
+  await late.tap(/Lakeview Stores.*Approved/);
+  await expect(late.button('Message about this job')).toBeVisible();
+  await expect(late.button('Return')).toBeHidden();
+  await late.tap('Back');
+  await late.tab('Settings');
+  await late.tap(/English/);
+  await late.page.getByRole('radio', { name: 'Español' }).click();
+  await late.page.getByRole('tab').first().click();
+
+  await first.tap(/Lakeview Stores.*Demo Technician ·/);
+  const pushed = first.page.waitForResponse(/sync\/push/);
+  await first.tap('Approve');
+  await pushed;
+  await late.setOffline(false);
+  await expect(late.text('Otro revisor decidió antes')).toBeVisible();
 });

@@ -81,7 +81,7 @@ test("a supervisor's screens, with Google's map once the build has a key", async
   await sees('Copper tube');
   await tap('Return');
   await tap('Send back');
-  await sees('Say what must be mended.');
+  await sees('Say what must be corrected.');
   await fireEvent.changeText(screen.getByLabelText('Remark'), 'Too much');
   await tap('Send back');
   await tab('Settings');

@@ -14,19 +14,16 @@ export type Formats = {
 
 function createFormats(locale: string): Formats {
   const day = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
-  const dateTime = new Intl.DateTimeFormat(locale, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  const moment = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+  const inThisYear = new Intl.DateTimeFormat(locale, moment);
+  const withYear = new Intl.DateTimeFormat(locale, { ...moment, year: 'numeric' });
   const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
   return {
     locale,
     words: (wording) => inLocale(wording, locale),
     day: (date) => day.format(new Date(date)),
-    dateTime: (time) => dateTime.format(time),
+    dateTime: (time) =>
+      (new Date(time).getFullYear() === new Date().getFullYear() ? inThisYear : withYear).format(time),
     number: (value) => number.format(value),
     megabytes: (bytes) => `${number.format(Math.ceil(bytes / 100_000) / 10)} MB`,
   };

@@ -5,7 +5,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 export type FileUri = { uri: string; release(): void };
 
 export type AccountFiles = FileStore & {
-  uriOf(name: string): Promise<FileUri | null>;
+  /** `small` is a wish: a phone's image view shrinks a picture by itself. */
+  uriOf(name: string, small?: boolean): Promise<FileUri | null>;
   readPart(name: string, start: number, end: number): Promise<Uint8Array>;
   wipe(): Promise<void>;
 };

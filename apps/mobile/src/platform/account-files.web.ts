@@ -5,6 +5,17 @@ import type { AccountFiles } from './account-files';
 const mimeOf = (name: string): string | undefined =>
   Object.entries(MEDIA_EXTENSIONS).find(([, extension]) => name.endsWith(`.${extension}`))?.[0];
 
+const THUMBNAIL_WIDTH_PX = 480;
+
+/** A browser holds some 11 MB for each whole photo on the page, however small it is drawn. */
+async function shrink(photo: Blob): Promise<Blob> {
+  const picture = await createImageBitmap(photo, { resizeWidth: THUMBNAIL_WIDTH_PX, resizeQuality: 'medium' });
+  const canvas = new OffscreenCanvas(picture.width, picture.height);
+  canvas.getContext('2d')?.drawImage(picture, 0, 0);
+  picture.close();
+  return canvas.convertToBlob({ type: photo.type, quality: 0.8 });
+}
+
 export function openAccountFiles(account: string): AccountFiles {
   const store = createStore(`evidence-${account}`, 'files');
   return {
@@ -26,10 +37,11 @@ export function openAccountFiles(account: string): AccountFiles {
     async readPart(name, start, end) {
       return new Uint8Array(await ((await get<Blob>(name, store)) ?? new Blob()).slice(start, end).arrayBuffer());
     },
-    async uriOf(name) {
+    async uriOf(name, small) {
       const blob = await get<Blob>(name, store);
       if (!blob) return null;
-      const uri = URL.createObjectURL(blob);
+      const isWholePhoto = blob.type === 'image/jpeg' && !name.endsWith('.small.jpg');
+      const uri = URL.createObjectURL(small && isWholePhoto ? await shrink(blob).catch(() => blob) : blob);
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
     wipe: () => clear(store),

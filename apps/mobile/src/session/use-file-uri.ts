@@ -34,7 +34,7 @@ export function useFileUri(
     let opened: FileUri | null = null;
     async function open(): Promise<Loadable<string>> {
       const locate = async (): Promise<FileUri | null> =>
-        files.uriOf(await (small ? ensureThumbnail : ensureFile)(phone, { id, remoteKey, sizeBytes }, report));
+        files.uriOf(await (small ? ensureThumbnail : ensureFile)(phone, { id, remoteKey, sizeBytes }, report), small);
       // A copy that has vanished from the phone is fetched again, if the server holds the file.
       opened = (await locate()) ?? (await forgetCopy(phone, id).then(locate));
       if (!opened) throw new Failure('file_missing', 'The file is no longer on this phone.');

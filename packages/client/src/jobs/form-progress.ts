@@ -35,6 +35,14 @@ export function openingPlace(view: JobView): FormPlace {
   return { stepIndex: (form.steps.findLast((step) => step.index <= last) ?? form.steps[0])?.index ?? 0 };
 }
 
+/** The first step after `stepIndex` that has a fault, a lost file or a supervisor's note. */
+export function nextStepToCorrect(view: JobView, stepIndex: number): number | undefined {
+  const later = [...checkForm(view.form), ...fieldsWithLostFiles(view), ...notedFields(view)]
+    .map((place) => place.stepIndex)
+    .filter((index) => index > stepIndex);
+  return later.length > 0 ? Math.min(...later) : undefined;
+}
+
 /** The furthest step that the answers show to have been reached: any with an answer, and the first unfinished one. */
 export function furthestStep(form: VisibleForm): number {
   const answered = placesOf(form, (field) => form.answers[field.key] !== null).at(-1)?.stepIndex ?? 0;

@@ -1,4 +1,4 @@
-import type { Clash, Flag, Job, JobType, Region } from '@field-service/domain';
+import type { Clash, Flag, Job, JobType, QcDecision, Region } from '@field-service/domain';
 import type { RemoteFile } from '../files/downloads.ts';
 import type { Device } from '../phone.ts';
 import type { Live } from '../store/store.ts';
@@ -62,15 +62,30 @@ export type DecidedJob = Pick<Job, 'id' | 'jobType' | 'status'> & {
   clash: Clash | null;
 };
 
-/** The last days' decisions on jobs, latest first. */
+/** The last days' decisions on jobs, latest first, those that the server has yet to hear of included. */
 export function observeDecidedJobs({ store }: Device): Live<DecidedJob[]> {
-  return store.observe(['jobs'], () =>
+  return store.observe(['jobs', 'qc_decisions'], () =>
     store.select<DecidedJob>(
-      `select jobs.id, jobType, status, outlets.name as outletName, assigneeName as authorName, decidedAt,
-         case when effect ->> 'state' = 'held' then effect ->> 'clash' end as clash
-       from jobs join outlets on outlets.id = outletId where status in ('approved', 'returned') and not jobs.hidden order by decidedAt desc`,
+      `select jobs.id, jobType, coalesce(own.decision, status) as status, outlets.name as outletName,
+              assigneeName as authorName, coalesce(own.decidedAt, jobs.decidedAt) as decidedAt,
+              case when effect ->> 'state' = 'held' then effect ->> 'clash' end as clash
+       from jobs join outlets on outlets.id = outletId
+       left join qc_decisions as own on status = 'submitted' and own.targetId = jobs.id and own.round = jobs.round
+       where (status in ('approved', 'returned') or own.id is not null) and not jobs.hidden
+       group by jobs.id order by decidedAt desc`,
     ),
   );
+}
+
+export function observeDecision({ store }: Device, targetId: string, round: number): Live<QcDecision | null> {
+  return store.observe(['qc_decisions'], async () => {
+    const [decision = null] = await store.select<QcDecision>(
+      'select * from qc_decisions where targetId = ? and round = ?',
+      targetId,
+      round,
+    );
+    return decision;
+  });
 }
 
 export function observeRegions({ store }: Device): Live<Region[]> {

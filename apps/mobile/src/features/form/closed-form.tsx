@@ -30,7 +30,7 @@ export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(
         reopens && (
           <Button
             kind={lost ? 'primary' : 'secondary'}
-            label={t('readOnly.reopen')}
+            label={t('jobs:detail.reopen')}
             onPress={() => reopenJob(phone, jobId).catch(setError)}
             style={layout.fill}
           />

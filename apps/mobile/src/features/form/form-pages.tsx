@@ -1,5 +1,6 @@
-import { type FormPlace, hasLostFiles, openingPlace, submitJob } from '@field-service/client';
+import { type FormPlace, hasLostFiles, nextStepToCorrect, openingPlace, submitJob } from '@field-service/client';
 import { checkForm } from '@field-service/domain';
+import { useIsFocused } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,8 @@ export function FormPages({
     const { view } = draft.get();
     return view ? openingPlace(view) : REVIEW;
   });
+  // Someone sent to a field, by Review or by a supervisor's note, is not walked through the finished steps again.
+  const [correcting, setCorrecting] = useState(place.fieldKey !== undefined);
   const [overlay, setOverlay] = useState<'steps' | 'unsaved' | null>(null);
   const [submitError, setSubmitError] = useState<unknown>(null);
   const position = steps.findIndex(({ index }) => index === place.stepIndex);
@@ -46,26 +49,39 @@ export function FormPages({
     setSubmitError(null);
     setPlace(to);
   }
+  function correct(to: FormPlace): void {
+    setCorrecting(true);
+    go(to);
+  }
+
+  function walk(stepIndex: number): void {
+    setCorrecting(false);
+    go({ stepIndex });
+  }
+
   function next(): void {
-    const fault = checkForm(draft.get().form).find(({ stepIndex }) => stepIndex === place.stepIndex);
-    const following = steps[position + 1];
+    const { view, form } = draft.get();
+    const fault = checkForm(form).find(({ stepIndex }) => stepIndex === place.stepIndex);
+    const following =
+      correcting && view ? nextStepToCorrect({ ...view, form }, place.stepIndex) : steps[position + 1]?.index;
     if (fault) go({ stepIndex: fault.stepIndex, fieldKey: fault.field.key });
-    else go(following ? { stepIndex: following.index } : REVIEW);
+    else go(following === undefined ? REVIEW : { stepIndex: following });
   }
   async function leave(): Promise<void> {
     if (await draft.save()) onLeave();
     else setOverlay('unsaved');
   }
   function back(): boolean {
-    if (previous) go({ stepIndex: previous.index });
+    if (previous) walk(previous.index);
     else void leave();
     return true;
   }
   async function submit(): Promise<void> {
     if (await draft.save()) await onSubmit(submitJob(phone, jobId)).catch(setSubmitError);
   }
+  const focused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !focused) return;
     const button = BackHandler.addEventListener('hardwareBackPress', back);
     return () => button.remove();
   });
@@ -83,7 +99,7 @@ export function FormPages({
       }
       footer={
         <>
-          <Button kind="secondary" label={t('back')} onPress={back} style={{ flex: 1 }} />
+          <Button kind="secondary" label={t('common:back')} onPress={back} style={{ flex: 1 }} />
           {/* One button for both, so that a double tap on the last Next cannot submit. */}
           <Button
             label={t(step ? 'next' : 'review.submit')}
@@ -96,17 +112,12 @@ export function FormPages({
     >
       {error !== null && <SaveFailure error={error} onRetry={failureText === null ? undefined : draft.save} />}
       {step ? (
-        <StepPage key={step.index} place={place} showsFaults={place.fieldKey !== undefined} onGo={go} />
+        <StepPage key={step.index} place={place} showsFaults={place.fieldKey !== undefined} onGo={correct} />
       ) : (
-        <ReviewPage onGo={go} />
+        <ReviewPage onGo={correct} />
       )}
       {overlay === 'steps' && (
-        <StepList
-          steps={steps}
-          onStep={(stepIndex) => go({ stepIndex })}
-          onReview={() => go(REVIEW)}
-          onClose={() => setOverlay(null)}
-        />
+        <StepList steps={steps} onStep={walk} onReview={() => go(REVIEW)} onClose={() => setOverlay(null)} />
       )}
       {overlay === 'unsaved' && <UnsavedQuestion onLeave={onLeave} onStay={() => setOverlay(null)} />}
     </Screen>

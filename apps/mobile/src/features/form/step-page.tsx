@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';
+import { describeProblem } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
 import { Banner, LinkRow } from '../../ui';
 import { FieldRow } from './field-row';
@@ -21,7 +22,7 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   if (!remark && !problem) return null;
   return (
     <View>
-      {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={problem} />}
+      {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={describeProblem(problem)} />}
       {remark && (
         <Banner tone="waiting" icon={Undo2} title={t('returned.title')} message={remark}>
           {noted.map(({ field, note, ...place }) => (

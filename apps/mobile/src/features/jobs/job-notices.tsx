@@ -3,7 +3,8 @@ import { listedMediaIds } from '@field-service/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../locales/failures';
+import { describeFailure, describeProblem, describeRefusal } from '../../locales/failures';
+import type { files } from '../../locales/files';
 import { usePhone, usePhoneStatus } from '../../session';
 import { Banner, Button, ProgressBar, Row, Text } from '../../ui';
 
@@ -43,9 +44,9 @@ export function JobNotices({ view }: { view: JobView }): ReactElement {
       ) : null}
       {job.qcRemark && !toMend ? <Banner tone="neutral" title={t('detail.remark')} message={job.qcRemark} /> : null}
       {job.problem && job.status === 'draft' ? (
-        <Banner tone="bad" title={t('detail.notSubmitted')} message={job.problem} />
+        <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(job.problem)} />
       ) : null}
-      {refusal && <Banner tone="bad" title={t('detail.refused')} message={refusal.message} action={retry} />}
+      {refusal && <Banner tone="bad" title={t('detail.refused')} message={describeRefusal(refusal)} action={retry} />}
       {failedFile && (
         <Banner
           tone="bad"

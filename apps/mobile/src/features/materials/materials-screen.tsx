@@ -16,6 +16,7 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeProblem, describeRefusal } from '../../locales/failures';
 import { useLive, usePhone } from '../../session';
 import type { ScreenProps } from '../../ui';
 import {
@@ -65,11 +66,17 @@ function Standing({ sheet }: { sheet: MaterialsWithPhoto }): ReactElement {
       {sheet.qcRemark && isEditable(sheet) ? (
         <Banner tone="bad" icon={Undo2} title={t('detail.returned')} message={sheet.qcRemark} />
       ) : null}
-      {sheet.problem ? <Banner tone="bad" title={t('detail.notSubmitted')} message={sheet.problem} /> : null}
+      {sheet.problem ? (
+        <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(sheet.problem)} />
+      ) : null}
       {sheet.syncState === 'failed' && (
         <Banner
           tone="bad"
-          message={sheet.refusal ?? t(lost ? 'failures:file_missing' : 'detail.uploadFailed')}
+          message={
+            sheet.refusal
+              ? describeRefusal({ message: sheet.refusal })
+              : t(lost ? 'failures:file_missing' : 'detail.uploadFailed')
+          }
           action={retry}
         />
       )}

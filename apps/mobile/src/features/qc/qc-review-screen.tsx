@@ -31,6 +31,7 @@ import { AnswerRemarks, Changes } from './answer-remarks';
 import { EffectSection } from './effect-section';
 import { FlagStamps } from './flag-stamp';
 import { ReviewFrame } from './review-frame';
+import { useReviewed } from './use-reviewed';
 
 function NoteDialog({
   label,
@@ -65,7 +66,7 @@ function JobReview({ view }: { view: JobView }): ReactElement {
   const [noting, setNoting] = useState<FieldDef | null>(null);
   const [movePin, setMovePin] = useState(false);
   const { job, form, outlet, earlierAnswers } = view;
-  const open = isWaitingForQc(job);
+  const open = isWaitingForQc(useReviewed(job));
   const changed = earlierAnswers && job.status !== 'returned' ? changedFields(form, earlierAnswers) : null;
 
   function keepNote({ key }: FieldDef, note: string): void {

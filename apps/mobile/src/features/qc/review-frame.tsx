@@ -2,7 +2,7 @@ import type { Verdict } from '@field-service/client';
 import { decide, filterQueue, getQcQueue } from '@field-service/client';
 import type { Reviewed } from '@field-service/domain';
 import { isWaitingForQc, LIMITS } from '@field-service/domain';
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -27,6 +27,7 @@ import {
   TextField,
 } from '../../ui';
 import { queueFilter, reviewPath, useIsWide } from './queue-state';
+import { useReviewed } from './use-reviewed';
 
 /** A double click, or a key pressed twice, must not decide the item that has just appeared. */
 const SETTLE_MS = 600;
@@ -48,7 +49,7 @@ export function ReviewFrame({
   title,
   subtitle,
   targetType,
-  work,
+  work: synced,
   authorName,
   extras,
   summary,
@@ -58,6 +59,8 @@ export function ReviewFrame({
   const phone = usePhone();
   const formats = useFormats();
   const wide = useIsWide();
+  const work = useReviewed(synced);
+  const { after } = useLocalSearchParams<{ after?: string }>();
   const [shownAt] = useState(Date.now);
   const [asking, setAsking] = useState<'remark' | 'approve' | 'leave' | null>(null);
   const [remark, setRemark] = useState('');
@@ -65,18 +68,18 @@ export function ReviewFrame({
   const notes = Object.keys(extras?.fieldNotes ?? {}).length;
   const open = isWaitingForQc(work);
 
-  async function moveOn(step: 1 | -1): Promise<void> {
+  async function moveOn(step: 1 | -1, decided = ''): Promise<void> {
     const queue = filterQueue(await getQcQueue(phone), queueFilter.get()).filter(({ id }) => id !== work.id);
     const later = queue.findIndex(
       ({ submittedAt, id }) => (submittedAt - (work.submittedAt ?? 0) || (id > work.id ? 1 : -1)) > 0,
     );
     const next = queue.at(Math.max(later, 0) + Math.min(step, 0));
-    if (next) router.replace(reviewPath(next));
+    if (next) router.replace(`${reviewPath(next)}&after=${encodeURIComponent(decided)}`);
     else goBack();
   }
 
   async function settle(decision: Verdict['decision']): Promise<void> {
-    if (wide && Date.now() - shownAt < SETTLE_MS) return;
+    if (wide && !asking && Date.now() - shownAt < SETTLE_MS) return;
     const said = decision === 'returned' ? { remark, fieldNotes: extras?.fieldNotes } : { remark: '' };
     try {
       await decide(phone, {
@@ -88,10 +91,20 @@ export function ReviewFrame({
         ...said,
       });
       setAsking(null);
-      await (wide ? moveOn(1) : goBack());
+      await (wide ? moveOn(1, `${t(`common:status.${decision}`)}: ${title}`) : goBack());
     } catch (failure) {
       setError(describeFailure(failure));
     }
+  }
+
+  function askForRemark(): void {
+    setRemark(
+      remark ||
+        Object.values(extras?.fieldNotes ?? {})
+          .join('\n')
+          .slice(0, LIMITS.textLength),
+    );
+    setAsking('remark');
   }
 
   function stopAsking(): void {
@@ -103,7 +116,7 @@ export function ReviewFrame({
   const leave = (go: () => unknown): unknown => (open && (notes > 0 || remark !== '') ? setAsking('leave') : go());
   const onKey = useEffectEvent((key: string) => {
     if (key === 'a' && open) approve();
-    if (key === 'r' && open) setAsking('remark');
+    if (key === 'r' && open) askForRemark();
     if (key === 'n' || key === 'p') leave(() => moveOn(key === 'n' ? 1 : -1));
   });
   const focused = useIsFocused();
@@ -112,11 +125,18 @@ export function ReviewFrame({
   const footer = open && (
     <>
       {wide && (
-        <Text variant="small" color="quiet" style={styles.hint}>
-          {t('keys')}
-        </Text>
+        <View style={styles.hint}>
+          {after ? (
+            <Text role="status" variant="caption" color="ink" numberOfLines={1}>
+              {after}
+            </Text>
+          ) : null}
+          <Text variant="small" color="quiet">
+            {t('keys')}
+          </Text>
+        </View>
       )}
-      <Button kind="danger" label={t('return')} style={layout.fill} onPress={() => setAsking('remark')} />
+      <Button kind="danger" label={t('return')} style={layout.fill} onPress={askForRemark} />
       <Button label={t('approve')} style={layout.fill} onPress={approve} />
     </>
   );

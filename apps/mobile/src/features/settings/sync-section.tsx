@@ -5,7 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeFailure } from '../../locales/failures';
+import { describeFailure, describeRefusal } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
 import { useLive, usePhone, usePhoneStatus, useUser } from '../../session';
 import { Banner, Button, Fact, Loaded, layout, ProgressBar, Row, Section, SyncBadge, Text } from '../../ui';
@@ -17,7 +17,9 @@ const MOST_LISTED = 100;
 function UnsentRow({ item }: { item: UnsentItem }): ReactElement {
   const { t } = useTranslation();
   const reviews = useUser().role === 'supervisor' && item.kind !== 'conversation';
-  const why = item.refusal ?? (item.problem && describeFailure(new Failure(item.problem, t('failed'))));
+  const why = item.refusal
+    ? describeRefusal({ message: item.refusal })
+    : item.problem && describeFailure(new Failure(item.problem, t('failed')));
   return (
     <Row
       onPress={() => router.navigate(reviews ? `/qc/${item.id}?type=${item.kind}` : `/${ROUTES[item.kind]}/${item.id}`)}

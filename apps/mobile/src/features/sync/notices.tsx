@@ -2,6 +2,7 @@ import { dismissNotice, observeNotices } from '@field-service/client';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeRefusal } from '../../locales/failures';
 import { useLive, usePhone } from '../../session';
 import { Banner, IconButton } from '../../ui';
 
@@ -16,7 +17,7 @@ export function Notices(): ReactElement | null {
     <Banner
       tone="info"
       title={notice.subject}
-      message={notice.message}
+      message={describeRefusal(notice)}
       end={<IconButton label={t('dismiss')} icon={X} color="info" onPress={() => dismissNotice(phone, notice.id)} />}
     />
   );
