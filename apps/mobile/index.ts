@@ -2,3 +2,7 @@
 import 'intl-pluralrules';
 import './src/session/background-sync';
 import 'expo-router/entry';
+import { resumeSession } from './src/session/session';
+
+// The database opens while the router is still drawing itself.
+void resumeSession();

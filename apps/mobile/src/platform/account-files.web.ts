@@ -1,20 +1,12 @@
 import { MEDIA_EXTENSIONS } from '@field-service/domain';
 import { clear, createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
 import type { AccountFiles } from './account-files';
+import { smallCopy } from './canvas-pictures';
 
 const mimeOf = (name: string): string | undefined =>
   Object.entries(MEDIA_EXTENSIONS).find(([, extension]) => name.endsWith(`.${extension}`))?.[0];
 
-const THUMBNAIL_WIDTH_PX = 480;
-
-/** A browser holds some 11 MB for each whole photo on the page, however small it is drawn. */
-async function shrink(photo: Blob): Promise<Blob> {
-  const picture = await createImageBitmap(photo, { resizeWidth: THUMBNAIL_WIDTH_PX, resizeQuality: 'medium' });
-  const canvas = new OffscreenCanvas(picture.width, picture.height);
-  canvas.getContext('2d')?.drawImage(picture, 0, 0);
-  picture.close();
-  return canvas.convertToBlob({ type: photo.type, quality: 0.8 });
-}
+const THUMBNAIL_PX = 400;
 
 export function openAccountFiles(account: string): AccountFiles {
   const store = createStore(`evidence-${account}`, 'files');
@@ -41,7 +33,9 @@ export function openAccountFiles(account: string): AccountFiles {
       const blob = await get<Blob>(name, store);
       if (!blob) return null;
       const isWholePhoto = blob.type === 'image/jpeg' && !name.endsWith('.small.jpg');
-      const uri = URL.createObjectURL(small && isWholePhoto ? await shrink(blob).catch(() => blob) : blob);
+      const uri = URL.createObjectURL(
+        small && isWholePhoto ? await smallCopy(blob, THUMBNAIL_PX).catch(() => blob) : blob,
+      );
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
     wipe: () => clear(store),

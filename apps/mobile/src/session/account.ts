@@ -43,7 +43,10 @@ export async function openAccount(serverUrl: string, session: Session): Promise<
     }
     return { serverId: session.serverId, phone, files, wipe };
   } catch (error) {
+    const tables = await sql.query('select name from sqlite_schema', []).catch(() => null);
     await sql.close();
+    // A browser has room for six SQLite files. An empty one would take the place that the others' journals need.
+    if (tables?.length === 0) await wipeAccountDatabase(name);
     throw error;
   }
 }

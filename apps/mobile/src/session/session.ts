@@ -110,3 +110,9 @@ export async function signOut(): Promise<void> {
   if (unsent === 0) await account.wipe();
   appSession.update({ account: null });
 }
+
+/** The account's data stays as it is, for when its user signs in again. */
+export async function leaveUnopenedAccount(): Promise<void> {
+  await save(null);
+  await resumeSession();
+}

@@ -9,7 +9,7 @@ import {
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FileUri } from '../platform/account-files';
 import type { Loadable } from '../ui';
-import { useAccount, usePhoneStatus } from './hooks';
+import { useAccount } from './hooks';
 
 /** An address for showing or playing a file, which is downloaded first if the phone does not hold it. */
 export function useFileUri(
@@ -20,14 +20,17 @@ export function useFileUri(
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ id: string; loadable: Loadable<string> }>();
   const report = useEffectEvent((receivedBytes: number) => onProgress?.(receivedBytes));
-  const lastSyncAt = usePhoneStatus((status) => (result?.loadable.state === 'failed' ? status.lastSyncAt : null));
+  const failed = result?.loadable.state === 'failed';
 
   // A sync that got through is the sign that a failed download is worth another try.
-  const [failedAt, setFailedAt] = useState<number | null>(null);
-  if (lastSyncAt !== null && lastSyncAt !== failedAt) {
-    setFailedAt(lastSyncAt);
-    setAttempt(attempt + 1);
-  }
+  useEffect(() => {
+    if (!failed) return;
+    let { lastSyncAt } = phone.status.get();
+    return phone.status.subscribe(() => {
+      if (phone.status.get().lastSyncAt !== lastSyncAt) setAttempt((count) => count + 1);
+      lastSyncAt = phone.status.get().lastSyncAt;
+    });
+  }, [phone, failed]);
 
   useEffect(() => {
     let wanted = true;

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type Ink, inkOf } from './text';
 import { size, useColors } from './theme';
@@ -9,10 +10,14 @@ export type Glyph = LucideIcon;
 
 type Props = { glyph: Glyph; color?: Ink; size?: number };
 
-export function Icon({ glyph: Drawing, color = 'text', size: side = size.icon }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  color = 'text',
+  size: side = size.icon,
+}: Props): ReactElement {
   return (
     <View aria-hidden>
       <Drawing color={inkOf(useColors(), color)} size={side} />
     </View>
   );
-}
+});

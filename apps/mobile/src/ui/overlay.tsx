@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layer } from '../platform/layer';
 import { Button } from './button';
@@ -14,12 +13,9 @@ export function Sheet(props: ScreenProps & { onClose: () => void }): ReactElemen
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Layer label={props.title} onClose={props.onClose}>
-      {/* A layer lies outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <ScreenNotices value={null}>
-          <Screen {...props} />
-        </ScreenNotices>
-      </GestureHandlerRootView>
+      <ScreenNotices value={null}>
+        <Screen {...props} />
+      </ScreenNotices>
     </Layer>
   );
 }

@@ -10,6 +10,7 @@ import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
@@ -87,11 +88,17 @@ export function UnreadCount({ count }: { count: number }): ReactElement | null {
   );
 }
 
-export function WorkStamps({ status, syncState }: { status: Status; syncState: SyncState }): ReactElement {
+export const WorkStamps = memo(function WorkStamps({
+  status,
+  syncState,
+}: {
+  status: Status;
+  syncState: SyncState;
+}): ReactElement {
   return (
     <View style={layout.spread}>
       <StatusStamp status={status} />
       <SyncBadge state={syncState} />
     </View>
   );
-}
+});

@@ -39,14 +39,27 @@ export function Loading(): ReactElement {
   );
 }
 
-export function Failed({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
+export function Failed({
+  error,
+  onRetry,
+  children,
+}: {
+  error: unknown;
+  onRetry(): unknown;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Empty
       icon={CircleAlert}
       title={t('failed')}
       message={describeFailure(error)}
-      action={<Button kind="secondary" label={t('retry')} onPress={onRetry} />}
+      action={
+        <>
+          <Button kind="secondary" label={t('retry')} onPress={onRetry} />
+          {children}
+        </>
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 
 /** Text on its fill. Each pair has a contrast of 7:1. */
@@ -74,7 +75,11 @@ export const type = {
   code: { fontSize: 16, lineHeight: 26, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 } as const;
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+export const useSystemColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+
+/** The root follows the system for all: a listener for each text made every screen slow to appear. */
+export const ColorsContext = createContext<Colors>(light);
+export const useColors = (): Colors => use(ColorsContext);
 
 /** Makes a hook that gives a style sheet in the present colours, built once for each theme. */
 export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(

@@ -3,7 +3,7 @@ import type { Point } from '@field-service/domain';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { startFindingPlace } from '../../platform/location';
 import { snapshotSignature } from '../../platform/signature-image';
@@ -73,37 +73,39 @@ export function SignatureSheet({
       keep={{ label: t('signature.keep'), run: keep }}
       actions={<Button kind="secondary" label={t('signature.clear')} onPress={() => setStrokes([])} />}
     >
-      <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">
-        {failed && <Banner tone="bad" message={t('signature.failed')} />}
-        <TextField
-          error={tried && name.trim() === '' ? t('signature.needsName') : null}
-          label={t('signature.name')}
-          value={name}
-          onChangeText={setName}
-          maxLength={200}
-          autoCapitalize="words"
-          autoComplete="off"
-        />
+      <GestureHandlerRootView>
+        <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">
+          {failed && <Banner tone="bad" message={t('signature.failed')} />}
+          <TextField
+            error={tried && name.trim() === '' ? t('signature.needsName') : null}
+            label={t('signature.name')}
+            value={name}
+            onChangeText={setName}
+            maxLength={200}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
 
-        <Text variant="strong">{t('signature.signHere')}</Text>
-        <View role="img" aria-label={t('signature.pad')} style={[styles.frame, { borderColor: useColors().outline }]}>
-          <GestureDetector gesture={pen}>
-            <View ref={pad} collapsable={false} style={styles.pad}>
-              <Svg width="100%" height="100%">
-                <Path
-                  d={strokes.join('')}
-                  fill="none"
-                  stroke={PEN}
-                  strokeWidth={3}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                />
-              </Svg>
-            </View>
-          </GestureDetector>
-        </View>
-        {tried && strokes.length === 0 && <FieldError message={t('signature.needsStroke')} />}
-      </ScrollView>
+          <Text variant="strong">{t('signature.signHere')}</Text>
+          <View role="img" aria-label={t('signature.pad')} style={[styles.frame, { borderColor: useColors().outline }]}>
+            <GestureDetector gesture={pen}>
+              <View ref={pad} collapsable={false} style={styles.pad}>
+                <Svg width="100%" height="100%">
+                  <Path
+                    d={strokes.join('')}
+                    fill="none"
+                    stroke={PEN}
+                    strokeWidth={3}
+                    strokeLinecap="round"
+                    strokeLinejoin="round"
+                  />
+                </Svg>
+              </View>
+            </GestureDetector>
+          </View>
+          {tried && strokes.length === 0 && <FieldError message={t('signature.needsStroke')} />}
+        </ScrollView>
+      </GestureHandlerRootView>
     </CaptureSheet>
   );
 }

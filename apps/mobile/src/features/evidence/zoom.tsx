@@ -6,7 +6,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewInstance } from 'react-native';
 import { ScrollView, View } from 'react-native';
-import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView, usePinchGesture } from 'react-native-gesture-handler';
 import { IconButton, layout } from '../../ui';
 import { Photo } from './photo';
 
@@ -60,20 +60,22 @@ export function ZoomedPhoto({ file, label, zoom, onError }: Props): ReactElement
   }, [level, width, height]);
 
   return (
-    <ScrollView ref={down} style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      <ScrollView horizontal ref={across}>
-        <GestureDetector gesture={pinch} touchAction={SCROLL_BOTH_WAYS}>
-          <View collapsable={false}>
-            <Photo
-              file={file}
-              label={label}
-              fit="contain"
-              style={{ width: width * level, height: height * level }}
-              onError={onError}
-            />
-          </View>
-        </GestureDetector>
+    <GestureHandlerRootView>
+      <ScrollView ref={down} style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        <ScrollView horizontal ref={across}>
+          <GestureDetector gesture={pinch} touchAction={SCROLL_BOTH_WAYS}>
+            <View collapsable={false}>
+              <Photo
+                file={file}
+                label={label}
+                fit="contain"
+                style={{ width: width * level, height: height * level }}
+                onError={onError}
+              />
+            </View>
+          </GestureDetector>
+        </ScrollView>
       </ScrollView>
-    </ScrollView>
+    </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,6 @@
 import { checkField, type FieldDef, type FieldKind } from '@field-service/domain';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-exclamation-point';
-import { type ComponentType, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentType, memo, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useFormats } from '../../locales/formats';
@@ -39,7 +39,7 @@ type Props = {
   reveal?: (row: ViewInstance) => void;
 };
 
-export function FieldRow({ field, showsFault, reveal }: Props): ReactNode {
+export const FieldRow = memo(function FieldRow({ field, showsFault, reveal }: Props): ReactNode {
   const { t } = useTranslation('form');
   const colors = useColors();
   const word = useFormats().words;
@@ -87,4 +87,4 @@ export function FieldRow({ field, showsFault, reveal }: Props): ReactNode {
       <Control field={field} label={label} />
     </View>
   );
-}
+});

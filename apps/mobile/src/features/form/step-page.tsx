@@ -1,7 +1,7 @@
 import { type FormPlace, notedFields } from '@field-service/client';
 import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';
 import { describeProblem } from '../../locales/failures';
@@ -34,12 +34,16 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   );
 }
 
+const FIRST_FIELDS = 4;
+
 type Props = { place: FormPlace; showsFaults: boolean; onGo(place: FormPlace): void };
 
 export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
   const scroller = useRef<ScrollViewInstance>(null);
   const content = useRef<ViewInstance>(null);
   const fields = useFormState(({ form }) => form.steps.find((step) => step.index === place.stepIndex)?.fields ?? []);
+  // The step appears as soon as its first screenful is drawn, and the rest follows.
+  const isWhole = useDeferredValue(true, false) || place.fieldKey !== undefined;
   // Made anew for each `place`, so that a second tap on Next scrolls again.
   const reveal = useCallback(
     (row: ViewInstance) =>
@@ -53,7 +57,7 @@ export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
       <View ref={content} collapsable={false}>
         <Remarks onGo={onGo} />
-        {fields.map((field) => (
+        {(isWhole ? fields : fields.slice(0, FIRST_FIELDS)).map((field) => (
           <FieldRow
             key={field.key}
             field={field}

@@ -57,7 +57,7 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
         <Text variant="heading" color="ink">
           {t(`common:jobType.${job.jobType}`)}
         </Text>
-        <Schedule job={job} />
+        <Schedule status={job.status} scheduledDate={job.scheduledDate} />
       </View>
       <View style={layout.spread}>
         <Text variant="small" color="quiet">

@@ -6,7 +6,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLive } from '../../session';
@@ -41,6 +41,19 @@ function NoJobs({ tab, onShowAll }: { tab: JobTab; onShowAll: (() => void) | nul
   );
 }
 
+const Actions = memo(function Actions({ onSearch }: { onSearch(code: string): void }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const [adding, setAdding] = useState(false);
+  return (
+    <>
+      <ScanToJob onSearch={onSearch} />
+      <IconButton label={t('unplanned.title')} icon={Plus} color="onBand" onPress={() => setAdding(true)} />
+      <SyncButton />
+      {adding && <UnplannedJobFlow onClose={() => setAdding(false)} />}
+    </>
+  );
+});
+
 export function JobListScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('jobs');
@@ -48,7 +61,6 @@ export function JobListScreen(): ReactElement {
   const tab = JOB_TABS.find((name) => name === params.tab) ?? 'assigned';
   const [search, setSearch] = useState('');
   const [jobType, setJobType] = useState<JobType | null>(null);
-  const [adding, setAdding] = useState(false);
 
   const jobs = useLive(observeJobList);
 
@@ -66,13 +78,7 @@ export function JobListScreen(): ReactElement {
     <Screen
       title={t('title')}
       scroll={false}
-      actions={
-        <>
-          <ScanToJob onSearch={setSearch} />
-          <IconButton label={t('unplanned.title')} icon={Plus} color="onBand" onPress={() => setAdding(true)} />
-          <SyncButton />
-        </>
-      }
+      actions={<Actions onSearch={setSearch} />}
       bandContent={
         <BandTabs
           tabs={JOB_TABS.map((key) => ({ key, label: t(`tab.${key}`), count: tabs[key].length }))}
@@ -107,7 +113,7 @@ export function JobListScreen(): ReactElement {
         />
       </View>
       <Notices />
-      {adding && <UnplannedJobFlow onClose={() => setAdding(false)} />}
+
       <Loaded from={jobs}>
         {() => (
           <SyncedList

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { today, useFormats } from '../../locales/formats';
 import { layout, Row, Text, WorkStamps } from '../../ui';
 
-export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduledDate'> }): ReactElement {
+export const Schedule = memo(function Schedule(job: Pick<JobListItem, 'status' | 'scheduledDate'>): ReactElement {
   const { t } = useTranslation('jobs');
   const date = useFormats().day(job.scheduledDate);
   const now = today();
@@ -16,7 +16,7 @@ export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduled
       {overdue ? t('overdue', { date }) : job.scheduledDate === now ? t('today') : date}
     </Text>
   );
-}
+});
 
 export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem })
         <Text variant="strong" color="ink">
           {t(`jobType.${job.jobType}`)}
         </Text>
-        <Schedule job={job} />
+        <Schedule status={job.status} scheduledDate={job.scheduledDate} />
       </View>
       {note ? (
         <Text variant="small" color="bad" numberOfLines={2}>

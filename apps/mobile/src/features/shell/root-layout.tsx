@@ -1,39 +1,61 @@
+import { asFailure } from '@field-service/client';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { i18n } from '../../locales/i18n';
 import { useAppSession } from '../../session';
-import { resumeSession } from '../../session/session';
-import { Failed, Loading, useColors } from '../../ui';
+import { leaveUnopenedAccount, resumeSession } from '../../session/session';
+import { Failed, Loading } from '../../ui';
+import { Button } from '../../ui/button';
+import { ColorsContext, useSystemColors } from '../../ui/theme';
+
+/** One user's work that will not open must not shut everyone else out of a shared phone. */
+function NotOpened({ failure }: { failure: unknown }): ReactElement {
+  const { t } = useTranslation('settings');
+  const isTheAccounts = !['open_elsewhere', 'needs_https'].includes(asFailure(failure).code);
+  return (
+    <Failed error={failure} onRetry={resumeSession}>
+      {isTheAccounts && <Button kind="plain" label={t('signOut')} onPress={leaveUnopenedAccount} />}
+    </Failed>
+  );
+}
 
 function Routes(): ReactElement {
   const { starting, failure } = useAppSession();
   if (starting) return <Loading />;
-  if (failure) return <Failed error={failure} onRetry={resumeSession} />;
+  if (failure) return <NotOpened failure={failure} />;
   return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  const colors = useSystemColors();
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ColorsContext value={colors}>
+        <View style={{ flex: 1, backgroundColor: colors.desk }}>
+          <StatusBar barStyle="light-content" />
+          {children}
+        </View>
+      </ColorsContext>
+    </I18nextProvider>
+  );
 }
 
 export function RootLayout(): ReactElement {
   useEffect(() => void resumeSession(), []);
   return (
-    <I18nextProvider i18n={i18n}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().desk }}>
-        <StatusBar barStyle="light-content" />
-        <Routes />
-      </GestureHandlerRootView>
-    </I18nextProvider>
+    <Frame>
+      <Routes />
+    </Frame>
   );
 }
 
 /** A screen that fails to draw must not take the app, and the way to unsent work, with it. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
-    <I18nextProvider i18n={i18n}>
-      <View style={{ flex: 1, backgroundColor: useColors().desk }}>
-        <Failed error={error} onRetry={retry} />
-      </View>
-    </I18nextProvider>
+    <Frame>
+      <Failed error={error} onRetry={retry} />
+    </Frame>
   );
 }

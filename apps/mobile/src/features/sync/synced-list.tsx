@@ -22,6 +22,7 @@ export function SyncedList<Item extends { id: string }>({ items, Item, empty }: 
       data={items}
       renderItem={useCallback(({ item }: { item: Item }) => <Item item={item} />, [Item])}
       keyExtractor={keyOf}
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListEmptyComponent={firstSync ? null : empty}
