@@ -2,7 +2,7 @@ const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babel, options] = Object.values(preset.transform).find(Array.isArray);
   // Metro handles import() and .mjs files itself, so the preset leaves them alone.
-  const transformer = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  const transformer = [babel, { ...options, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,

@@ -84,14 +84,17 @@ export async function openDevice(server: TestServer, { args = [], ...options }: 
     },
     tap: (name: Name): Promise<void> => device.press(device.button(name)),
     tab: (name: Name): Promise<void> => device.page.getByRole('tab', { name }).click(),
-    /** Resolves once the first sync is through. */
-    async signIn(address: string): Promise<void> {
+    async enterCode(address: string): Promise<void> {
       const code = device.page.getByLabel('Six-digit code');
       await device.page.getByLabel('Work e-mail').fill(address);
       await device.tap('Send code');
       await code.waitFor();
       await code.fill(server.lastCode(address));
       await device.tap('Sign in');
+    },
+    /** Resolves once the first sync is through. */
+    async signIn(address: string): Promise<void> {
+      await device.enterCode(address);
       await expect(device.button('Sync now')).toBeVisible(WAIT);
       await expect(device.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0, WAIT);
     },

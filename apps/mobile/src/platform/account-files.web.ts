@@ -1,7 +1,7 @@
 import { MEDIA_EXTENSIONS } from '@field-service/domain';
 import { clear, createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
 import type { AccountFiles } from './account-files';
-import { smallCopy } from './canvas-pictures';
+import { shrinkJpeg } from './jpeg-encoding';
 
 const mimeOf = (name: string): string | undefined =>
   Object.entries(MEDIA_EXTENSIONS).find(([, extension]) => name.endsWith(`.${extension}`))?.[0];
@@ -34,7 +34,7 @@ export function openAccountFiles(account: string): AccountFiles {
       if (!blob) return null;
       const isWholePhoto = blob.type === 'image/jpeg' && !name.endsWith('.small.jpg');
       const uri = URL.createObjectURL(
-        small && isWholePhoto ? await smallCopy(blob, THUMBNAIL_PX).catch(() => blob) : blob,
+        small && isWholePhoto ? await shrinkJpeg(blob, THUMBNAIL_PX).catch(() => blob) : blob,
       );
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },

@@ -9,7 +9,7 @@ type Action = () => unknown;
 const DOUBLE_TAP_MS = 350;
 
 /** A double tap acts once, and an action that returns a promise cannot start again until it ends. */
-export function useSinglePress(action: Action): { press(): void; busy: boolean } {
+function useSinglePress(action: Action): { press(): void; busy: boolean } {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const lastPress = useRef(Number.NEGATIVE_INFINITY);

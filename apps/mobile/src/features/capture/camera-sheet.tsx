@@ -1,17 +1,16 @@
 import type { Capture } from '@field-service/client';
 import type { Point } from '@field-service/domain';
-import type { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Lens, Shot } from '../../platform/camera';
 import { discardCapturedFile } from '../../platform/captured-file';
 import { startFindingPlace } from '../../platform/location';
-import { takePhoto } from '../../platform/photo';
-import type { Shot } from '../../platform/picture';
 import { Banner, Button, layout } from '../../ui';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
+import { takePhoto } from './take-photo';
 import { Viewfinder } from './viewfinder';
 
 export type PhotoCapture = Capture & { kind: 'photo' };
@@ -21,24 +20,24 @@ const styles = StyleSheet.create({ preview: { flex: 1, backgroundColor: '#000000
 /** Open for as long as it is rendered. */
 export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCapture>): ReactNode {
   const { t } = useTranslation('capture');
-  const camera = useRef<CameraView>(null);
+
   const findPlace = useRef<(() => Promise<Point | null>) | null>(null);
-  const [ready, setReady] = useState(false);
+  const [lens, setLens] = useState<Lens | null>(null);
   const [shot, setShot] = useState<Shot | null>(null);
   const [failed, setFailed] = useState(false);
   useEffect(() => (shot ? () => discardCapturedFile(shot.uri) : undefined), [shot]);
 
-  function onReady(): void {
+  function onReady(running: Lens): void {
     // Asked for only now, since Android shows one permission question at a time.
     findPlace.current ??= startFindingPlace();
-    setReady(true);
+    setLens(running);
   }
   async function shoot(): Promise<void> {
-    if (!camera.current) return;
+    if (!lens) return;
     setFailed(false);
     try {
-      setShot(await takePhoto(camera.current));
-      setReady(false);
+      setShot(await takePhoto(lens));
+      setLens(null);
     } catch {
       setFailed(true);
     }
@@ -57,7 +56,7 @@ export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCaptu
         shot ? (
           <Button kind="secondary" key="retake" label={t('camera.retake')} onPress={() => setShot(null)} />
         ) : (
-          ready && <Button icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
+          lens && <Button icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
         )
       }
     >

@@ -2,7 +2,7 @@ import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { prepareScanner } from '../../platform/camera-setup';
+import { prepareScanner } from '../../platform/camera';
 import { Banner, layout, Sheet } from '../../ui';
 import { Viewfinder } from './viewfinder';
 

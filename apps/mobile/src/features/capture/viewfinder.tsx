@@ -1,10 +1,10 @@
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
-import { raiseResolution } from '../../platform/camera-setup';
+import { type Lens, raiseResolution } from '../../platform/camera';
 import { Banner, Button, IconButton, layout } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
@@ -15,17 +15,25 @@ const styles = StyleSheet.create({
 });
 
 type Props = Pick<CameraViewProps, 'onBarcodeScanned' | 'barcodeScannerSettings'> & {
-  ref?: Ref<CameraView>;
-  onReady?: () => void;
+  onReady?: (lens: Lens) => void;
 };
 
 /** The live picture of the back camera, or why there is none. */
-export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
+export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
   const { t } = useTranslation('capture');
   const permission = usePermission('camera');
+  const camera = useRef<CameraView>(null);
   const frame = useRef<ViewInstance>(null);
   const [lit, setLit] = useState(false);
   const [broken, setBroken] = useState(false);
+
+  async function prepare(): Promise<void> {
+    if (!camera.current || !frame.current) return;
+    const lens = { camera: camera.current, frame: frame.current };
+    // A camera that refuses the larger size still takes photos.
+    await raiseResolution(lens).catch(() => {});
+    onReady?.(lens);
+  }
 
   if (permission.state === 'asking') return <ActivityIndicator size="large" style={layout.fill} />;
   if (permission.state === 'denied') return <PermissionDenied of="camera" onRetry={permission.askAgain} />;
@@ -39,13 +47,13 @@ export function Viewfinder({ onReady, ...camera }: Props): ReactNode {
   return (
     <View ref={frame} style={styles.frame}>
       <CameraView
-        {...camera}
+        {...scanning}
+        ref={camera}
         style={layout.fill}
         facing="back"
         enableTorch={lit}
         responsiveOrientationWhenOrientationLocked
-        // A camera that refuses the larger size still takes photos.
-        onCameraReady={() => frame.current && raiseResolution(frame.current).then(onReady, onReady)}
+        onCameraReady={prepare}
         onMountError={() => setBroken(true)}
       />
       <IconButton
