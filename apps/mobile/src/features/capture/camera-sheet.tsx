@@ -69,7 +69,7 @@ export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCaptu
           style={styles.preview}
         />
       ) : (
-        <Viewfinder ref={camera} onReady={onReady} />
+        <Viewfinder onReady={onReady} />
       )}
       {failed && (
         <View style={layout.padded}>
