@@ -92,7 +92,7 @@ test('a decision made offline is listed as decided, and one that came second is 
   await late.tab('Settings');
   await late.tap(/English/);
   await late.page.getByRole('radio', { name: 'Español' }).click();
-  await late.page.getByRole('tab').first().click();
+  await late.tab('Cola QC');
 
   await first.tap(/Lakeview Stores.*Demo Technician ·/);
   const pushed = first.page.waitForResponse(/sync\/push/);

@@ -86,7 +86,7 @@ export async function openDevice(server: TestServer, { args = [], ...options }: 
     tab: (name: Name): Promise<void> => device.page.getByRole('tab', { name }).click(),
     async enterCode(address: string): Promise<void> {
       const code = device.page.getByLabel('Six-digit code');
-      await device.page.getByLabel('Work e-mail').fill(address);
+      await device.page.getByLabel('E-mail').fill(address);
       await device.tap('Send code');
       await code.waitFor();
       await code.fill(server.lastCode(address));

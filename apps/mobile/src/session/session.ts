@@ -58,7 +58,8 @@ export function resumeSession(): Promise<void> {
 }
 
 async function resume(): Promise<void> {
-  if (appSession.get().account) return;
+  // Starting again would take down a sign-in that is under way.
+  if (!appSession.get().starting && !appSession.get().failure) return;
   appSession.update({ starting: true, failure: null });
   try {
     await restoreLanguage();
