@@ -21,7 +21,7 @@ export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<K
           <Text variant="strong" color={key === chosen ? 'ink' : 'onBand'} maxFontSizeMultiplier={1.4}>
             {count}
           </Text>
-          <Text variant="caption" color={key === chosen ? 'ink' : 'onBandQuiet'} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color={key === chosen ? 'ink' : 'onBandQuiet'} maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Pressable>

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { space } from './theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { size, space } from './theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -16,3 +16,5 @@ export const layout = StyleSheet.create({
   stack: { gap: space.s },
   padded: { padding: space.l, gap: space.m },
 });
+
+export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide;

@@ -4,6 +4,7 @@ import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layer } from '../platform/layer';
 import { Button } from './button';
+import { useIsWide } from './layout';
 import { Screen, ScreenNotices, type ScreenProps } from './screen';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
@@ -31,10 +32,14 @@ type DialogProps = {
 /** A question or a short list, within the thumb's reach. Mount it to open it. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
     <Layer label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + size.touch }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + size.touch }]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled">
@@ -55,6 +60,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     width: '100%',

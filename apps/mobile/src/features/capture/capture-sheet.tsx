@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Confirm, layout, Sheet } from '../../ui';
@@ -36,7 +35,7 @@ export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, chil
         (actions || keep) && (
           <>
             {actions}
-            {keep && <Button icon={Check} label={keep.label} onPress={save} style={layout.fill} />}
+            {keep && <Button label={keep.label} onPress={save} style={layout.fill} />}
           </>
         )
       }

@@ -10,7 +10,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount, useFileUri, useLive } from '../../session';
 import {
   Button,
@@ -47,7 +47,7 @@ function Pager({ page, pages, onChange }: { page: number; pages: number; onChang
   }
 
   return (
-    <>
+    <View style={[layout.row, styles.pager]}>
       <IconButton label={t('previous')} icon={ChevronLeft} disabled={page === 1} onPress={() => turn(-1)} />
       <View style={layout.fill}>
         <TextField
@@ -62,7 +62,7 @@ function Pager({ page, pages, onChange }: { page: number; pages: number; onChang
         />
       </View>
       <IconButton label={t('next')} icon={ChevronRight} disabled={page === pages} onPress={() => turn(1)} />
-    </>
+    </View>
   );
 }
 
@@ -153,3 +153,5 @@ export function DocumentScreen(): ReactElement {
     </RecordScreen>
   );
 }
+
+const styles = StyleSheet.create({ pager: { flex: 1, maxWidth: 280, marginHorizontal: 'auto' } });

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive } from '../../session';
 import { FieldError, Loaded, layout, Text } from '../../ui';
-import { FixReading } from '../capture/gps-sheet';
+import { FixReading } from '../capture/fix-reading';
 import { CaptionedPicture, Recording } from './evidence';
 
 export function OutletName({ id }: { id: string }): ReactElement {

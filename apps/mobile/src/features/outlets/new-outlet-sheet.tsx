@@ -1,6 +1,5 @@
 import type { NewOutlet } from '@field-service/client';
 import { observeRegions } from '@field-service/client';
-import { LIMITS } from '@field-service/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
@@ -10,7 +9,8 @@ import type { Fix } from '../../platform/location';
 import { useLive, useUser } from '../../session';
 import { Button, ChoiceRow, Row, Section, TextField } from '../../ui';
 import { CaptureSheet } from '../capture/capture-sheet';
-import { FixReading, GpsSheet } from '../capture/gps-sheet';
+import { FixReading, isPoor } from '../capture/fix-reading';
+import { GpsSheet } from '../capture/gps-sheet';
 
 /** Asks for an outlet that is not on the list. It is saved with its first job. */
 export function NewOutletSheet({
@@ -36,7 +36,7 @@ export function NewOutletSheet({
     if (!nameless)
       onDone({
         ...outlet,
-        pin: fix && fix.accuracyM <= LIMITS.gpsAccuracyM && !fix.mocked ? { lat: fix.lat, lng: fix.lng } : null,
+        pin: fix && !isPoor(fix) && !fix.mocked ? { lat: fix.lat, lng: fix.lng } : null,
       });
     return false;
   }

@@ -1,12 +1,8 @@
 import type { QueueFilter, QueueItem } from '@field-service/client';
 import { createSignal } from '@field-service/client';
-import { useWindowDimensions } from 'react-native';
-import { size } from '../../ui';
 
 /** The queue's filter, which also decides what the next review is. */
 export const queueFilter = createSignal<QueueFilter>({ regionId: null, flag: null });
 
 export const reviewPath = ({ id, targetType }: Pick<QueueItem, 'id' | 'targetType'>): string =>
   `/qc/${id}?type=${targetType}`;
-
-export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide;

@@ -25,8 +25,9 @@ import {
   space,
   Text,
   TextField,
+  useIsWide,
 } from '../../ui';
-import { queueFilter, reviewPath, useIsWide } from './queue-state';
+import { queueFilter, reviewPath } from './queue-state';
 import { useReviewed } from './use-reviewed';
 
 /** A double click, or a key pressed twice, must not decide the item that has just appeared. */

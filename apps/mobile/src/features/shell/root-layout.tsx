@@ -6,9 +6,7 @@ import { StatusBar, View } from 'react-native';
 import { i18n } from '../../locales/i18n';
 import { useAppSession } from '../../session';
 import { leaveUnopenedAccount, resumeSession } from '../../session/session';
-import { Failed, Loading } from '../../ui';
-import { Button } from '../../ui/button';
-import { ColorsContext, useSystemColors } from '../../ui/theme';
+import { Button, ColorsContext, Failed, Loading, useSystemColors } from '../../ui';
 
 /** One user's work that will not open must not shut everyone else out of a shared phone. */
 function NotOpened({ failure }: { failure: unknown }): ReactElement {

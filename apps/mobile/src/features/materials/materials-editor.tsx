@@ -1,0 +1,143 @@
+import { observeMaterialNames, saveMaterials, setMaterialsPhoto, submitMaterials } from '@field-service/client';
+import { areLinesComplete, LIMITS } from '@field-service/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLive, usePhone } from '../../session';
+import type { ScreenProps } from '../../ui';
+import { Button, FieldError, goBack, layout, Row, Screen, Section, TextField } from '../../ui';
+import { CameraSheet } from '../capture/camera-sheet';
+import { SaveFailure, UnsavedQuestion } from '../capture/save-failure';
+import { CaptionedPicture } from '../evidence/evidence';
+import { RemoveButton } from '../form/fields/evidence';
+import type { TypedLine } from './line-editor';
+import { LineEditor, toMaterialLine } from './line-editor';
+import { MaterialsStanding } from './materials-standing';
+import type { MaterialsWithPhoto } from './materials-summary';
+
+type Typed = { lines: TypedLine[]; note: string };
+
+const blankLine = (key: number): TypedLine => ({ key, name: '', qty: '', unit: '' });
+const isFilled = ({ name, qty, unit }: TypedLine): boolean => `${name}${qty}${unit}`.trim() !== '';
+
+function typedOf({ lines, note }: MaterialsWithPhoto): Typed {
+  return {
+    note,
+    lines: lines.length > 0 ? lines.map((line, key) => ({ ...line, key, qty: String(line.qty) })) : [blankLine(0)],
+  };
+}
+
+export function MaterialsEditor({
+  sheet,
+  heading,
+}: {
+  sheet: MaterialsWithPhoto;
+  heading: Pick<ScreenProps, 'title' | 'subtitle'>;
+}): ReactElement {
+  const { t } = useTranslation('materials');
+  const phone = usePhone();
+  const names = useLive(observeMaterialNames);
+  const [typed, setTyped] = useState(() => typedOf(sheet));
+  const [tried, setTried] = useState(false);
+  const [overlay, setOverlay] = useState<'camera' | 'unsaved' | null>(null);
+  const [error, setError] = useState<unknown>(null);
+  const { lines } = typed;
+
+  function save(next = typed): Promise<boolean> {
+    setTyped(next);
+    return saveMaterials(phone, sheet.id, {
+      note: next.note,
+      lines: next.lines.filter(isFilled).map(toMaterialLine),
+    }).then(
+      () => {
+        setError(null);
+        return true;
+      },
+      (failure: unknown) => {
+        setError(failure);
+        return false;
+      },
+    );
+  }
+
+  async function submit(): Promise<void> {
+    const filled = lines.filter(isFilled);
+    setTried(true);
+    const saved = await save({ ...typed, lines: filled.length > 0 ? filled : [blankLine(0)] });
+    if (saved && areLinesComplete(filled.map(toMaterialLine)))
+      await submitMaterials(phone, sheet.id).then(goBack, setError);
+  }
+
+  const setLines = (next: TypedLine[]): void => void save({ ...typed, lines: next });
+  const incomplete = tried && !areLinesComplete(lines.filter(isFilled).map(toMaterialLine));
+  return (
+    <Screen
+      {...heading}
+      onBack={() => (error ? setOverlay('unsaved') : goBack())}
+      footer={
+        <View style={[layout.fill, layout.stack]}>
+          {error ? <SaveFailure error={error} onRetry={save} /> : null}
+          {incomplete && <FieldError message={t('incomplete')} />}
+          <Button label={t('form:review.submit')} onPress={submit} />
+        </View>
+      }
+    >
+      <MaterialsStanding sheet={sheet} />
+      {lines.map((line, index) => (
+        <LineEditor
+          key={line.key}
+          line={line}
+          number={index + 1}
+          known={names.state === 'ready' ? names.value : []}
+          showsFaults={tried && (isFilled(line) || lines.length === 1)}
+          onChange={(changed) => setLines(lines.map((other) => (other === line ? changed : other)))}
+          onRemove={() => setLines(lines.filter((other) => other !== line))}
+        />
+      ))}
+      <Row>
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label={t('addLine')}
+          disabled={lines.length >= LIMITS.materialLines}
+          onPress={() => setTyped({ ...typed, lines: [...lines, blankLine((lines.at(-1)?.key ?? 0) + 1)] })}
+        />
+      </Row>
+      <Section title={t('form:optional')}>
+        <Row>
+          {sheet.photo && <CaptionedPicture file={sheet.photo} label={t('photo')} />}
+          <View style={layout.row}>
+            <Button
+              kind="secondary"
+              icon={Camera}
+              label={t(sheet.photo ? 'form:photo.retake' : 'form:photo.add')}
+              style={layout.fill}
+              onPress={() => setOverlay('camera')}
+            />
+            {sheet.photo && <RemoveButton onRemove={() => setMaterialsPhoto(phone, sheet.id, null).catch(setError)} />}
+          </View>
+        </Row>
+        <Row>
+          <TextField
+            multiline
+            label={t('note')}
+            value={typed.note}
+            maxLength={LIMITS.textLength}
+            onChangeText={(note) => save({ ...typed, note })}
+          />
+        </Row>
+      </Section>
+      {overlay === 'camera' && (
+        <CameraSheet
+          title={t('photo')}
+          onCapture={(photo) => setMaterialsPhoto(phone, sheet.id, photo)}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {overlay === 'unsaved' && <UnsavedQuestion onLeave={goBack} onStay={() => setOverlay(null)} />}
+    </Screen>
+  );
+}
