@@ -46,5 +46,5 @@ await save(desk.page, 'qc-review');
 
 await desk.page.goto(`${server.url}/office/`);
 await desk.enterCode('ops@example.com');
-await desk.page.getByRole('heading', { name: 'Dashboard' }).waitFor();
+await desk.page.getByRole('region', { name: 'Job type' }).first().waitFor();
 await save(desk.page, 'office-dashboard');

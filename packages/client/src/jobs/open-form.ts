@@ -3,7 +3,7 @@ import { asFailure, type Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import { createSignal, type Signal } from '../store/signal.ts';
 import { setAnswer } from './job-actions.ts';
-import { type JobView, observeJobView } from './job-view.ts';
+import { getJobView, type JobView, observeJobView } from './job-view.ts';
 
 export type FormState = {
   /** Undefined until it is read; null if the job is not this user's to see. */
@@ -19,6 +19,8 @@ export type OpenForm = Pick<Signal<FormState>, 'get' | 'subscribe'> & {
   change(fieldKey: string, value: unknown): void;
   /** Saves whatever waits, failed saves included. Resolves to whether all is on disk. */
   save(): Promise<boolean>;
+  /** Resolves once the form shows all that has been saved, captures included. */
+  catchUp(): Promise<void>;
   /** Follows the database until the returned function is called, which also saves. */
   follow(): () => void;
 };
@@ -72,6 +74,8 @@ export function openForm(device: Device, jobId: string): OpenForm {
       show(state.get().view);
       void save();
     },
+    // A read that fails is reported by `follow`.
+    catchUp: () => getJobView(device, jobId).then(show, () => {}),
     follow() {
       const stop = observeJobView(device, jobId).subscribe(show, (error) =>
         state.update({ failure: asFailure(error) }),

@@ -52,6 +52,8 @@ export function useKeepCapture({ key }: FieldDef): (capture: JobCapture, replace
   return async (capture, replaces) => {
     // A removal that is saved after the capture would take the capture with it.
     if (!(await draft.save())) throw draft.get().failure;
-    return addCapture(phone, jobId, key, capture, replaces);
+    await addCapture(phone, jobId, key, capture, replaces);
+    // The sheet closes next, and a quick Next must not find the field still empty.
+    await draft.catchUp();
   };
 }
