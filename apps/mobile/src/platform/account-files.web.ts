@@ -1,9 +1,12 @@
 import { MEDIA_EXTENSIONS } from '@field-service/domain';
 import { clear, createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
 import type { AccountFiles } from './account-files';
+import { shrinkJpeg } from './jpeg-encoding';
 
 const mimeOf = (name: string): string | undefined =>
   Object.entries(MEDIA_EXTENSIONS).find(([, extension]) => name.endsWith(`.${extension}`))?.[0];
+
+const THUMBNAIL_PX = 400;
 
 export function openAccountFiles(account: string): AccountFiles {
   const store = createStore(`evidence-${account}`, 'files');
@@ -26,10 +29,13 @@ export function openAccountFiles(account: string): AccountFiles {
     async readPart(name, start, end) {
       return new Uint8Array(await ((await get<Blob>(name, store)) ?? new Blob()).slice(start, end).arrayBuffer());
     },
-    async uriOf(name) {
+    async uriOf(name, small) {
       const blob = await get<Blob>(name, store);
       if (!blob) return null;
-      const uri = URL.createObjectURL(blob);
+      const isWholePhoto = blob.type === 'image/jpeg' && !name.endsWith('.small.jpg');
+      const uri = URL.createObjectURL(
+        small && isWholePhoto ? await shrinkJpeg(blob, THUMBNAIL_PX).catch(() => blob) : blob,
+      );
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
     wipe: () => clear(store),

@@ -58,7 +58,8 @@ export function resumeSession(): Promise<void> {
 }
 
 async function resume(): Promise<void> {
-  if (appSession.get().account) return;
+  // Starting again would take down a sign-in that is under way.
+  if (!appSession.get().starting && !appSession.get().failure) return;
   appSession.update({ starting: true, failure: null });
   try {
     await restoreLanguage();
@@ -109,4 +110,10 @@ export async function signOut(): Promise<void> {
   await close(account);
   if (unsent === 0) await account.wipe();
   appSession.update({ account: null });
+}
+
+/** The account's data stays as it is, for when its user signs in again. */
+export async function leaveUnopenedAccount(): Promise<void> {
+  await save(null);
+  await resumeSession();
 }

@@ -1,23 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from '../platform/layer';
 import { Button } from './button';
+import { useIsWide } from './layout';
 import { Screen, ScreenNotices, type ScreenProps } from './screen';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
 /** A whole screen over the present one. Mount it to open it. */
 export function Sheet(props: ScreenProps & { onClose: () => void }): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal aria-label={props.title} statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <ScreenNotices value={null}>
-          <Screen {...props} />
-        </ScreenNotices>
-      </GestureHandlerRootView>
-    </Modal>
+    <Layer label={props.title} onClose={props.onClose}>
+      <ScreenNotices value={null}>
+        <Screen {...props} />
+      </ScreenNotices>
+    </Layer>
   );
 }
 
@@ -32,10 +32,14 @@ type DialogProps = {
 /** A question or a short list, within the thumb's reach. Mount it to open it. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + size.touch }]}>
+    <Layer label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + size.touch }]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled">
@@ -50,12 +54,13 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { today, useFormats } from '../../locales/formats';
 import { layout, Row, Text, WorkStamps } from '../../ui';
 
-export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduledDate'> }): ReactElement {
+export const Schedule = memo(function Schedule(job: Pick<JobListItem, 'status' | 'scheduledDate'>): ReactElement {
   const { t } = useTranslation('jobs');
   const date = useFormats().day(job.scheduledDate);
   const now = today();
@@ -16,9 +16,9 @@ export function Schedule({ job }: { job: Pick<JobListItem, 'status' | 'scheduled
       {overdue ? t('overdue', { date }) : job.scheduledDate === now ? t('today') : date}
     </Text>
   );
-}
+});
 
-export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): ReactElement {
+export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem }): ReactElement {
   const { t } = useTranslation();
   const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' ? job.problem : null;
   return (
@@ -30,7 +30,7 @@ export const JobRow = memo(function JobRow({ job }: { job: JobListItem }): React
         <Text variant="strong" color="ink">
           {t(`jobType.${job.jobType}`)}
         </Text>
-        <Schedule job={job} />
+        <Schedule status={job.status} scheduledDate={job.scheduledDate} />
       </View>
       {note ? (
         <Text variant="small" color="bad" numberOfLines={2}>
