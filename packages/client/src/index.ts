@@ -21,7 +21,7 @@ export * from './phone.ts';
 export * from './platform.ts';
 export * from './qc/qc-actions.ts';
 export * from './qc/qc-queue.ts';
-export type { MonitoredEvent, Refusal, UploadState } from './store/schema.ts';
+export type { MonitoredEvent } from './store/schema.ts';
 export * from './store/signal.ts';
 export type { Live } from './store/store.ts';
 export * from './sync/unsent.ts';
