@@ -1,36 +1,48 @@
 // The long run: `npm run simulate -- [runs] [first seed]`, spread over the machine's cores.
+
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { Readable } from 'node:stream';
-import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { simulate } from './simulation.ts';
 
 const RUNS_PER_SEED = 100;
 
-if (isMainThread) {
-  const [runs = 10_000, firstSeed = 1000] = process.argv.slice(2).map(Number);
-  const totals: Record<string, number> = {};
-  await Readable.from(Array(Math.ceil(runs / RUNS_PER_SEED)).keys()).forEach(
-    async (index) => {
-      // Shrinking takes minutes, so it is left for when a failed seed is run by itself.
-      const share = {
-        seed: firstSeed + index,
-        runs: Math.min(RUNS_PER_SEED, runs - index * RUNS_PER_SEED),
-        shrink: runs <= RUNS_PER_SEED,
-      };
-      try {
-        const [counts] = await once(new Worker(import.meta.filename, { workerData: share }), 'message');
-        for (const [event, count] of Object.entries<number>({ passed: share.runs, ...counts }))
-          totals[event] = (totals[event] ?? 0) + count;
-        console.log(`Seed ${share.seed} kept every promise.`);
-      } catch (error) {
-        console.log(`Seed ${share.seed} failed.`, share.shrink ? error : (error.cause ?? error).message);
-        process.exitCode = 1;
-      }
-    },
-    { concurrency: availableParallelism() },
-  );
-  console.table(totals);
+/** Each process takes every so-manyth seed, and stays warm between them. */
+async function runShare({ runs, firstSeed, share, shares }): Promise<Record<string, number>[]> {
+  const counted = [];
+  for (let index = share; index * RUNS_PER_SEED < runs; index += shares) {
+    // Shrinking takes minutes, so it is left for when a failed seed is run by itself.
+    const options = {
+      seed: firstSeed + index,
+      runs: Math.min(RUNS_PER_SEED, runs - index * RUNS_PER_SEED),
+      shrink: runs <= RUNS_PER_SEED,
+    };
+    try {
+      counted.push({ passed: options.runs, ...(await simulate(options)) });
+      console.log(`Seed ${options.seed} kept every promise.`);
+    } catch (error) {
+      console.log(
+        `Seed ${options.seed} failed.`,
+        options.shrink ? error : `${error.message.split('\n')[0]}: ${error.cause?.message}`,
+      );
+    }
+  }
+  return counted;
+}
+
+if (process.send) {
+  process.send(await runShare(JSON.parse(process.argv[2])));
 } else {
-  parentPort.postMessage(await simulate(workerData));
+  const [runs = 10_000, firstSeed = 1000] = process.argv.slice(2).map(Number);
+  const shares = availableParallelism();
+  const children = Array.from({ length: shares }, (_, share) =>
+    fork(import.meta.filename, [JSON.stringify({ runs, firstSeed, share, shares })], {
+      execArgv: ['--max-semi-space-size=64'],
+    }),
+  );
+  const totals: Record<string, number> = {};
+  for (const counts of (await Promise.all(children.map((child) => once(child, 'message')))).flat(2))
+    for (const [event, count] of Object.entries<number>(counts)) totals[event] = (totals[event] ?? 0) + count;
+  console.table(totals);
+  process.exitCode = totals.passed === runs ? 0 : 1;
 }
