@@ -31,7 +31,7 @@ async function sign(device: Device, opener: Locator): Promise<void> {
 }
 
 /** Answers a field through the screen, and returns as much of the answer as conditions look at. */
-export async function answer(
+async function answer(
   device: Device,
   field: FieldDef,
   { sides = ['before', 'after'] }: Sides = {},
