@@ -1,9 +1,12 @@
 import { IMPORT_FIELDS, type ImportKind, type ImportOptions, type ImportOutcome } from '@field-service/domain';
-import { Group, NativeSelect, Radio, SimpleGrid } from '@mantine/core';
+import { Group, NativeSelect, Radio, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Row, Section } from '../ui/section.tsx';
 import { KINDS } from './kinds.ts';
 
-type Choices = Pick<ImportOptions, 'map' | 'dateOrder'>;
+export type Choices = Omit<ImportOptions, 'dryRun' | 'skipErrors'>;
+
+/** The fields that a whole list may have in common, and so leave out. */
+const SHARED_FIELDS = ['region', 'role', 'type', 'technician', 'date'];
 
 type Props = {
   kind: ImportKind;
@@ -13,7 +16,7 @@ type Props = {
 };
 
 /** Before a file is chosen, it tells which columns one can have. */
-export function ColumnChoices({ kind, outcome, choices: { map, dateOrder }, onChange }: Props) {
+export function ColumnChoices({ kind, outcome, choices: { map, defaults, dateOrder }, onChange }: Props) {
   const fields: Record<string, { required: boolean }> = IMPORT_FIELDS[kind];
   const columns = (outcome?.columns ?? []).map((column) => ({ value: column, label: column }));
   return (
@@ -21,16 +24,30 @@ export function ColumnChoices({ kind, outcome, choices: { map, dateOrder }, onCh
       <Row>
         <SimpleGrid cols={{ base: 1, sm: 2, md: 3 }} pb={8}>
           {Object.entries(KINDS[kind].fields).map(([field, [label, hint]]) => (
-            <NativeSelect
-              key={field}
-              label={label}
-              description={hint}
-              required={fields[field]?.required}
-              disabled={!outcome || !onChange}
-              data={[{ value: '', label: outcome ? 'Not in this file' : 'Matched by its heading' }, ...columns]}
-              value={map[field] ?? outcome?.mapping[field] ?? ''}
-              onChange={({ target }) => onChange?.({ map: { ...map, [field]: target.value } })}
-            />
+            <Stack key={field} gap={4}>
+              <NativeSelect
+                label={label}
+                description={hint}
+                required={fields[field]?.required}
+                disabled={!outcome || !onChange}
+                data={[{ value: '', label: outcome ? 'Not in this file' : 'Matched by its heading' }, ...columns]}
+                value={map[field] ?? outcome?.mapping[field] ?? ''}
+                onChange={({ target }) => onChange?.({ map: { ...map, [field]: target.value } })}
+              />
+              {columns.length > 0 && !outcome?.mapping[field] && SHARED_FIELDS.includes(field) && (
+                <TextInput
+                  key={outcome?.sheet}
+                  aria-label={`${label} for every row`}
+                  placeholder="Or type one for every row"
+                  disabled={!onChange}
+                  defaultValue={defaults[field]}
+                  onKeyDown={({ key, currentTarget }) => key === 'Enter' && currentTarget.blur()}
+                  onBlur={({ target: { value } }) =>
+                    value !== (defaults[field] ?? '') && onChange?.({ defaults: { ...defaults, [field]: value } })
+                  }
+                />
+              )}
+            </Stack>
           ))}
         </SimpleGrid>
       </Row>

@@ -1,5 +1,5 @@
 import { ImportKind, type ImportOptions, ImportOutcome, LIMITS } from '@field-service/domain';
-import { Button, FileButton, Group, Stack, Tabs, Text } from '@mantine/core';
+import { Button, FileButton, Group, NativeSelect, Stack, Tabs, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { Link, useNavigate, useParams } from 'react-router';
@@ -11,11 +11,13 @@ import { Failure, Loading, Page } from '../ui/page.tsx';
 import { saveFile } from '../ui/save-file.ts';
 import { Row, Section } from '../ui/section.tsx';
 import { showSize } from '../ui/wording.ts';
-import { ColumnChoices } from './column-choices.tsx';
+import { type Choices, ColumnChoices } from './column-choices.tsx';
 import { describeCounts, ImportPreview } from './import-preview.tsx';
 import { KINDS } from './kinds.ts';
 
-type Attempt = { file: File } & Pick<ImportOptions, 'map' | 'dateOrder'>;
+type Attempt = { file: File } & Choices;
+
+const NO_CHOICES: Choices = { map: {}, defaults: {} };
 
 async function sendFile(
   kind: ImportKind,
@@ -47,7 +49,7 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
   function choose(file: File | null): void {
     if (!file) return;
     setOutcome(null);
-    tryOut({ file, map: {} });
+    tryOut({ file, ...NO_CHOICES });
     // Otherwise the same file could not be chosen again once it is mended.
     resetChooser.current?.();
   }
@@ -76,6 +78,16 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
                 {attempt?.file.name}
               </Text>
             </Group>
+            {attempt && outcome && outcome.sheets.length > 1 && (
+              <NativeSelect
+                label="Sheet"
+                maw={320}
+                disabled={apply.isPending}
+                data={[{ value: '', label: 'Choose one', disabled: true }, ...outcome.sheets]}
+                value={attempt.sheet ?? outcome.sheet ?? ''}
+                onChange={({ target }) => tryOut({ file: attempt.file, ...NO_CHOICES, sheet: target.value })}
+              />
+            )}
             <Failure error={check.error} />
           </Stack>
         </Row>
@@ -96,7 +108,7 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
           <ColumnChoices
             kind={kind}
             outcome={outcome}
-            choices={attempt ?? { map: {} }}
+            choices={attempt ?? NO_CHOICES}
             onChange={apply.isPending || !attempt ? undefined : (choices) => tryOut({ ...attempt, ...choices })}
           />
           {check.isPending && <Loading />}

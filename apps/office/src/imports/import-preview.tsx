@@ -26,9 +26,19 @@ type Props = {
 };
 
 export function ImportPreview({ outcome, state, onImport }: Props) {
-  const { created, updated, errors, preview, newRegions, needsDateOrder } = outcome;
+  const { created, updated, errors, preview, newRegions, notes, needsColumns, needsDateOrder } = outcome;
   const [skipErrors, setSkipErrors] = useState(false);
   const changing = created + updated;
+  if (needsColumns)
+    return (
+      <Section title="3. Preview">
+        {errors.map(({ message }) => (
+          <Row key={message}>
+            <span className="warning">{message}</span>
+          </Row>
+        ))}
+      </Section>
+    );
   if (needsDateOrder)
     return (
       <Section title="3. Preview">
@@ -49,6 +59,9 @@ export function ImportPreview({ outcome, state, onImport }: Props) {
                 {newRegions.length > 30 && ' …'}
               </div>
             )}
+            {notes.map((note) => (
+              <div key={note}>{note}</div>
+            ))}
             {errors.length > 0 && (
               <div>Mend the errors below and choose the file again{changing > 0 && ', or skip those rows'}.</div>
             )}

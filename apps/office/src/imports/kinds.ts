@@ -19,6 +19,7 @@ export const KINDS: { [Kind in ImportKind]: Described<Kind> } = {
       region: ['Region', 'Made if it is new'],
       lat: ['Latitude', 'Degrees, as 12.9716'],
       lng: ['Longitude', 'Degrees, as 77.5946'],
+      position: ['Both coordinates', 'If in one column, as 12.9716, 77.5946'],
       address: ['Address', 'Any text'],
     },
     example: [
@@ -33,8 +34,10 @@ export const KINDS: { [Kind in ImportKind]: Described<Kind> } = {
     fields: {
       email: ['E-mail', 'Used to sign in'],
       name: ['Name', 'Taken from the e-mail if empty'],
+      lastName: ['Last name', 'If it has a column of its own'],
       role: ['Role', 'technician, supervisor or ops'],
       region: ['Regions', 'Several as North; South'],
+      active: ['Active', '"No" or "Resigned" deactivates a user'],
     },
     example: [
       'Email,Name,Role,Regions',
@@ -48,7 +51,7 @@ export const KINDS: { [Kind in ImportKind]: Described<Kind> } = {
     fields: {
       serial: ['Serial', 'As on the rating plate'],
       model: ['Model', 'Any text'],
-      outlet: ['Outlet code', 'Empty for a unit in stock'],
+      outlet: ['Outlet', 'Code or name; empty for a unit in stock'],
       status: ['Status', 'installed, in service or removed'],
     },
     example: [
@@ -61,7 +64,7 @@ export const KINDS: { [Kind in ImportKind]: Described<Kind> } = {
     title: 'Jobs',
     rule: 'A row adds a job, unless its outlet has one of that type on that date. Import outlets and users first.',
     fields: {
-      outlet: ['Outlet code', 'Of a known outlet'],
+      outlet: ['Outlet', 'Code or name'],
       type: ['Job type', 'Such as AMC or Installation'],
       technician: ['Technician', 'E-mail or name'],
       date: ['Date', 'Best as 2030-04-23'],

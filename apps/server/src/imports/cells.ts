@@ -1,48 +1,33 @@
 // Reads single cells as people type them. Each reader refuses with words that name the cell's fault.
 
-import { PlannedDate, readTypedNumber, toAsciiDigits } from '@field-service/domain';
+import { PlannedDate, toAsciiDigits } from '@field-service/domain';
 import * as v from 'valibot';
 import { Refusal } from '../refusal.ts';
-import { squash } from './columns.ts';
 
 export type DateOrder = 'dmy' | 'mdy';
 
 export const badRow = (message: string): Refusal => new Refusal(400, 'invalid', message);
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const NO_VALUE = /^(|-+|n\/?a|#n\/a|null|none|nil|nan)$/i;
+const NO_VALUE = /^(|[-–—]+|n[/.]?a\.?|#n\/a|null|\\N|none|nil|nan|not available)$/i;
 const NUMERIC_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
 
-const isBlank = (cell: string): boolean => NO_VALUE.test(cell);
+export const isBlank = (cell: string): boolean => NO_VALUE.test(cell);
 
-/** Seven decimals are a centimetre, and a spreadsheet's rounding lies beyond them. */
-export const roundDegrees = (degrees: number | null): number | null => degrees && Number(degrees.toFixed(7));
-
-/** No coordinate reaches a thousand, so a comma can only be a decimal mark. */
-export function readDegrees(cell: string, field: 'lat' | 'lng'): number | null {
-  if (isBlank(cell)) return null;
-  const [, number = '', side = ''] =
-    cell.match(field === 'lat' ? /^(.*?)\s*°?\s*([NS]?)$/is : /^(.*?)\s*°?\s*([EW]?)$/is) ?? [];
-  const read = readTypedNumber(number.normalize('NFKC'));
-  const value =
-    read.kind === 'number'
-      ? read.value
-      : read.kind === 'ambiguous'
-        ? read.readings[1]
-        : /^-?[\d.,]+e[-+]?\d+$/i.test(number)
-          ? Number(number.replace(',', '.'))
-          : Number.NaN;
-  const most = field === 'lat' ? 90 : 180;
-  if (!(Math.abs(value) <= most))
-    throw badRow(`${field}: "${cell}" is not a number of degrees from -${most} to ${most}.`);
-  return roundDegrees(/[SW]/i.test(side) ? -Math.abs(value) : value);
-}
+/** Headings and keywords are compared without case, spaces or punctuation. */
+export const squash = (words: string): string =>
+  words
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
 /** A code or serial, which a spreadsheet may have ruined by taking it for a number. */
 export function readCode(cell: string, field: string): string {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(cell))
     throw badRow(`${field}: "${cell}" has lost digits in a spreadsheet. Format the column as text and enter it again.`);
-  return isBlank(cell) ? '' : cell;
+  if (/^#[A-Z/0]+[!?]$/.test(cell)) throw badRow(`${field}: "${cell}" is a spreadsheet's error. Mend its formula.`);
+  // Programs that take a column for numbers write 1001 as 1001.0.
+  return isBlank(cell) ? '' : cell.replace(/^(\d{3,})\.0$/, '$1');
 }
 
 export function readKeyword<Word extends string>(
@@ -57,7 +42,10 @@ export function readKeyword<Word extends string>(
   return word;
 }
 
-const withoutTime = (cell: string): string => toAsciiDigits(cell).replace(/[ T]\d{1,2}:\d\d.*$/, '');
+const withoutTime = (cell: string): string =>
+  toAsciiDigits(cell)
+    .replace(/,?[ T]\d{1,2}:\d\d.*$/, '')
+    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i, '');
 
 /** The order of day and month, if the column itself proves one: 25/04 can only be read one way. */
 export function provenDateOrder(cells: string[]): DateOrder | undefined {
@@ -68,7 +56,7 @@ export function provenDateOrder(cells: string[]): DateOrder | undefined {
 
 function partsOfDate(cell: string, order: DateOrder | undefined): (string | number | undefined)[] {
   const typed = withoutTime(cell);
-  const yearFirst = typed.match(/^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/);
+  const yearFirst = typed.match(/^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/) ?? typed.match(/^(20\d\d)([01]\d)(\d\d)$/);
   if (yearFirst) return yearFirst.slice(1);
   const [, first, second, year] = typed.match(NUMERIC_DATE) ?? [];
   if (year && !order && Number(first) !== Number(second))

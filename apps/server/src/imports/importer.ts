@@ -1,11 +1,10 @@
 import type { IMPORT_FIELDS, ImportKind } from '@field-service/domain';
 import type { Db, OutletRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import type { DateOrder } from './cells.ts';
-import { badRow } from './cells.ts';
+import { badRow, type DateOrder } from './cells.ts';
 
-/** What one sound row would do. `regions` are the names that it needs. */
-export type RowPlan<Stored> = { name: string; regions?: string[] } & (
+/** What one sound row would do. `regions` are the names that it needs, and `note` what the user may not expect. */
+export type RowPlan<Stored> = { name: string; regions?: string[]; note?: string } & (
   | { action: 'unchanged' }
   | { action: 'create' | 'update'; detail: string; record: Stored }
 );
@@ -13,9 +12,14 @@ export type RowPlan<Stored> = { name: string; regions?: string[] } & (
 /** Region ids by name. Until the import is applied, a region that does not exist yet stands under its name. */
 export type RegionIds = (name: string) => string;
 
+/** What the whole file tells of how to read a row. `headings` are by field. */
+type FileFacts = { dateOrder: DateOrder | undefined; headings: Record<string, string> };
+
 export type Importer<Kind extends ImportKind, Item, Stored> = {
   /** A column that the file lacks reads as empty, and an empty cell never erases what is stored. */
-  read(cells: Record<keyof (typeof IMPORT_FIELDS)[Kind], string>, dateOrder: DateOrder | undefined): Item;
+  read(cells: Record<keyof (typeof IMPORT_FIELDS)[Kind], string>, file: FileFacts): Item;
+  /** Returns a function that refuses a row which the file's other rows show to be wrong. */
+  crossCheck?(items: Item[]): (item: Item) => void;
   /** Rows with the same key mean the same record. */
   keyOf(item: Item): string;
   /** Reads what is stored for some rows, and returns a function that plans each or refuses it. */
@@ -52,17 +56,24 @@ export function planRecord<Stored>(
     : { name, action: 'unchanged' };
 }
 
-export async function findOutletsByCode(
+/** Finds the outlets that cells name, by code or else by a name that only one has. */
+export async function findNamedOutlets(
   db: Db,
-  codes: string[],
-): Promise<{ outletIds: string[]; outletOf(code: string): OutletRow }> {
-  const outlets = await db.selectFrom('outlets').selectAll().where('code', 'in', codes).execute();
-  const byCode = new Map(outlets.map((outlet) => [outlet.code, outlet]));
+  cells: string[],
+): Promise<{ outletIds: string[]; outletOf(cell: string): OutletRow }> {
+  const outlets = db.selectFrom('outlets').selectAll();
+  const coded = await outlets.where('code', 'in', cells).execute();
+  const byCode = Map.groupBy(coded, ({ code }) => code);
+  const names = cells.filter((cell) => cell && !byCode.has(cell));
+  const named = names.length > 0 ? await outlets.where('name', 'in', names).execute() : [];
+  const byName = Map.groupBy(named, ({ name }) => name);
   return {
-    outletIds: outlets.map(({ id }) => id),
-    outletOf(code) {
-      const outlet = byCode.get(code);
-      if (!outlet) throw badRow(`outlet: no outlet has the code "${code}".`);
+    outletIds: [...coded, ...named.filter(({ name }) => byName.get(name)?.length === 1)].map(({ id }) => id),
+    outletOf(cell) {
+      const [outlet, namesake] = byCode.get(cell) ?? byName.get(cell) ?? [];
+      if (!outlet)
+        throw badRow(cell ? `outlet: no outlet has the code or name "${cell}".` : 'outlet: must not be empty');
+      if (namesake) throw badRow(`outlet: several are named ${cell}. Give the code.`);
       return outlet;
     },
   };

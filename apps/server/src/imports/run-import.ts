@@ -7,17 +7,17 @@ import { ensureRegion } from '../outlets/regions.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { badRow, provenDateOrder } from './cells.ts';
-import { matchColumns, squash, wantedHeadings } from './columns.ts';
+import { matchColumns, scoreFor } from './columns.ts';
 import type { Importer, RegionIds } from './importer.ts';
 import { equipmentImporter } from './kinds/equipment.ts';
 import { jobImporter } from './kinds/jobs.ts';
 import { outletImporter } from './kinds/outlets.ts';
 import { userImporter } from './kinds/users.ts';
-import type { Sheet } from './sheets.ts';
-import { readSheet } from './sheets.ts';
+import { chooseSheet, readSheets, type Sheet } from './sheets.ts';
 
 const IMPORTERS = { outlets: outletImporter, users: userImporter, equipment: equipmentImporter, jobs: jobImporter };
 const PREVIEW_ROWS = 200;
+const ROWS_NAMED = 5;
 
 type AnyImporter = Importer<ImportKind, object, object>;
 type Read = { row: number; item: object };
@@ -32,14 +32,16 @@ async function getRegionIds(db: Db): Promise<RegionIds> {
   return (name) => exact.get(plainName(name)) ?? alike.get(regionKey(name)) ?? name;
 }
 
-/** Does one row's work, and notes a refusal against that row. */
-function forRow(outcome: ImportOutcome, row: number, work: () => void): void {
+/** Does one row's work, or notes its refusal against that row and returns false. */
+function forRow(outcome: ImportOutcome, row: number, work: () => void): boolean {
   try {
     work();
+    return true;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     outcome.errors.push({ row, message: error.message });
     outcome.needsDateOrder ||= error.code === 'date_order';
+    return false;
   }
 }
 
@@ -51,7 +53,8 @@ async function readRows(
   outcome: ImportOutcome,
 ): Promise<Read[]> {
   const importer = IMPORTERS[kind] as AnyImporter;
-  const cellOf = (cells: string[], field: string): string => cells[places.get(field) ?? -1] ?? '';
+  const cellOf = (cells: string[], field: string): string =>
+    cells[places.get(field) ?? -1] || (options.defaults[field] ?? '');
   const dateOrder = options.dateOrder ?? provenDateOrder(sheet.rows.map(({ cells }) => cellOf(cells, 'date')));
   const fields = Object.keys(IMPORT_FIELDS[kind]);
   const byKey = new Map<string, Read>();
@@ -63,10 +66,10 @@ async function readRows(
           throw badRow(
             'This row has more cells than there are headings. Put quotation marks around a cell that holds a comma.',
           );
-        const item = importer.read(
-          Object.fromEntries(fields.map((field) => [field, cellOf(cells, field)])) as never,
+        const item = importer.read(Object.fromEntries(fields.map((field) => [field, cellOf(cells, field)])) as never, {
           dateOrder,
-        );
+          headings: outcome.mapping,
+        });
         const key = importer.keyOf(item);
         const first = byKey.get(key);
         if (!first) byKey.set(key, { row, item });
@@ -76,7 +79,13 @@ async function readRows(
       });
     }
   }
-  return [...byKey.values()];
+  const check = importer.crossCheck?.([...byKey.values()].map(({ item }) => item));
+  return [...byKey.values()].filter(({ row, item }) => forRow(outcome, row, () => check?.(item)));
+}
+
+function noteOn(rows: number[], note: string): string {
+  const more = rows.length > ROWS_NAMED ? ` and ${(rows.length - ROWS_NAMED).toLocaleString('en')} more` : '';
+  return `${note}: ${rows.length > 1 ? 'rows' : 'row'} ${rows.slice(0, ROWS_NAMED).join(', ')}${more}.`;
 }
 
 /** Plans every row against what is stored, changing nothing, and returns the rows that would change something. */
@@ -84,6 +93,7 @@ async function preview(db: Db, importer: AnyImporter, rows: Read[], outcome: Imp
   const regionId = await getRegionIds(db);
   const newRegions = new Map<string, string>();
   const changing: Read[] = [];
+  const noted: { row: number; note: string }[] = [];
   for (const chunk of chunksOf(rows)) {
     await setImmediate();
     const planRow = await importer.planner(
@@ -97,6 +107,7 @@ async function preview(db: Db, importer: AnyImporter, rows: Read[], outcome: Imp
         const count = outcome[
           ({ create: 'created', update: 'updated', unchanged: 'unchanged' } as const)[plan.action]
         ]++;
+        if (plan.note) noted.push({ row: read.row, note: plan.note });
         if (plan.action === 'unchanged') return;
         changing.push(read);
         if (count < PREVIEW_ROWS)
@@ -106,6 +117,13 @@ async function preview(db: Db, importer: AnyImporter, rows: Read[], outcome: Imp
       });
     }
   }
+  for (const [note, alike] of Map.groupBy(noted, ({ note }) => note))
+    outcome.notes.push(
+      noteOn(
+        alike.map(({ row }) => row),
+        note,
+      ),
+    );
   outcome.newRegions = [...newRegions.values()];
   return changing;
 }
@@ -141,26 +159,41 @@ export async function runImport(
   bytes: Buffer,
   options: ImportOptions,
 ): Promise<ImportOutcome> {
-  const wanted = [...wantedHeadings(kind, options.map).values()];
-  const sheet = await readSheet(bytes, (cells) => {
-    const headings = new Set(cells.map(squash));
-    return wanted.filter((names) => names.some((name) => headings.has(name))).length;
-  });
-  const { number: row, cells: headings } = sheet.heading;
-  const { places, faults } = matchColumns(kind, options.map, headings);
+  const sheets = await readSheets(bytes, scoreFor(kind, options));
+  const sheet = chooseSheet(sheets, options.sheet);
   const outcome: ImportOutcome = {
     created: 0,
     updated: 0,
     unchanged: 0,
-    errors: faults.map((message) => ({ row, message })),
+    errors: [],
     applied: false,
-    columns: [...new Set(headings.filter(Boolean))],
-    mapping: Object.fromEntries([...places].map(([field, place]) => [field, headings[place] as string])),
+    sheets: sheets.flatMap(({ name }) => name || []),
+    sheet: sheet?.name || null,
+    notes: [],
+    needsColumns: false,
+    columns: [],
+    mapping: {},
     needsDateOrder: false,
     newRegions: [],
     preview: [],
   };
-  if (faults.length > 0) return outcome;
+  if (!sheet) {
+    const message = `Choose the sheet to import: ${outcome.sheets.join(', ') || 'a CSV file has none'}.`;
+    return { ...outcome, needsColumns: true, errors: [{ row: 0, message }] };
+  }
+
+  const { number: row, cells: headings } = sheet.heading;
+  const { places, faults } = matchColumns(kind, options, sheet);
+  outcome.columns = [...new Set(headings.filter(Boolean))];
+  outcome.mapping = Object.fromEntries([...places].map(([field, place]) => [field, headings[place] as string]));
+  if (faults.length > 0) return { ...outcome, needsColumns: true, errors: faults.map((message) => ({ row, message })) };
+  if (sheet.totals.length > 0)
+    outcome.notes.push(
+      noteOn(
+        sheet.totals.map(({ number }) => number),
+        'Left out as totals',
+      ),
+    );
 
   const importer = IMPORTERS[kind] as AnyImporter;
   const changing = await preview(services.db, importer, await readRows(kind, sheet, places, options, outcome), outcome);

@@ -6,18 +6,21 @@ import { LIMITS } from '@field-service/domain';
 import { CsvError, parse } from 'csv-parse';
 import { Refusal } from '../refusal.ts';
 import { cleanCell } from './clean-cell.ts';
-import { readWorkbook } from './workbooks.ts';
+import { type NamedTable, readWorkbook } from './workbooks.ts';
 
 /** Title rows and notes may stand above the headings. */
 const HEADING_WITHIN_ROWS = 30;
 const TEXT_CHUNK = 100_000;
+const TOTAL =
+  /^(\p{L}+[ -]?)?totals?( (outlets|stores|shops|employees|staff|units|jobs|records|rows|count))?[ :=\d]*$/iu;
 
 /** `number` is the row's number as a spreadsheet shows it. */
-export type SheetRow = { number: number; cells: string[] };
-export type Sheet = { heading: SheetRow; rows: SheetRow[] };
+type SheetRow = { number: number; cells: string[] };
+/** A CSV file's one sheet has no name. `named` counts its wanted columns, and `totals` are the rows left out as sums. */
+export type Sheet = { name: string; named: number; heading: SheetRow; rows: SheetRow[]; totals: SheetRow[] };
 
 /** How many of the wanted columns a row names. */
-type Score = (cells: string[]) => number;
+export type Score = (cells: string[]) => number;
 
 const unreadable = (message: string): Refusal => new Refusal(400, 'unreadable_file', message);
 
@@ -66,37 +69,52 @@ async function readCsv(bytes: Buffer, score: Score): Promise<string[][]> {
   });
 }
 
-async function readXlsx(bytes: Buffer, score: Score): Promise<string[][]> {
-  const workbook = await readWorkbook(bytes).catch(() => {
-    throw unreadable('This file cannot be read as an .xlsx workbook. Save it again as .xlsx or "CSV UTF-8".');
-  });
-  const sheets = workbook
-    .map(({ sheet, table }) => ({ sheet, table, named: score(table[findHeading(table, score).index] ?? []) }))
-    .filter(({ table }) => table.length > 0)
-    .sort((one, other) => other.named - one.named);
-  const [first, second] = sheets;
-  if (first && second?.named === first.named)
-    throw unreadable(
-      `The sheets "${first.sheet}" and "${second.sheet}" could both be meant. Save each as a file of its own.`,
-    );
-  return first?.table ?? [];
-}
-
-export async function readSheet(bytes: Buffer, score: Score): Promise<Sheet> {
-  if (bytes.length > LIMITS.importBytes)
-    throw new Refusal(413, 'too_large', `A file may have ${LIMITS.importBytes / 2 ** 20} MB. Split it.`);
+async function readTables(bytes: Buffer, score: Score): Promise<NamedTable[]> {
   const start = bytes.toString('latin1', 0, 4);
   if (start === '\xd0\xcf\x11\xe0')
     throw unreadable('This is an old .xls file, or has a password. Save it as .xlsx or "CSV UTF-8".');
-  const table = await (start === 'PK\x03\x04' ? readXlsx : readCsv)(bytes, score);
-  const [heading, ...rows] = table
+  if (start !== 'PK\x03\x04') return [{ sheet: '', table: await readCsv(bytes, score) }];
+  return readWorkbook(bytes).catch(() => {
+    throw unreadable('This file cannot be read as an .xlsx workbook. Save it again as .xlsx or "CSV UTF-8".');
+  });
+}
+
+/** A fuel station may be named Total too, but its row holds other words. */
+function isTotal({ cells }: SheetRow): boolean {
+  const [words, more] = cells.filter((cell) => /\p{L}/u.test(cell));
+  return words !== undefined && more === undefined && TOTAL.test(words);
+}
+
+function toSheet({ sheet: name, table }: NamedTable, score: Score): Sheet | undefined {
+  const [heading, ...body] = table
     .map((cells, index) => ({ number: index + 1, cells }))
     .slice(findHeading(table, score).index)
     .filter(({ cells }) => cells.some(Boolean));
-  if (!heading) throw unreadable('This file is empty.');
-  if (rows.length > LIMITS.importRows || table.length > LIMITS.importRows * 2)
+  if (!heading) return undefined;
+  if (body.length > LIMITS.importRows || table.length > LIMITS.importRows * 2)
     throw new Refusal(413, 'too_large', `A file may have ${LIMITS.importRows.toLocaleString('en')} rows. Split it.`);
   // Lists that were pasted together repeat their headings.
   const headings = heading.cells.join();
-  return { heading, rows: rows.filter(({ cells }) => cells.join() !== headings) };
+  const { rows = [], totals = [] } = Object.groupBy(
+    body.filter(({ cells }) => cells.join() !== headings),
+    (row) => (isTotal(row) ? 'totals' : 'rows'),
+  );
+  return { name, named: score(heading.cells), heading, rows, totals };
+}
+
+/** The sheets that hold anything; there is at least one. */
+export async function readSheets(bytes: Buffer, score: Score): Promise<Sheet[]> {
+  if (bytes.length > LIMITS.importBytes)
+    throw new Refusal(413, 'too_large', `A file may have ${LIMITS.importBytes / 2 ** 20} MB. Split it.`);
+  const sheets = (await readTables(bytes, score)).flatMap((table) => toSheet(table, score) ?? []);
+  if (sheets.length === 0) throw unreadable('This file is empty.');
+  return sheets;
+}
+
+/** The sheet that was asked for, or else the only one that looks like the list. A cover or a summary does not. */
+export function chooseSheet(sheets: Sheet[], name: string | undefined): Sheet | undefined {
+  if (name) return sheets.find((sheet) => sheet.name.toLowerCase() === name.toLowerCase());
+  const most = Math.max(...sheets.map(({ named }) => named));
+  const likely = sheets.filter(({ named }) => named === most || named > most / 2);
+  return likely.length === 1 ? likely[0] : undefined;
 }

@@ -17,10 +17,16 @@ export async function readWorkbook(bytes: Buffer): Promise<NamedTable[]> {
   return JSON.parse(json);
 }
 
+/** Google Sheets stores 1001 as 1001.0, and 12345678 as 1.2345678E7. Plain digits stay, so that a long code loses none. */
+function showNumber(stored: string): string {
+  if (/^\d+$/.test(stored)) return stored;
+  const number = Number(stored);
+  return Math.abs(number) < 1e15 ? String(number) : number.toExponential();
+}
+
 if (workerData?.workbook) {
   const { default: parse } = await import('read-excel-file/node');
-  // A number stays as the file spells it, so that a long code loses no digit.
-  const sheets = await parse(Buffer.from(workerData.workbook), { parseNumber: (digits) => digits });
+  const sheets = await parse(Buffer.from(workerData.workbook), { parseNumber: showNumber });
   const tables = sheets.map(
     ({ sheet, data }): NamedTable => ({ sheet, table: data.map((cells) => cells.map(cleanCell)) }),
   );

@@ -1,56 +1,24 @@
 import * as v from 'valibot';
 import { Count } from '../records/basics.ts';
 
-/** An exported list has both an outlet's name and its code, and the code is what identifies it. */
-const OUTLET_CODE = ['outlet code', 'outlet id', 'store code', 'shop code', 'code', 'outlet'];
+const REQUIRED = { required: true };
+const OPTIONAL = { required: false };
 
-/** For each field that a file can fill: whether it needs a column, and the headings that it goes by, the likeliest first. */
+/** The fields that a file can fill. */
 export const IMPORT_FIELDS = {
   outlets: {
-    name: {
-      required: true,
-      aliases: [
-        'outlet',
-        'outlet name',
-        'shop',
-        'shop name',
-        'store',
-        'store name',
-        'facility name',
-        'retailer',
-        'retailer name',
-      ],
-    },
-    code: {
-      required: false,
-      aliases: ['outlet code', 'outlet id', 'shop code', 'store code', 'store id', 'retailer code'],
-    },
-    region: { required: true, aliases: ['region name', 'territory', 'zone'] },
-    lat: { required: false, aliases: ['latitude', 'lattitude'] },
-    lng: { required: false, aliases: ['longitude', 'lon', 'long'] },
-    address: { required: false, aliases: ['address text', 'street address', 'full address'] },
+    name: REQUIRED,
+    code: OPTIONAL,
+    region: REQUIRED,
+    lat: OPTIONAL,
+    lng: OPTIONAL,
+    position: OPTIONAL,
+    address: OPTIONAL,
   },
-  users: {
-    email: { required: true, aliases: ['email address', 'email id', 'mail'] },
-    name: { required: false, aliases: ['full name', 'user', 'user name'] },
-    role: { required: true, aliases: [] },
-    region: { required: false, aliases: ['regions', 'territory', 'zone'] },
-  },
-  equipment: {
-    serial: { required: true, aliases: ['serial number', 'serial no', 'sn'] },
-    model: { required: false, aliases: [] },
-    outlet: { required: false, aliases: OUTLET_CODE },
-    status: { required: false, aliases: [] },
-  },
-  jobs: {
-    outlet: { required: true, aliases: OUTLET_CODE },
-    type: { required: true, aliases: ['job type'] },
-    technician: { required: true, aliases: ['technician email', 'technician', 'assignee', 'email'] },
-    date: { required: true, aliases: ['scheduled date', 'visit date'] },
-    serial: { required: false, aliases: ['serial number', 'serial no'] },
-    jobId: { required: false, aliases: [] },
-  },
-} satisfies Record<string, Record<string, { required: boolean; aliases: string[] }>>;
+  users: { email: REQUIRED, name: OPTIONAL, lastName: OPTIONAL, role: REQUIRED, region: OPTIONAL, active: OPTIONAL },
+  equipment: { serial: REQUIRED, model: OPTIONAL, outlet: OPTIONAL, status: OPTIONAL },
+  jobs: { outlet: REQUIRED, type: REQUIRED, technician: REQUIRED, date: REQUIRED, serial: OPTIONAL, jobId: OPTIONAL },
+};
 
 export type ImportKind = keyof typeof IMPORT_FIELDS;
 export const ImportKind = v.picklist(
@@ -61,6 +29,9 @@ export const ImportKind = v.picklist(
 export const ImportOptions = v.object({
   /** Column headings by field, where matching by name will not do. An empty one leaves the field out. */
   map: v.optional(v.record(v.string(), v.string()), {}),
+  /** Values by field, for empty cells and missing columns. */
+  defaults: v.optional(v.record(v.string(), v.pipe(v.string(), v.trim())), {}),
+  sheet: v.optional(v.string()),
   dryRun: v.optional(v.boolean(), false),
   skipErrors: v.optional(v.boolean(), false),
   dateOrder: v.optional(v.picklist(['dmy', 'mdy'])),
@@ -74,6 +45,13 @@ export const ImportOutcome = v.object({
   unchanged: Count,
   errors: v.array(v.object({ row: Count, message: v.string() })),
   applied: v.boolean(),
+  /** A workbook's sheets, and the one that was read. */
+  sheets: v.array(v.string()),
+  sheet: v.nullable(v.string()),
+  /** What the user should know, though it stops nothing. */
+  notes: v.array(v.string()),
+  /** The errors concern the choice of sheet or columns, so no row has been read. */
+  needsColumns: v.boolean(),
   columns: v.array(v.string()),
   mapping: v.record(v.string(), v.string()),
   needsDateOrder: v.boolean(),

@@ -6,12 +6,22 @@ import { createEquipment, serialKeyOf, updateEquipment } from '../../outlets/equ
 import { parseOrRefuse } from '../../refusal.ts';
 import { badRow, readCode, readKeyword } from '../cells.ts';
 import type { Importer } from '../importer.ts';
-import { findOutletsByCode, planRecord } from '../importer.ts';
+import { findNamedOutlets, planRecord } from '../importer.ts';
 
 type Item = { serial: string; model: string; outletCode: string; status: EquipmentStatus | null };
 type Stored = Equipment & { outletCode: string | null };
 
 const Serial = v.pipe(text(100), v.regex(/^$|[\p{L}\p{N}]/u, 'must hold a letter or digit'));
+
+const STATUS_WORDS: Record<string, EquipmentStatus> = {
+  active: 'in_service',
+  deployed: 'in_service',
+  inuse: 'in_service',
+  instock: 'removed',
+  stock: 'removed',
+  warehouse: 'removed',
+  depot: 'removed',
+};
 
 const toEquipment = ({ outletCode, ...unit }: Stored): Equipment => unit;
 
@@ -20,11 +30,11 @@ export const equipmentImporter: Importer<'equipment', Item, Stored> = {
     serial: parseOrRefuse(Serial, readCode(serial, 'serial'), 'serial'),
     model: parseOrRefuse(text(200), model, 'model'),
     outletCode: readCode(outlet, 'outlet'),
-    status: status ? readKeyword(status, 'status', EQUIPMENT_STATUSES) : null,
+    status: status ? readKeyword(status, 'status', EQUIPMENT_STATUSES, STATUS_WORDS) : null,
   }),
   keyOf: (item) => normalSerial(item.serial) || JSON.stringify(item),
   async planner(db, items) {
-    const { outletOf } = await findOutletsByCode(
+    const { outletOf } = await findNamedOutlets(
       db,
       items.map(({ outletCode }) => outletCode),
     );
@@ -51,7 +61,7 @@ export const equipmentImporter: Importer<'equipment', Item, Stored> = {
       }
       const before = bySerial.get(normalSerial(serial));
       const place = outletCode
-        ? { outletId: outletOf(outletCode).id, outletCode }
+        ? { outletId: outletOf(outletCode).id, outletCode: outletOf(outletCode).code }
         : { outletId: before?.outletId ?? null, outletCode: before?.outletCode ?? null };
       const unit: Stored = {
         ...place,

@@ -10,7 +10,7 @@ import { getLatestTemplate } from '../../templates/templates.ts';
 import { findTechnicians } from '../../users/users.ts';
 import { badRow, readCode, readDate, readKeyword } from '../cells.ts';
 import type { Importer } from '../importer.ts';
-import { findOutletsByCode } from '../importer.ts';
+import { findNamedOutlets } from '../importer.ts';
 
 type Item = {
   outletCode: string;
@@ -19,6 +19,16 @@ type Item = {
   scheduledDate: string;
   serialKey: string;
   jobId: string;
+};
+
+const TYPE_WORDS: Record<string, JobType> = {
+  sitesurvey: 'recce',
+  survey: 'recce',
+  install: 'installation',
+  maintenance: 'amc',
+  preventivemaintenance: 'amc',
+  pm: 'amc',
+  amcvisit: 'amc',
 };
 
 /** The id follows from the row, so that a second import is harmless even after the job was rescheduled. */
@@ -68,9 +78,9 @@ function findKnownJobs(db: Db, items: Item[], outletIds: string[]) {
 }
 
 export const jobImporter: Importer<'jobs', Item, NewJob> = {
-  read: ({ outlet, type, technician, date, serial, jobId }, dateOrder) => ({
+  read: ({ outlet, type, technician, date, serial, jobId }, { dateOrder }) => ({
     outletCode: readCode(outlet, 'outlet'),
-    jobType: readKeyword(type, 'type', JOB_TYPES, { sitesurvey: 'recce', survey: 'recce', maintenance: 'amc' }),
+    jobType: readKeyword(type, 'type', JOB_TYPES, TYPE_WORDS),
     technician: plainName(technician),
     scheduledDate: readDate(date, dateOrder),
     serialKey: normalSerial(readCode(serial, 'serial')),
@@ -78,7 +88,7 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
   }),
   keyOf: idOf,
   async planner(db, items) {
-    const { outletOf, outletIds } = await findOutletsByCode(
+    const { outletOf, outletIds } = await findNamedOutlets(
       db,
       items.map(({ outletCode }) => outletCode),
     );
@@ -99,6 +109,7 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
     const known = await findKnownJobs(db, items, outletIds);
     const byId = new Map(known.map((job) => [job.id, job]));
     const byOutlet = Map.groupBy(known, (job) => job.outletId);
+    const planned = new Map<string, string>();
 
     return (item) => {
       const { jobType, scheduledDate, serialKey } = item;
@@ -122,18 +133,26 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
       if (!template) throw badRow(`type: publish a form for ${jobType} jobs first.`);
       if (serialKey && !unit) throw badRow(`serial: no unit has the serial "${serialKey}".`);
       const equipmentId = unit?.id ?? (isForStandingUnit(jobType) ? soleUnits.get(outlet.id) : null) ?? null;
-      const id = idOf(item);
+      const id = idOf({ ...item, outletCode: outlet.code });
       const imported = byId.get(id);
       const same = imported
         ? [imported]
         : alike.filter((job) => job.status !== 'cancelled' && job.equipmentId === equipmentId);
       if (same.some((job) => hasHeld(job, technician.id))) return unchanged;
       if (same.length > 0) throw badRow('This job exists for another technician. Reassign it in the Jobs list.');
+      // Two rows can spell one visit differently: by code and by name, or with and without its serial.
+      const visit = JSON.stringify([outlet.id, jobType, scheduledDate, equipmentId, item.jobId]);
+      if (planned.get(visit) === technician.id) return unchanged;
+      if (planned.has(visit)) throw badRow('An earlier row gives this job to another technician.');
+      planned.set(visit, technician.id);
       return {
         name: outlet.name,
         action: 'create',
         record: { id, outlet, template, equipmentId, assigneeId: technician.id, scheduledDate },
         detail: `${jobType}, ${scheduledDate}, ${technician.name}`,
+        note: technician.regionIds.includes(outlet.regionId)
+          ? undefined
+          : "The outlet lies outside the technician's regions",
       };
     };
   },

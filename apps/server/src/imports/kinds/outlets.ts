@@ -5,11 +5,15 @@ import { updateOutlets } from '../../outlets/outlet-changes.ts';
 import { createOutlets, makeOutletCode, toOutlet } from '../../outlets/outlets.ts';
 import { getRegionNames } from '../../outlets/regions.ts';
 import { parseOrRefuse } from '../../refusal.ts';
-import { badRow, readCode, readDegrees, roundDegrees } from '../cells.ts';
+import { badRow, readCode } from '../cells.ts';
+import { readDegrees, roundDegrees, splitPosition, swapCheck } from '../coordinates.ts';
 import type { Importer } from '../importer.ts';
 import { planRecord } from '../importer.ts';
 
 type Item = OutletInput & { region: string };
+
+const NAMESAKE = 'Added beside a known outlet of the same name and region, since there is no code to match';
+const NO_PIN = 'No coordinates, so visits cannot be checked for being off site';
 
 const likenessOf = (outlet: Omit<OutletInput, 'code'>): string =>
   JSON.stringify([
@@ -24,7 +28,8 @@ const likenessOf = (outlet: Omit<OutletInput, 'code'>): string =>
 const codeOf = (item: Item): string => item.code || makeOutletCode(likenessOf({ ...item, regionId: item.region }));
 
 export const outletImporter: Importer<'outlets', Item, Outlet> = {
-  read({ name, code, region, lat, lng, address }) {
+  read({ name, code, region, position, address, ...apart }, { headings }) {
+    const [lat = apart.lat, lng = apart.lng] = splitPosition(position, headings.position ?? '');
     const pin = { lat: readDegrees(lat, 'lat'), lng: readDegrees(lng, 'lng') };
     // Lists write 0, 0 for a place that nobody has located.
     const located = pin.lat === 0 && pin.lng === 0 ? {} : pin;
@@ -36,6 +41,13 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
       ...located,
     });
     return { ...outlet, region: parseOrRefuse(RecordName, region, 'region') };
+  },
+  crossCheck(items) {
+    const check = swapCheck(items.flatMap((item) => pointOf(item) ?? []));
+    return (item) => {
+      const pin = pointOf(item);
+      if (pin) check(pin);
+    };
   },
   keyOf: codeOf,
   async planner(db, items, regionId) {
@@ -56,6 +68,7 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
       .execute();
     const byCode = new Map(rows.map((row) => [row.code, row]));
     const byLikeness = new Map(rows.map((row) => [likenessOf(row), row]));
+    const known = new Set(rows.map((row) => `${row.regionId} ${row.name}`));
     const byUnpadded = new Map(
       rows.filter(({ code }) => /^0\d+$/.test(code)).map((row) => [`${row.code.replace(/^0+/, '')} ${row.name}`, row]),
     );
@@ -86,7 +99,9 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
         lat: roundDegrees(lat),
         lng: roundDegrees(lng),
       }));
-      return { ...plan, regions: [region] };
+      const hasNamesake = !before && !item.code && known.has(`${given.regionId} ${item.name}`);
+      const note = hasNamesake ? NAMESAKE : pointOf(outlet) ? undefined : NO_PIN;
+      return { ...plan, regions: [region], note };
     };
   },
   create: createOutlets,

@@ -5,23 +5,41 @@ import { getRegionNames } from '../../outlets/regions.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { updateUsers } from '../../users/user-changes.ts';
 import { addUser, toUser } from '../../users/users.ts';
-import { badRow, readKeyword } from '../cells.ts';
+import { badRow, isBlank, readKeyword, squash } from '../cells.ts';
 import type { Importer } from '../importer.ts';
 import { planRecord } from '../importer.ts';
 
-type Item = { email: string; name: string; role: Role; regions: string[] };
+type Item = { email: string; name: string; role: Role; hasLeft: boolean; regions: string[] };
 type Stored = UserInput & { id: string };
 
+const HAS_LEFT = /^(no|n|false|0|inactive|deactivated|disabled|suspended|left|exited|resigned|terminated|retired)$/;
+
+/** A staff list gives job titles. None of them makes an operations user, who sees everything. */
+function readRole(cell: string): Role {
+  if (/\bsupervisor\b/i.test(cell)) return 'supervisor';
+  if (/\b(technician|mechanic|(field|service) engineer)\b/i.test(cell)) return 'technician';
+  return readKeyword(cell, 'role', ROLES, {
+    operations: 'ops',
+    qc: 'supervisor',
+    tech: 'technician',
+    territorystaff: 'technician',
+  });
+}
+
+/** A list may have the last name both apart and in the full name. */
+function readName(name: string, lastName: string): string {
+  const isWhole = isBlank(lastName) || (name.includes(' ') && name.includes(lastName));
+  const whole = isWhole ? name : `${name} ${lastName}`;
+  return whole && parseOrRefuse(RecordName, whole, 'name');
+}
+
 export const userImporter: Importer<'users', Item, Stored> = {
-  read: ({ email, name, role, region }) => ({
-    email: parseOrRefuse(Email, email, `email "${email}"`),
-    name: name && parseOrRefuse(RecordName, name, 'name'),
-    role: readKeyword(role, 'role', ROLES, {
-      operations: 'ops',
-      admin: 'ops',
-      qc: 'supervisor',
-      territorystaff: 'technician',
-    }),
+  read: ({ email, name, lastName, role, region, active }) => ({
+    // Mail programs copy an address as "Asha <asha@example.com>".
+    email: parseOrRefuse(Email, email.replace(/^[^<@]*<([^<>]+)>$|^mailto:/, '$1'), `email "${email}"`),
+    name: readName(name, lastName),
+    role: readRole(role),
+    hasLeft: HAS_LEFT.test(squash(active)),
     regions: parseOrRefuse(
       v.array(RecordName),
       region.split(/[;|\n]/).filter((part) => part.trim()),
@@ -41,7 +59,7 @@ export const userImporter: Importer<'users', Item, Stored> = {
       )
       .execute();
     const byEmail = new Map(rows.map((row) => [row.email, row]));
-    return ({ email, name, role, regions: named }) => {
+    return ({ email, name, role, hasLeft, regions: named }) => {
       const row = byEmail.get(email);
       const before = row && {
         id: row.id,
@@ -51,8 +69,9 @@ export const userImporter: Importer<'users', Item, Stored> = {
         regionIds: toUser(row).regionIds,
         active: row.active === 1,
       };
-      if (before?.role === 'ops' && role !== 'ops')
+      if (before?.role === 'ops' && (role !== 'ops' || (hasLeft && before.active)))
         throw badRow('role: an operations user loses that role only on the Users page.');
+      if (hasLeft && !before) return { name: email, action: 'unchanged', note: 'Not added, since they are not active' };
       // A comma parts regions, unless it is in the name of one that exists.
       const regions = named.flatMap((region) =>
         regionId(region) === region
@@ -64,7 +83,8 @@ export const userImporter: Importer<'users', Item, Stored> = {
       );
       const user = {
         id: before?.id ?? '',
-        active: before?.active ?? true,
+        // An old list must not let in again someone who has been deactivated since.
+        active: !hasLeft && (before?.active ?? true),
         email,
         role,
         name: name || before?.name || (email.split('@')[0] as string),
@@ -76,8 +96,10 @@ export const userImporter: Importer<'users', Item, Stored> = {
           name: shown.name,
           role: shown.role,
           regions: shown.regionIds.map(regionName).sort().join('; '),
+          ...(before && { active: shown.active ? 'yes' : 'no' }),
         })),
         regions,
+        note: role !== 'ops' && user.regionIds.length === 0 ? 'No region, so they will see no outlets' : undefined,
       };
     };
   },
