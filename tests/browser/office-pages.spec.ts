@@ -203,9 +203,9 @@ test('the example files import in turn, and a doubtful file is asked about', asy
     'outlet,type,technician,date\nEX-001,AMC,Example Technician,03/04/2031\nEX-404,AMC,Example Technician,03/04/2031\n',
   );
   await page.getByLabel('March 4').check();
-  await expect(page.getByRole('row', { name: 'no outlet has the code "EX-404"' }).getByRole('cell').first()).toHaveText(
-    '3',
-  );
+  await expect(
+    page.getByRole('row', { name: 'no outlet has the code or name "EX-404"' }).getByRole('cell').first(),
+  ).toHaveText('3');
   await expect(page.getByRole('button', { name: 'Import 1 row' })).toBeDisabled();
   await checkAccess('import-preview');
   await page.getByLabel('Skip the 1 row with errors').check();

@@ -37,12 +37,12 @@ test('from an empty install to a four-region rollout, and one visit back', async
     'Choose a file',
     'outlets.csv',
     lines(
-      'Shop name;Code;Area;Latitude;Longitude',
+      'Shop name;Code;Beat;Latitude;Longitude',
       5000,
       (n) => `दुकान ${n};${String(n).padStart(5, '0')};${REGIONS[n % 4]};12,${1000 + n};77,5`,
     ),
   );
-  await page.getByLabel('Region').selectOption('Area');
+  await page.getByRole('combobox', { name: 'Region' }).selectOption('Beat');
   await click('Import 5,000 rows');
   await expect(page.getByText('5,000 created, 0 changed')).toBeVisible();
   await page.getByRole('tab', { name: 'Users' }).click();

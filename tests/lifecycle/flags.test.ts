@@ -97,3 +97,15 @@ test('each odd fact of a visit is flagged, and none blocks it', async () => {
     { code: 'wrong_clock', fieldKey: null, minutes: 180 },
   ]);
 });
+
+test.each([
+  ['cooler', 4, []],
+  ['cooler', -20, [{ min: 1, max: 8 }]],
+  ['freezer', -20, []],
+  ['freezer', 4, [{ min: -25, max: -18 }]],
+])('a %s at %d °C is held to its own band', async (cabinet_kind, cabinet_c, missed) => {
+  const { server, visit } = await useFleet();
+  const jobId = await visit('deployment', await server.addOutlet(), 'VC-001', { cabinet_kind, cabinet_c });
+  const flags = JSON.parse((await server.getJob(jobId)).flags);
+  expect(flags.filter(({ fieldKey }) => fieldKey === 'cabinet_c')).toMatchObject(missed);
+});

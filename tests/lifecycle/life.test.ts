@@ -233,3 +233,55 @@ test.each([
     { jobId, jobType: 'amc', result: { hi: expect.any(String) } },
   ]);
 });
+
+test('a visit that a wrong approval cancelled is planned again, under the terms set since', async () => {
+  const { api, visit, approve, unit, openJobs, first, id, server, technician, today } = await inService();
+  const scrapped = await approve(await visit('refurbishment', first, 'VC-001', { grade_out: 'scrap' }));
+  expect(await openJobs()).toEqual([]);
+  const terms = { assigneeId: technician.user.id, intervalDays: 60, nextDue: addDays(today(), 7) };
+  await api('/contracts', { units: { ids: [id] }, ...terms, endsOn: today() });
+  await api(`/jobs/${scrapped}/effect`, { action: 'reverse', reason: 'Wrong unit' });
+  await createDueJobs(server.services);
+  expect((await unit('VC-001')).contract).toMatchObject({ ...terms, endsOn: null });
+  expect(await openJobs()).toMatchObject([{ jobType: 'amc', scheduledDate: terms.nextDue }]);
+});
+
+test("a contract's visit stays one job when its date or its unit is moved by hand", async () => {
+  const { api, fill, approve, unit, openJobs, second, id, server, ops, technician, today } = await inService();
+  for (const nextDue of [addDays(today(), 10), addDays(today(), 7)]) {
+    await api('/contracts', { units: { ids: [id] }, assigneeId: technician.user.id, intervalDays: 30, nextDue });
+    expect(await openJobs()).toMatchObject([{ scheduledDate: nextDue }]);
+  }
+  await server.call(ops, `/api/equipment/${id}`, { ...(await unit('VC-001')), outletId: second.id }, 'PUT');
+  const [planned] = await openJobs();
+  expect(planned.outletId).toBe(second.id);
+  await api('/jobs/changes', { action: 'reschedule', jobs: { ids: [planned.id] }, scheduledDate: today() });
+  await approve(await fill(planned.id, 'VC-001'));
+  expect((await unit('VC-001')).contract.nextDue).toBe(addDays(today(), 37));
+});
+
+test("a replacement brings its unit in although the old one's overhaul was approved first", async () => {
+  const { visit, approve, unit, first, server } = await inService();
+  const replacement = await visit('replacement', first, 'VC-001', { new_serial: 'VC-002' });
+  server.clock.aheadMs = DAY;
+  await approve(await visit('refurbishment', first, 'VC-001', { place: 'workshop' }));
+  await approve(replacement);
+  expect((await unit('VC-001')).facts).toMatchObject({ whereabouts: 'stock', replacedBy: 'VC-002' });
+  expect(await unit('VC-002')).toMatchObject({ outletId: first.id, contract: { intervalDays: 30 } });
+});
+
+test('a failed installation says nothing of the unit that stands there already', async () => {
+  const { visit, approve, unit, openJobs, first, server } = await inService();
+  await approve(await visit('installation', first, '', { visit_outcome: 'cooler_missing' }));
+  const revisit = (await openJobs()).find(({ jobType }) => jobType === 'installation');
+  expect([(await unit('VC-001')).facts, (await server.getJob(revisit.id)).equipmentId]).toEqual([{}, null]);
+});
+
+test('any work on a missing unit finds it, and a visit to a shut shop can be reversed after it', async () => {
+  const { api, visit, approve, unit, first } = await inService();
+  const shut = await approve(await visit('changeover', first, '', { visit_outcome: 'shop_closed' }));
+  await approve(await visit('changeover', first, '', { visit_outcome: 'cooler_missing' }));
+  await approve(await visit('changeover', first, 'VC-001', { change: ['shelves'] }));
+  expect(await api(`/jobs/${shut}/effect`, { action: 'reverse', reason: 'It was open' })).toEqual({ id: shut });
+  expect((await unit('VC-001')).facts).toEqual({ configuration: 'shelves' });
+});

@@ -1,6 +1,3 @@
-import type { Db } from '../database/tables.ts';
-import { ALL_TIME } from '../database/tallies.ts';
-
 // Counts come from tallies that each write keeps up, so this costs the same however many jobs there are.
 
 import type { JobType, Status } from '@field-service/domain';
@@ -9,6 +6,8 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { todayOf } from '../calendar.ts';
+import type { Db } from '../database/tables.ts';
+import { ALL_TIME } from '../database/tallies.ts';
 import { route } from '../http/route.ts';
 import { NOT_HANDED_IN } from '../jobs/job-list.ts';
 import type { Services } from '../services.ts';

@@ -50,7 +50,9 @@ export function planRecord<Stored>(
   const old = shown(before);
   const changes = columns
     .filter(([column, value]) => old[column] !== value)
-    .map(([column, value]) => `${column}: ${old[column] === '' ? 'none' : (old[column] ?? 'none')} → ${value}`);
+    .map(
+      ([column, value]) => `${column}: ${old[column] === '' ? 'none' : (old[column] ?? 'none')} → ${value ?? 'none'}`,
+    );
   return changes.length > 0
     ? { name, action: 'update', record, detail: changes.join('; ') }
     : { name, action: 'unchanged' };

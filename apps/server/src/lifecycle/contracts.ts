@@ -8,6 +8,7 @@ import { dayOf } from '../calendar.ts';
 import { idFrom } from '../database/lasting-id.ts';
 import type { ContractRow, Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
+import { cancelJob } from '../jobs/assignment.ts';
 import type { NewJob } from '../jobs/job-rows.ts';
 import { createJobs, findJob } from '../jobs/job-rows.ts';
 import type { Services } from '../services.ts';
@@ -32,6 +33,14 @@ export async function storeContract({ db }: Tx, contract: ContractRow): Promise<
     .where((row) => row.or([row('id', '=', contract.id), row('equipmentId', '=', contract.equipmentId)]))
     .execute();
   await db.insertInto('contracts').values(contract).execute();
+}
+
+/** The job that stands for a date of a contract, or else the id that it will have. A cancelled one stands for nothing. */
+async function findPlanned(db: Db, contractId: string, date: string): Promise<{ id: string; job?: JobRow }> {
+  for (let id = idFrom('amc', contractId, date); ; id = idFrom('again', id)) {
+    const job = await findJob(db, id);
+    if (job?.status !== 'cancelled') return { id, job };
+  }
 }
 
 const laterOf = (...dates: string[]): string => dates.sort().at(-1) as string;
@@ -71,12 +80,31 @@ export async function planContractChange(
   }
   if (job.jobType === 'replacement' && brought) return { before, after: { ...before, equipmentId: brought.after.id } };
   if (worked.after.facts.retiredOn) return { before, after: { ...before, endsOn: day } };
+  if (job.jobType === 'deployment' && before.nextDue <= day) {
+    const due = addDays(day, before.intervalDays);
+    return { before, after: { ...before, nextDue: due, nextJobOn: due } };
+  }
   if (job.jobType !== 'amc') return null;
-  const nextDue = firstAfter(before.nextDue, before.intervalDays, laterOf(day, job.scheduledDate));
+  // The contract's own job settles its date, even if it was brought forward.
+  const plannedFor =
+    (await findPlanned(db, before.id, before.nextDue)).id === job.id ? before.nextDue : job.scheduledDate;
+  const nextDue = firstAfter(before.nextDue, before.intervalDays, laterOf(day, plannedFor));
   return { before, after: { ...before, nextDue, nextJobOn: laterOf(nextDue, before.nextJobOn) } };
 }
 
-/** Starts or changes the contracts of units. A date that already has its job gets no second one. */
+/** Takes back what an approval did to a contract, but not what operations or the calendar have done since. */
+export async function undoContractChange(tx: Tx, { before, after }: ContractChange): Promise<void> {
+  const current = await findContract(tx.db, after.equipmentId);
+  if (before && current) {
+    const terms = Object.keys(before) as (keyof ContractRow)[];
+    const undone = terms.filter((term) => current[term] === after[term]).map((term) => [term, before[term]]);
+    await storeContract(tx, { ...current, ...Object.fromEntries(undone) });
+  } else {
+    await tx.db.deleteFrom('contracts').where('id', '=', after.id).execute();
+  }
+}
+
+/** Starts or changes the contracts of units. A visit that is moved or dropped takes its job with it, unless begun. */
 export async function setContracts(
   tx: Tx,
   actorId: string,
@@ -85,7 +113,12 @@ export async function setContracts(
 ): Promise<void> {
   for (const { id: equipmentId } of units) {
     const before = await findContract(tx.db, equipmentId);
-    const nextJobOn = before?.nextDue === terms.nextDue ? before.nextJobOn : terms.nextDue;
+    const keepsVisit = before?.nextDue === terms.nextDue && (terms.endsOn ?? terms.nextDue) >= terms.nextDue;
+    const nextJobOn = keepsVisit ? before.nextJobOn : terms.nextDue;
+    if (before && !keepsVisit) {
+      const { job } = await findPlanned(tx.db, before.id, before.nextDue);
+      if (job?.status === 'assigned') await cancelJob(tx, actorId, job);
+    }
     await storeContract(tx, { ...terms, id: before?.id ?? randomUUID(), equipmentId, nextJobOn });
   }
   await audit(
@@ -130,10 +163,10 @@ async function createSomeJobs(tx: Tx): Promise<boolean> {
       .set({ nextJobOn: firstAfter(nextJobOn, intervalDays, scheduledDate) })
       .where('id', '=', id)
       .execute();
-    const jobId = idFrom('amc', id, nextJobOn);
-    if (await findJob(tx.db, jobId)) continue;
+    const planned = await findPlanned(tx.db, id, nextJobOn);
+    if (planned.job) continue;
     jobs.push({
-      id: jobId,
+      id: planned.id,
       outlet: { id: outletId, regionId },
       template,
       equipmentId,

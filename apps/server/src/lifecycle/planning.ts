@@ -1,5 +1,3 @@
-import { prepared } from '../database/prepared.ts';
-
 // Gathers what the lifecycle rules need to know of a visit, and words what they decide.
 
 import type {
@@ -14,6 +12,7 @@ import type {
 import { arrivalFix, followUpOf, planEffect, readReport } from '@field-service/domain';
 import { dayOf } from '../calendar.ts';
 import { idFrom } from '../database/lasting-id.ts';
+import { prepared } from '../database/prepared.ts';
 import type { Db, EquipmentRow, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findJob, saveJob } from '../jobs/job-rows.ts';

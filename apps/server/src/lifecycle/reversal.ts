@@ -9,14 +9,20 @@ import { findUnit } from '../outlets/equipment.ts';
 import { Refusal } from '../refusal.ts';
 import type { StoredChanges } from './approval.ts';
 import { followUpIdOf, noteOutletVisit, retryEffect, settleAround } from './approval.ts';
-import { storeContract } from './contracts.ts';
+import { undoContractChange } from './contracts.ts';
 import { showEffect, toUnit } from './planning.ts';
 import { redirectMaintenance, storeUnit } from './unit-changes.ts';
 
 async function undo(tx: Tx, actorId: string, job: JobRow, { units, contract }: StoredChanges): Promise<UnitChange[]> {
   const undone: UnitChange[] = [];
   for (const { before, after } of units) {
-    if (!isDeepStrictEqual(toUnit((await findUnit(tx.db, after.id)) as EquipmentRow), after))
+    const current = toUnit((await findUnit(tx.db, after.id)) as EquipmentRow);
+    // A visit that changed nothing only leaves the unit's history, whatever came after it.
+    if (isDeepStrictEqual(before, after)) {
+      await storeUnit(tx, actorId, current, job.id, null);
+      continue;
+    }
+    if (!isDeepStrictEqual(current, after))
       throw new Refusal(
         409,
         'changed_since',
@@ -34,8 +40,7 @@ async function undo(tx: Tx, actorId: string, job: JobRow, { units, contract }: S
     await storeUnit(tx, actorId, restored, job.id, null);
     undone.push({ before: after, after: restored });
   }
-  if (contract?.before) await storeContract(tx, contract.before);
-  else if (contract) await tx.db.deleteFrom('contracts').where('id', '=', contract.after.id).execute();
+  if (contract) await undoContractChange(tx, contract);
   const [worked, brought] = undone;
   if (worked && worked.before?.outletId !== worked.after.outletId)
     await redirectMaintenance(

@@ -1,10 +1,10 @@
-import type { PastVisit, Unit } from '@field-service/domain';
+import type { Equipment, PastVisit, Unit } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { EquipmentRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { cancelJob, reassignJob } from '../jobs/assignment.ts';
 import { saveJob } from '../jobs/job-rows.ts';
-import { createEquipment, findUnit, saveUnit, withRegions } from '../outlets/equipment.ts';
+import { createEquipment, findUnit, saveUnit, updateEquipment, withRegions } from '../outlets/equipment.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import { findTechnicians } from '../users/users.ts';
 import { pickTechnician } from './contracts.ts';
@@ -43,12 +43,23 @@ export async function storeUnit(
  * Sends the planned maintenance of one unit to where `to` now stands, or cancels it if that is nowhere.
  * Jobs that someone has begun stay where the work was done.
  */
-export async function redirectMaintenance(tx: Tx, actorId: string, unitId: string, to: Unit): Promise<void> {
+export async function redirectMaintenance(
+  tx: Tx,
+  actorId: string | null,
+  unitId: string,
+  to: Equipment,
+): Promise<void> {
   const outlet = to.outletId ? await findOutlet(tx.db, to.outletId) : undefined;
   const jobs = await tx.db.selectFrom('jobs').selectAll().where('equipmentId', '=', unitId).execute();
   for (const job of jobs.filter(({ jobType, status }) => jobType === 'amc' && status === 'assigned')) {
     if (!outlet) {
       await cancelJob(tx, actorId, job);
+      // The visit is owed again once the unit is back in an outlet.
+      await tx.db
+        .updateTable('contracts')
+        .set(({ ref }) => ({ nextJobOn: ref('nextDue') }))
+        .where('equipmentId', '=', unitId)
+        .execute();
     } else if (job.outletId !== outlet.id || unitId !== to.id) {
       const detail = {
         from: { outletId: job.outletId, equipmentId: unitId },
@@ -65,4 +76,12 @@ export async function redirectMaintenance(tx: Tx, actorId: string, unitId: strin
       );
     }
   }
+}
+
+/** For operations' own changes to units, whose planned maintenance follows them as it does after an approval. */
+export async function editUnits(tx: Tx, actorId: string | null, units: readonly Equipment[]): Promise<void> {
+  const moved: Equipment[] = [];
+  for (const unit of units) if ((await findUnit(tx.db, unit.id))?.outletId !== unit.outletId) moved.push(unit);
+  await updateEquipment(tx, actorId, units);
+  for (const unit of moved) await redirectMaintenance(tx, actorId, unit.id, unit);
 }

@@ -12,9 +12,10 @@ import type { FastifyInstance } from 'fastify';
 import { readPage } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
 import { route } from '../http/route.ts';
+import { editUnits } from '../lifecycle/unit-changes.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import { createEquipment, updateEquipment } from './equipment.ts';
+import { createEquipment } from './equipment.ts';
 import { queryEquipment } from './outlet-list.ts';
 
 async function requireFreeSerial(db: Db, { id, serial }: Equipment): Promise<void> {
@@ -29,7 +30,7 @@ async function requireFreeSerial(db: Db, { id, serial }: Equipment): Promise<voi
 }
 
 export function equipmentRoutes(app: FastifyInstance, { db, write }: Services): void {
-  const store = (save: typeof createEquipment | typeof updateEquipment, actorId: string, unit: Equipment) =>
+  const store = (save: typeof createEquipment, actorId: string, unit: Equipment) =>
     write(async (tx) => {
       await requireFreeSerial(tx.db, unit);
       await save(tx, actorId, [unit]);
@@ -64,6 +65,6 @@ export function equipmentRoutes(app: FastifyInstance, { db, write }: Services): 
     params: ById,
     body: EquipmentInput,
     reply: ById,
-    handle: ({ params, body, user }) => store(updateEquipment, user.id, { ...body, ...params }),
+    handle: ({ params, body, user }) => store(editUnits, user.id, { ...body, ...params }),
   });
 }

@@ -97,7 +97,9 @@ function change({ at, newId }: Situation, before: Unit | undefined, { facts = {}
 function findWorkedUnit(report: VisitReport, situation: Situation): Unit | undefined {
   const { units, linkedUnitId, outletId } = situation;
   const here = units.filter((unit) => unit.outletId === outletId && isLive(unit));
-  const sole = here.length === 1 && !(report.serial && here[0]?.serial) ? here[0] : undefined;
+  // A survey or an installation is not about a unit that already stands there.
+  const bringsUnit = report.jobType === 'recce' || report.jobType === 'installation';
+  const sole = !bringsUnit && here.length === 1 && !(report.serial && here[0]?.serial) ? here[0] : undefined;
   return withSerial(situation, report.serial) ?? units.find(({ id }) => id === linkedUnitId) ?? sole;
 }
 
@@ -113,7 +115,7 @@ function bringIn(
   const known = withSerial(situation, serial) ?? (serial && linked?.serial ? undefined : linked);
   const placeholder = units.find((unit) => unit.outletId === outletId && unit.status === 'surveyed' && !unit.serial);
   if (known?.facts.retiredOn) return 'unit_retired';
-  if (known && known.outletId !== outletId && isLive(known)) return 'serial_live_elsewhere';
+  if (known?.outletId && known.outletId !== outletId && isLive(known)) return 'serial_live_elsewhere';
   if (known && known.movedAt > at) return 'moved_since';
   const unit = known ?? placeholder;
   const placed = change(situation, unit, {
@@ -142,11 +144,10 @@ function replace(report: VisitReport, situation: Situation, old: Unit): Outcome 
   const facts = { agreement, inServiceOn: situation.day, replaces: old.serial ?? old.id };
   const brought = bringIn(situation, report.newSerial, report.model, { status: 'in_service', facts });
   if (typeof brought === 'string') return brought;
+  const link = { replacedBy: report.newSerial };
   // The form asks where the old unit goes unless it was stolen.
-  return [
-    change(situation, old, takenOut(situation, report.disposal ?? 'unknown', { replacedBy: report.newSerial })),
-    ...brought,
-  ];
+  const update = old.outletId ? takenOut(situation, report.disposal ?? 'unknown', link) : { facts: link };
+  return [change(situation, old, update), ...brought];
 }
 
 function updateOf(report: VisitReport, situation: Situation, unit: Unit): Update {
@@ -159,7 +160,7 @@ function updateOf(report: VisitReport, situation: Situation, unit: Unit): Update
         facts: { inServiceOn: day, agreement: report.agreement ?? undefined },
       };
     case 'amc':
-      return { facts: { lastServicedOn: day, condition: verdict, missingSince: null } };
+      return { facts: { lastServicedOn: day, condition: verdict } };
     case 'changeover':
       return { facts: { brand: report.brand ?? undefined, configuration: report.configuration ?? undefined } };
     case 'refurbishment': {
@@ -205,13 +206,17 @@ export function planEffect(report: VisitReport, situation: Situation): Outcome {
   if (report.destination && !situation.destinationKnown) return 'unknown_destination';
   const update = jobType === 'replacement' ? null : updateOf(report, situation, unit);
   if (unit.movedAt > at) {
-    if (update === null || update.outletId !== undefined) return 'moved_since';
+    // A replaced unit's overhaul may be approved first, and the new unit must still come in.
+    if (update ? update.outletId !== undefined : unit.outletId !== null || unit.facts.replacedBy) return 'moved_since';
   } else if (unit.facts.retiredOn) {
     return 'unit_retired';
   } else if (!(unit.outletId === outletId && isLive(unit)) && !(report.inWorkshop && unit.outletId === null)) {
     return 'unit_elsewhere';
   }
-  return update ? [change(situation, unit, update)] : replace(report, situation, unit);
+  if (!update) return replace(report, situation, unit);
+  // Whatever the work, the unit has been seen, and perhaps its plate read for the first time.
+  const seen = { serial: unit.serial ?? report.serial, facts: { missingSince: null, ...update.facts } };
+  return [change(situation, unit, { ...update, ...seen })];
 }
 
 /** What a reviewer is shown of an effect. Outlets are named, since a phone may not hold them. */

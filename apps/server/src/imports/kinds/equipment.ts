@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Equipment, EquipmentStatus } from '@field-service/domain';
 import { EQUIPMENT_STATUSES, normalSerial, text } from '@field-service/domain';
 import * as v from 'valibot';
-import { createEquipment, serialKeyOf, updateEquipment } from '../../outlets/equipment.ts';
+import { editUnits } from '../../lifecycle/unit-changes.ts';
+import { createEquipment, serialKeyOf } from '../../outlets/equipment.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { badRow, readCode, readKeyword } from '../cells.ts';
 import type { Importer } from '../importer.ts';
@@ -64,7 +65,8 @@ export const equipmentImporter: Importer<'equipment', Item, Stored> = {
         ? { outletId: outletOf(outletCode).id, outletCode: outletOf(outletCode).code }
         : { outletId: before?.outletId ?? null, outletCode: before?.outletCode ?? null };
       const unit: Stored = {
-        ...place,
+        // A list often still names the outlet that a unit was taken from.
+        ...(status === 'removed' && before?.status !== status ? { outletId: null, outletCode: null } : place),
         id: before?.id ?? randomUUID(),
         serial: before?.serial ?? serial,
         model: model || (before?.model ?? ''),
@@ -80,5 +82,5 @@ export const equipmentImporter: Importer<'equipment', Item, Stored> = {
     };
   },
   create: (tx, actorId, units) => createEquipment(tx, actorId, units.map(toEquipment)),
-  update: (tx, actorId, units) => updateEquipment(tx, actorId, units.map(toEquipment)),
+  update: (tx, actorId, units) => editUnits(tx, actorId, units.map(toEquipment)),
 };

@@ -49,8 +49,13 @@ export function runTest(leastMinutes = 30): FieldDef[] {
       is('powered', 'yes'),
       reading('ambient_c', 'Room temperature', '°C', [-20, 55], [10, 43]),
       reading('run_min', 'Time running', 'min', [0, 1440], [leastMinutes]),
-      reading('cabinet_c', 'Cabinet temperature', '°C', [-40, 60], [1, 8], {
-        hint: { en: 'A freezer should read -25 to -18. After a fresh start it should be falling.' },
+      choice('cabinet_kind', 'Cooler or freezer?', ['Cooler', 'Freezer']),
+      reading('cabinet_c', 'Cabinet temperature', '°C', [-40, 60], undefined, {
+        healthy: [
+          { min: 1, max: 8, when: is('cabinet_kind', 'cooler') },
+          { min: -25, max: -18, when: is('cabinet_kind', 'freezer') },
+        ],
+        hint: { en: 'After a fresh start it should be falling.' },
       }),
       reading('current_a', 'Current', 'A', [0, 20], [0.5, 4], { hint: { en: 'Or as the rating plate says.' } }),
       choice('noise', 'Noise', ['Normal', 'Rattle', 'Loud']),
