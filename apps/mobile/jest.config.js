@@ -8,6 +8,7 @@ const project = (platform) => {
     displayName: platform,
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testEnvironment: '<rootDir>/tests/support/environment.js',
+    resolver: '<rootDir>/tests/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/stand-ins.js'],
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },

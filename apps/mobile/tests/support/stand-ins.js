@@ -26,10 +26,9 @@ process.env.EXPO_PUBLIC_SERVER_URL = outside.url;
 
 jest.doMock('expo-file-system', () => require('./file-system'));
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-// The app's gestures all run in JavaScript, and Reanimated's own stand-in lacks what the gesture library asks of it.
-jest.doMock('react-native-reanimated', () => {
-  throw new Error('Left out.');
-});
+// Reanimated's stand-in borrows from the real library, so it must load before it takes that library's place.
+const reanimated = require('react-native-reanimated/mock');
+jest.doMock('react-native-reanimated', () => reanimated);
 
 jest.doMock('../../src/locales/files', () => {
   const folder = `${__dirname}/../../src/locales`;
