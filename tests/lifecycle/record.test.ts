@@ -86,6 +86,25 @@ test.each([
     (s) => s.db.updateTable('qc_decisions').set({ remark: 'Other' }).execute(),
     /decision on round 1/,
   ],
+  [
+    'a reworded question',
+    (s) => s.db.updateTable('form_templates').set({ steps: sql`replace(steps, 'neutral', 'earth')` }).execute(),
+    /^Version 1 of the \w+ form is missing or has been changed/,
+  ],
+  [
+    'a job given another form',
+    (s) =>
+      s.db
+        .updateTable('jobs')
+        .set({ templateId: sql`(select max(id) from form_templates where id <> jobs."templateId")` })
+        .execute(),
+    /has been given another form/,
+  ],
+  [
+    'a job moved to another outlet',
+    (s) => s.db.updateTable('jobs').set({ outletId: sql`(select id from outlets where name = 'Next door')` }).execute(),
+    /has been moved to another outlet/,
+  ],
   ['a removed job', (s) => s.db.deleteFrom('jobs').execute(), /^Job .* is missing/],
   [
     'a changed entry',
@@ -117,7 +136,8 @@ test.each([
     /record of file jobs\//,
   ],
 ])('verify names %s', async (_name, tamper, named) => {
-  const { services, background } = (await approvedVisit()).server;
+  const { services, background, addOutlet } = (await approvedVisit()).server;
+  await addOutlet({ name: 'Next door' });
   await background.run();
   expect((await verifyRecords(services)).faults).toEqual([]);
   await tamper(

@@ -1,52 +1,11 @@
-import type { AuditRow, Db } from '../database/tables.ts';
-import type { AuditedFile } from '../files/media-rows.ts';
-import { findMedia } from '../files/media-rows.ts';
+import type { Db } from '../database/tables.ts';
 import { listStoredFiles, readChecked } from '../files/stored-files.ts';
-import { findJob } from '../jobs/job-rows.ts';
-import { findMaterials } from '../materials/material-rows.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import type { Services } from '../services.ts';
 import { hashEntry } from './audit-log.ts';
-import { differencesOf } from './differences.ts';
+import { compareWithRecords } from './covered-records.ts';
 
 export type Verification = { entries: number; files: number; faults: string[] };
-
-/** Whether the records that people are paid on still say what the chain says of them. */
-async function* compareWithRecords(
-  db: Db,
-  { action, targetId, actorId, detail: text }: AuditRow,
-): AsyncGenerator<string> {
-  const [kind, event] = action.split('.');
-  if ((kind !== 'job' && kind !== 'material') || !['queued', 'approved', 'returned'].includes(event ?? '')) return;
-  const detail = JSON.parse(text);
-  const name = `${kind === 'job' ? 'Job' : 'Material submission'} ${targetId}`;
-  const work = await (kind === 'job' ? findJob(db, targetId) : findMaterials(db, targetId));
-  if (!work) return yield `${name} is missing.`;
-  if (event !== 'queued') {
-    const row = await db.selectFrom('qc_decisions').selectAll().where('id', '=', detail.decisionId).executeTakeFirst();
-    if (row?.decision !== event || row?.remark !== detail.remark || row?.reviewerId !== actorId)
-      yield `${name}: the decision on round ${detail.round} is missing or has been changed.`;
-    if (work.round === detail.round && work.status !== event && work.status !== 'cancelled')
-      yield `${name} was ${event}, but is now ${work.status}.`;
-    return;
-  }
-  const files: AuditedFile[] = detail.files;
-  const rows = await findMedia(
-    db,
-    files.map(({ id }) => id),
-  );
-  for (const file of files) {
-    const row = rows.find(({ id }) => id === file.id);
-    if (!row?.storedAt || differencesOf(row, file))
-      yield `The record of file ${file.remoteKey} is missing or has been changed.`;
-  }
-  if (work.round !== detail.round) return;
-  const same =
-    'answers' in work
-      ? work.answers === JSON.stringify(detail.answers) && work.assigneeId === actorId
-      : work.lines === JSON.stringify(detail.lines) && work.note === detail.note && work.submitterId === actorId;
-  if (!same) yield `${name}: the answers or author of round ${detail.round} have been changed.`;
-}
 
 async function verifyChain(db: Db, chain: string, found: Verification): Promise<void> {
   const outlet = await findOutlet(db, chain);
