@@ -1,6 +1,7 @@
+// Node runs no TypeScript under node_modules, so the package holds the server compiled, with the domain in it.
+
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-// Node runs no TypeScript under node_modules, so the package holds the server compiled, with the domain in it.
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 import { buildWeb } from './build-web.ts';

@@ -1,9 +1,10 @@
+// Real servers on loopback, each in a folder of its own, for tests and benchmarks.
+
 import { execFileSync, type SpawnOptions, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { globSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
-// Real servers on loopback, each in a folder of its own, for tests and benchmarks.
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';

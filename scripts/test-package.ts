@@ -1,5 +1,6 @@
-import assert from 'node:assert/strict';
 // Installs the package in an empty folder and does a visit on it. Given a git URL, it installs that and not a tarball.
+
+import assert from 'node:assert/strict';
 import { globSync, mkdtempDisposableSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';

@@ -1,5 +1,6 @@
-import { join } from 'node:path';
 // Needs PostgreSQL and S3, so only `npm run test:services` runs it.
+
+import { join } from 'node:path';
 import { getJobView, getThread, getUnsentCount, requestCode, systemClock, verifyCode } from '@field-service/client';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';

@@ -1,7 +1,7 @@
+// The simulation must be able to fail. Each case makes the server break one promise, as a plausible bug would.
+
 import { expect, test } from 'vitest';
 import { simulate } from './simulation.ts';
-
-// The simulation must be able to fail. Each case makes the server break one promise, as a plausible bug would.
 import type { Tamper } from './world.ts';
 
 const BREAKS: [string, RegExp, Tamper][] = [

@@ -1,6 +1,7 @@
+// Records what this version stores, for every later one to open: node tests/stored-data/record.ts
+
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-// Records what this version stores, for every later one to open: node tests/stored-data/record.ts
 import {
   addCapture,
   openPhone,

@@ -1,5 +1,6 @@
-import { globSync } from 'node:fs';
 // Each folder here holds a released version's server, backup and phone, with work that the phone has not yet sent.
+
+import { globSync } from 'node:fs';
 import { cp, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { getJobView, getThread, getUnsentCount, observeMaterialsList, openPhone } from '@field-service/client';

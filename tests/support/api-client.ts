@@ -1,4 +1,3 @@
-import type { open } from 'node:fs/promises';
 import type { PushReply, Session } from '@field-service/domain';
 import { type Dispatcher, Pool } from 'undici';
 

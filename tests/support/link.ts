@@ -15,7 +15,7 @@ function createLane(bitsPerS: number, delayMs: number) {
       lane.bytes += queue[0].bytes;
       queue.shift()?.arrive();
     }
-    timer = queue[0] && setTimeout(deliver, queue[0].sentAt + delayMs - performance.now());
+    timer = queue[0] && setTimeout(deliver, Math.max(0, queue[0].sentAt + delayMs - performance.now()));
   }
   const lane = {
     /** All that has left the sender, whether or not it arrived. */

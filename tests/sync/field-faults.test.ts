@@ -1,3 +1,5 @@
+// Faults that users of other offline apps have reported. Those of camera, keypad and storage are in apps/mobile/tests.
+
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
@@ -21,7 +23,6 @@ import {
 import { nodePlatform } from '@field-service/client/node';
 import { DAY } from '@field-service/domain';
 import { readWhole, SHORT_FORM } from '@field-service/server/testing';
-// Faults that users of other offline apps have reported. Those of camera, keypad and storage are in apps/mobile/tests.
 import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 import { expect, onTestFinished, test } from 'vitest';
 import { prepareDatabase } from '../../packages/client/src/store/adapter.ts';

@@ -1,6 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Background } from './background.ts';
-import { startBackground } from './background.ts';
+import { type Background, startBackground } from './background.ts';
 import { buildApp } from './http/app.ts';
 import { publicUrlOf } from './http/public-url.ts';
 import { Refusal } from './refusal.ts';

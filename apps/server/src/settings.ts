@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
-import type { AppConfig } from '@field-service/domain';
-import { describeIssues } from '@field-service/domain';
+import { type AppConfig, describeIssues } from '@field-service/domain';
 import * as v from 'valibot';
 import { Refusal } from './refusal.ts';
 

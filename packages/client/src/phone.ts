@@ -1,9 +1,7 @@
-import type { AppConfig } from '@field-service/domain';
-import { LIMITS, MAX_PAGE_SIZE, type Session, type User } from '@field-service/domain';
+import { type AppConfig, LIMITS, MAX_PAGE_SIZE, type Session, type User } from '@field-service/domain';
 import type { Connection } from './api/http.ts';
 import { createPace, type Pace } from './api/pace.ts';
-import type { Chat } from './chat/chat.ts';
-import { createChat } from './chat/chat.ts';
+import { type Chat, createChat } from './chat/chat.ts';
 import { createServerTransport } from './chat/server-transport.ts';
 import type { Failure } from './failure.ts';
 import { removeStrayFiles } from './files/local-files.ts';

@@ -12,8 +12,7 @@ import * as v from 'valibot';
 import type { Db, Tables } from '../database/tables.ts';
 import type { FileStore } from '../files/file-store.ts';
 import { openFolderStore } from '../files/folder-store.ts';
-import type { FileRecord } from '../files/stored-files.ts';
-import { listStoredFiles, readChecked } from '../files/stored-files.ts';
+import { type FileRecord, listStoredFiles, readChecked } from '../files/stored-files.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { ImportOptions, ImportOutcome } from '@field-service/domain';
-import { ImportKind } from '@field-service/domain';
+import { ImportKind, type ImportOptions, type ImportOutcome } from '@field-service/domain';
 import { Command, Option } from 'commander';
 import { runImport } from '../imports/run-import.ts';
 import { parseOrRefuse, Refusal } from '../refusal.ts';

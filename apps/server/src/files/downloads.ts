@@ -1,5 +1,4 @@
-import type { User } from '@field-service/domain';
-import { idOfKey } from '@field-service/domain';
+import { idOfKey, type User } from '@field-service/domain';
 import sharp from 'sharp';
 import type { Db, MediaRow } from '../database/tables.ts';
 import { findJob } from '../jobs/job-rows.ts';
@@ -8,8 +7,7 @@ import { canSeeConversation, findConversation } from '../messages/conversations.
 import type { Services } from '../services.ts';
 import { canSeeWork } from '../sync/scope.ts';
 import { mimeOfBytes } from './file-kinds.ts';
-import type { FileStore } from './file-store.ts';
-import { readWhole } from './file-store.ts';
+import { type FileStore, readWhole } from './file-store.ts';
 import { findMedia } from './media-rows.ts';
 
 type StoredFile = { mime: string; sizeBytes: number };

@@ -2,8 +2,7 @@ import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { readBatches } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
-import type { FileStore } from './file-store.ts';
-import { readWhole } from './file-store.ts';
+import { type FileStore, readWhole } from './file-store.ts';
 
 export type FileRecord = { remoteKey: string; sha256: string };
 

@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Role } from '@field-service/domain';
-import { MINUTE } from '@field-service/domain';
+import { MINUTE, type Role } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import type { SignedIn } from '../auth/sessions.ts';

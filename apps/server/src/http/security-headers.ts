@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
-import type { Settings } from '../settings.ts';
-import { configOf } from '../settings.ts';
+import { configOf, type Settings } from '../settings.ts';
 
 /** The hosts that Google's documentation lists for its Maps JavaScript API. */
 const GOOGLE = [

@@ -1,5 +1,11 @@
-import type { Answers, JobRecord, Step } from '@field-service/domain';
-import { JobFilter, jobConversationId, readValue } from '@field-service/domain';
+import {
+  type Answers,
+  JobFilter,
+  type JobRecord,
+  jobConversationId,
+  readValue,
+  type Step,
+} from '@field-service/domain';
 import * as v from 'valibot';
 import type { Db, JobRow } from '../database/tables.ts';
 import { findMedia } from '../files/media-rows.ts';

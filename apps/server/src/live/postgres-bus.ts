@@ -2,8 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@field-service/domain';
 import pg from 'pg';
 import { chunksOf } from '../database/chunks.ts';
-import type { Bus } from './bus.ts';
-import { createLocalBus } from './bus.ts';
+import { type Bus, createLocalBus } from './bus.ts';
 
 const CHANNEL = 'field_service';
 /** A notification's payload must stay under 8,000 bytes. */

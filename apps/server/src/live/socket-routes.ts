@@ -1,12 +1,10 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import type { Nudge } from '@field-service/domain';
-import { HEARTBEAT_MS, SECOND, SOCKET_SIGNED_OUT } from '@field-service/domain';
+import { HEARTBEAT_MS, type Nudge, SECOND, SOCKET_SIGNED_OUT } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../auth/sessions.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import type { Audience } from './bus.ts';
-import { audiencesOf } from './bus.ts';
+import { type Audience, audiencesOf } from './bus.ts';
 
 const SIGN_IN_WAIT_MS = 15 * SECOND;
 const SOCKETS_PER_USER = 20;

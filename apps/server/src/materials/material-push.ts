@@ -1,6 +1,5 @@
 // A submission is small and written on one screen, so it is merged whole, by the rule for a single answer.
 
-import type { Rejection, User } from '@field-service/domain';
 import {
   areLinesComplete,
   beats,
@@ -9,7 +8,9 @@ import {
   isClosedTo,
   MediaItem,
   PushedMaterials,
+  type Rejection,
   SUPERSEDED,
+  type User,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
@@ -20,8 +21,7 @@ import { findJob, hasHeld } from '../jobs/job-rows.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import { applyHeldDecision } from '../qc/decisions.ts';
 import { Refusal } from '../refusal.ts';
-import type { PushUnit } from '../sync/push-unit.ts';
-import { rowsOf } from '../sync/push-unit.ts';
+import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
 import { findMaterials, linesOf, materialReview, saveMaterials } from './material-rows.ts';
 
 const KEPT_ASIDE = 'Another version of these materials stands. Yours is kept on the record.';

@@ -1,12 +1,10 @@
-import type { MaterialLine } from '@field-service/domain';
-import { materialKey } from '@field-service/domain';
+import { type MaterialLine, materialKey } from '@field-service/domain';
 import { idFrom } from '../database/lasting-id.ts';
 import type { Db, MaterialRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findMedia, toPulledMedia } from '../files/media-rows.ts';
 import { addPlaces } from '../outlets/outlet-pull.ts';
-import type { ReviewTarget } from '../qc/decisions.ts';
-import { addDecisions } from '../qc/decisions.ts';
+import { addDecisions, type ReviewTarget } from '../qc/decisions.ts';
 import { announce, workSource } from '../sync/work-source.ts';
 
 export function findMaterials(db: Db, id: string): Promise<MaterialRow | undefined> {

@@ -1,7 +1,6 @@
 import { KEEP_MESSAGES_MS } from '@field-service/domain';
 import type { Db, Tables } from '../database/tables.ts';
-import type { Page } from '../sync/page.ts';
-import { pullSource } from '../sync/page.ts';
+import { type Page, pullSource } from '../sync/page.ts';
 
 type MessageRow = Tables['messages'];
 

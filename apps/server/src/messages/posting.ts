@@ -1,13 +1,18 @@
-import type { Message, OutgoingMessage, Rejection, User } from '@field-service/domain';
-import { idOfKey, MediaItem } from '@field-service/domain';
+import {
+  idOfKey,
+  MediaItem,
+  type Message,
+  type OutgoingMessage,
+  type Rejection,
+  type User,
+} from '@field-service/domain';
 import type { ConversationRow, Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { declareMedia, findMedia } from '../files/media-rows.ts';
 import { findJob, hasHeld } from '../jobs/job-rows.ts';
 import { Refusal } from '../refusal.ts';
 import { recordDeparture } from '../sync/departures.ts';
-import type { PushUnit } from '../sync/push-unit.ts';
-import { rowsOf } from '../sync/push-unit.ts';
+import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
 import { canSeeConversation, conversationOfJob, findConversation, notifyMembers } from './conversations.ts';
 
 const notYours = (): Refusal => new Refusal(403, 'forbidden', 'This conversation is not yours.');

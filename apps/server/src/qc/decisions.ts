@@ -1,4 +1,3 @@
-import type { User } from '@field-service/domain';
 import {
   isWaitingForQc,
   type PushedDecision,
@@ -6,6 +5,7 @@ import {
   type Rejection,
   type Reviewed,
   SUPERSEDED,
+  type User,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { Db, DecisionRow } from '../database/tables.ts';

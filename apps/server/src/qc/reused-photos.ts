@@ -1,7 +1,6 @@
 // Decoding photos takes far longer than storing them, so this check follows a job into the QC Queue.
 
-import type { Flag } from '@field-service/domain';
-import { listedMediaIds } from '@field-service/domain';
+import { type Flag, listedMediaIds } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { Db, JobRow, MediaRow, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';

@@ -9,8 +9,7 @@ import type { Services } from '../services.ts';
 import { configOf } from '../settings.ts';
 import { templateSource } from '../templates/template-pull.ts';
 import { departureSource } from './departures.ts';
-import type { PullRange, PullSource } from './page.ts';
-import { createPage, sharedSource } from './page.ts';
+import { createPage, type PullRange, type PullSource, sharedSource } from './page.ts';
 import { scopeDigest } from './scope.ts';
 
 /** Jobs come last: they cost the most to read, and by then the others have narrowed the range. */

@@ -1,5 +1,12 @@
-import type { PushReply, Reviewed } from '@field-service/domain';
-import { PushedDecision, type PushRequest, type Rejection, type User, unitOf } from '@field-service/domain';
+import {
+  PushedDecision,
+  type PushReply,
+  type PushRequest,
+  type Rejection,
+  type Reviewed,
+  type User,
+  unitOf,
+} from '@field-service/domain';
 import type { Tx } from '../database/writer.ts';
 import { acceptJob } from '../jobs/job-push.ts';
 import { jobReview } from '../jobs/review.ts';
@@ -7,8 +14,7 @@ import { acceptMaterials } from '../materials/material-push.ts';
 import { materialReview } from '../materials/material-rows.ts';
 import { acceptClip } from '../messages/posting.ts';
 import { acceptOutlet } from '../outlets/outlet-push.ts';
-import type { ReviewTarget } from '../qc/decisions.ts';
-import { acceptDecision } from '../qc/decisions.ts';
+import { acceptDecision, type ReviewTarget } from '../qc/decisions.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { acceptTemplate } from '../templates/template-pull.ts';

@@ -1,10 +1,8 @@
-import type { Reviewed, Status } from '@field-service/domain';
-import { KEEP_DECIDED_MS, STATUSES } from '@field-service/domain';
+import { KEEP_DECIDED_MS, type Reviewed, STATUSES, type Status } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import type { Page, PullRange, PullSource } from './page.ts';
-import { pullSource } from './page.ts';
+import { type Page, type PullRange, type PullSource, pullSource } from './page.ts';
 import { canSeeWork, concernsReviewers } from './scope.ts';
 
 type Work = Reviewed & { seq: number; reviewSeq: number | null };

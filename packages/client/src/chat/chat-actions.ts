@@ -1,7 +1,6 @@
 import { LIMITS } from '@field-service/domain';
 import { Failure } from '../failure.ts';
-import type { Capture } from '../files/local-files.ts';
-import { keepCapture } from '../files/local-files.ts';
+import { type Capture, keepCapture } from '../files/local-files.ts';
 import type { Device, Phone } from '../phone.ts';
 import type { LocalMessage } from '../store/schema.ts';
 import type { Edits } from '../store/store.ts';

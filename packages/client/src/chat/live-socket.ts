@@ -1,5 +1,4 @@
-import type { Nudge } from '@field-service/domain';
-import { HEARTBEAT_MS, MINUTE, SECOND, SOCKET_SIGNED_OUT } from '@field-service/domain';
+import { HEARTBEAT_MS, MINUTE, type Nudge, SECOND, SOCKET_SIGNED_OUT } from '@field-service/domain';
 import { TIMEOUT_MS } from '../api/http.ts';
 import type { Device } from '../phone.ts';
 import type { Socket } from '../platform.ts';

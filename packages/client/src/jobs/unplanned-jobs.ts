@@ -1,11 +1,18 @@
-import type { Equipment, FormTemplate, JobType, Outlet, Point } from '@field-service/domain';
-import { describeIssues, normalSerial, PushedOutlet } from '@field-service/domain';
+import {
+  describeIssues,
+  type Equipment,
+  type FormTemplate,
+  type JobType,
+  normalSerial,
+  type Outlet,
+  type Point,
+  PushedOutlet,
+} from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import { UNREVIEWED } from '../store/schema.ts';
-import type { Edits, Live } from '../store/store.ts';
-import { selectIds } from '../store/store.ts';
+import { type Edits, type Live, selectIds } from '../store/store.ts';
 
 export type NewOutlet = { name: string; regionId: string; addressText: string; pin: Point | null };
 

@@ -1,21 +1,19 @@
-import type { MaterialLine, PulledMedia } from '@field-service/domain';
 import {
   afterEdit,
   areLinesComplete,
   canReopen,
   describeIssues,
   isEditable,
+  type MaterialLine,
+  type PulledMedia,
   PushedMaterials,
 } from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
-import type { Capture } from '../files/local-files.ts';
-import { keepCapture, unlistFile } from '../files/local-files.ts';
+import { type Capture, keepCapture, unlistFile } from '../files/local-files.ts';
 import type { Device, Phone } from '../phone.ts';
-import type { LocalMaterials } from '../store/schema.ts';
-import { UNREVIEWED } from '../store/schema.ts';
-import type { Edits } from '../store/store.ts';
-import { selectIds } from '../store/store.ts';
+import { type LocalMaterials, UNREVIEWED } from '../store/schema.ts';
+import { type Edits, selectIds } from '../store/store.ts';
 
 export type MaterialsContent = { lines: MaterialLine[]; note: string };
 

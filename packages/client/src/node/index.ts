@@ -4,8 +4,7 @@ import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
-import type { Socket } from '../platform.ts';
-import { type FileStore, type Platform, type SqlConnection, systemClock } from '../platform.ts';
+import { type FileStore, type Platform, type Socket, type SqlConnection, systemClock } from '../platform.ts';
 
 const CACHED_STATEMENTS = 200;
 

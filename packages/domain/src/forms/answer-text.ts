@@ -1,8 +1,6 @@
 import { showPoint } from '../geo.ts';
-import type { FieldDef } from './template.ts';
-import { optionLabel } from './template.ts';
-import type { Answers } from './values.ts';
-import { readValue } from './values.ts';
+import { type FieldDef, optionLabel } from './template.ts';
+import { type Answers, readValue } from './values.ts';
 import type { VisibleForm } from './visibility.ts';
 
 /** An answer in words, for a report, a spreadsheet or a screen; null if it is unanswered or is only files. */

@@ -2,8 +2,7 @@ import * as v from 'valibot';
 import { VERDICTS } from '../lifecycle/report.ts';
 import { LIMITS } from '../limits.ts';
 import type { JobType } from '../records/basics.ts';
-import type { Condition, FieldDef, FieldKind, FieldRole } from './template.ts';
-import { Steps } from './template.ts';
+import { type Condition, type FieldDef, type FieldKind, type FieldRole, Steps } from './template.ts';
 import { maxPhotos } from './validation.ts';
 
 /** `where` names the step or field as its editor sees it, and `step` and `field` count its place from 0. */

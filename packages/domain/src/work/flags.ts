@@ -1,6 +1,5 @@
 import { missedBand } from '../forms/validation.ts';
-import type { GeoTag } from '../forms/values.ts';
-import { normalSerial, readValue } from '../forms/values.ts';
+import { type GeoTag, normalSerial, readValue } from '../forms/values.ts';
 import { answerByRole, type VisibleForm } from '../forms/visibility.ts';
 import { distanceM, type Point } from '../geo.ts';
 import { LIMITS, MINUTE } from '../limits.ts';
