@@ -34,7 +34,8 @@ const KINDS = {
     isKept: ({ id, sha256 }, { storedHashes }) => storedHashes.get(id as string) === sha256,
   },
   message: {
-    find: 'select * from messages where text = ?1 or voiceId = ?1',
+    // A phone that was wiped gets its user's messages again, but not the sound of their clips.
+    find: 'select * from messages where text = ?1 or (voiceId = ?1 and voiceId in (select id from media_items))',
     place: ({ id }) => [id],
     isKept: ({ text, voiceId, authorId }, { messages }) =>
       messages.some((kept) => kept.text === text && kept.voiceId === voiceId && kept.authorId === authorId),

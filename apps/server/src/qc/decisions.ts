@@ -139,9 +139,9 @@ export async function addDecisions(
   works: readonly (Reviewed & { firstRound?: number })[],
   page: Page,
 ): Promise<void> {
-  const firstRounds = new Map(
-    works.filter((work) => work.frozenRound > 0).map((work) => [work.id, work.firstRound ?? 1]),
-  );
+  // After a restore, work can be in a later round without this server having frozen an earlier one.
+  const reviewed = works.filter((work) => work.frozenRound > 0 || work.round > 1);
+  const firstRounds = new Map(reviewed.map((work) => [work.id, work.firstRound ?? 1]));
   if (firstRounds.size === 0) return;
   const rows = await db
     .selectFrom('qc_decisions')
