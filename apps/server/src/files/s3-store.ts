@@ -5,6 +5,9 @@ import { SECOND } from '@field-service/domain';
 import type { Settings } from '../settings.ts';
 import type { FileStore } from './file-store.ts';
 
+/** A download holds its socket for as long as the phone takes, so the SDK's limit of 50 would shut uploads out. */
+const AGENT = { maxSockets: Number.POSITIVE_INFINITY };
+
 export function openS3Store(settings: Settings & { S3_BUCKET: string }): FileStore {
   const { S3_ENDPOINT: endpoint, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
   const client = new S3Client({
@@ -15,7 +18,7 @@ export function openS3Store(settings: Settings & { S3_BUCKET: string }): FileSto
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     credentials: { accessKeyId, secretAccessKey },
-    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 60 * SECOND },
+    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 60 * SECOND, httpAgent: AGENT, httpsAgent: AGENT },
   });
   const object = (key: string) => ({ Bucket: settings.S3_BUCKET, Key: settings.S3_PREFIX + key });
   return {

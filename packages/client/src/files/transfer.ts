@@ -1,10 +1,10 @@
+// How a file's bytes get to the server. When, and what follows a failure, is the uploader's business.
+
 import { Done, UploadProgress, UploadUrlsReply } from '@field-service/domain';
 import { call } from '../api/http.ts';
 import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
-
-// How a file's bytes get to the server. When, and what follows a failure, is the uploader's business.
 
 export type Ticket = UploadProgress & { url: string };
 
