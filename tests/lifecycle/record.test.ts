@@ -47,6 +47,27 @@ test("a report holds the visit, its decision and its chain hash, with users' tex
   expect(await textOf(await download(technician, `/reports/${jobId}?language=es`))).toContain('Informedeservicio');
 });
 
+test('a report says what a payer must know: a bad reading, a far position, a failed visit and a reversal', async () => {
+  const { server, visit, approve, api, download, ops } = await approvedVisit();
+  const outlet = await server.addOutlet({ lat: 12.98, lng: 77.59 });
+  const read = async (jobId) => textOf(await download(ops, `/reports/${jobId}`));
+  const survey = await read(await approve(await visit('recce', outlet, '', { supply_v: 190 })));
+  expect(survey).toMatch(/Suitable.*1112mOffsite.*190VHealthyrange:207…253/);
+  const shut = await approve(await visit('recce', outlet, '', { visit_outcome: 'shop_closed' }));
+  await api(`/jobs/${shut}/effect`, { action: 'reverse', reason: 'Was open' });
+  expect(await read(shut)).toMatch(/laterreversed\.Theworkcouldnotbedone.*ResultShopclosed.*ReversedWasopen/);
+});
+
+test('a long word and many lines stay on the page', async () => {
+  const { visit, approve, download, ops, outlet } = await approvedVisit();
+  const remarks = `${'Q'.repeat(200)}${'\nZ'.repeat(100)}`;
+  const text = await textOf(
+    await download(ops, `/reports/${await approve(await visit('recce', outlet, '', { remarks }))}`),
+  );
+  // Text beyond a page's edge is not extracted.
+  expect([text.match(/Q/g).length, text.match(/Z/g).length]).toEqual([200, 100]);
+});
+
 test('only an approved job has a report, for those who may see it; operations get a ZIP of them', async () => {
   const { server, jobId, download, technician, ops, visit, outlet } = await approvedVisit();
   const waiting = await visit('recce', outlet, '');

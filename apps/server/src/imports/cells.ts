@@ -74,6 +74,8 @@ function partsOfDate(cell: string, order: DateOrder | undefined): (string | numb
 }
 
 export function readDate(cell: string, order: DateOrder | undefined): string {
+  if (/^[3-6]\d{4}$/.test(cell))
+    throw badRow(`date: "${cell}" is a spreadsheet's day number. Format the column as dates.`);
   const [year, month, day] = partsOfDate(cell, order).map(String);
   const date = `${year?.padStart(4, '20')}-${month?.padStart(2, '0')}-${day?.padStart(2, '0')}`;
   if (!v.is(PlannedDate, date)) throw badRow(`date: "${cell}" is not a date. Write it as YYYY-MM-DD.`);

@@ -4,7 +4,19 @@ import { LANGUAGES } from '@field-service/domain';
 /** Each in the order of `LANGUAGES`. The translations are model-written. */
 const WORDS = {
   title: ['Service report', 'सर्विस रिपोर्ट', 'সার্ভিস রিপোর্ট', 'சேவை அறிக்கை', 'Informe de servicio'],
-  visit: ['Visit', 'विज़िट', 'ভিজিট', 'வருகை', 'Visita'],
+  result: ['Result', 'नतीजा', 'ফলাফল', 'விளைவு', 'Resultado'],
+  failed: [
+    'The work could not be done.',
+    'काम नहीं हो सका।',
+    'কাজ করা যায়নি।',
+    'வேலையைச் செய்ய முடியவில்லை.',
+    'No se pudo hacer el trabajo.',
+  ],
+  distance: ['Distance from the outlet', 'दुकान से दूरी', 'দোকান থেকে দূরত্ব', 'கடையிலிருந்து தூரம்', 'Distancia a la tienda'],
+  offSite: ['Off site', 'दुकान से दूर', 'দোকান থেকে দূরে', 'கடையிலிருந்து தொலைவில்', 'Fuera del sitio'],
+  healthy: ['Healthy range', 'सही सीमा', 'স্বাভাবিক সীমা', 'இயல்பான வரம்பு', 'Rango normal'],
+  newUnit: ['New unit', 'नई यूनिट', 'নতুন ইউনিট', 'புதிய யூனிட்', 'Equipo nuevo'],
+  void: ['Reversed', 'वापस लिया गया', 'বাতিল', 'திரும்பப் பெறப்பட்டது', 'Revertido'],
   outlet: ['Outlet', 'दुकान', 'দোকান', 'கடை', 'Tienda'],
   address: ['Address', 'पता', 'ঠিকানা', 'முகவரி', 'Dirección'],
   unit: ['Unit', 'यूनिट', 'ইউনিট', 'யூனிட்', 'Equipo'],

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import { printable } from './printable.ts';
 
 const FONTS = {
   'noto-sans': 'NotoSans',
@@ -10,7 +11,7 @@ const FONTS = {
   'noto-sans-tamil': 'NotoSansTamil',
 };
 
-/** The fonts come with the server, so a page looks the same on every machine. */
+/** The fonts come with the server, for the shipped languages. Any other script needs a font on the machine. */
 export const TEXT_FONTS = '("Noto Sans", "Noto Sans Devanagari", "Noto Sans Bengali", "Noto Sans Tamil")';
 
 /** A folder that does not exist: a page can read only the pictures that it is handed. */
@@ -40,7 +41,10 @@ export async function typeset(
   const compiler = await loading;
   try {
     for (const [name, bytes] of pictures) compiler.mapShadow(join(WORKSPACE, name), bytes);
-    return compiler.pdf({ mainFileContent: source, inputs: { data: JSON.stringify(data) } });
+    return compiler.pdf({
+      mainFileContent: source,
+      inputs: { data: JSON.stringify(data, (_key, value) => (typeof value === 'string' ? printable(value) : value)) },
+    });
   } finally {
     compiler.resetShadow();
     compiler.evictCache(2);

@@ -131,7 +131,7 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
       const template = templates.get(jobType);
       const unit = units.find((candidate) => candidate.serialKey === serialKey);
       if (!template) throw badRow(`type: publish a form for ${jobType} jobs first.`);
-      if (serialKey && !unit) throw badRow(`serial: no unit has the serial "${serialKey}".`);
+      if (serialKey && !unit) throw badRow('serial: no unit has this serial. Import the equipment first.');
       const equipmentId = unit?.id ?? (isForStandingUnit(jobType) ? soleUnits.get(outlet.id) : null) ?? null;
       const id = idOf({ ...item, outletCode: outlet.code });
       const imported = byId.get(id);

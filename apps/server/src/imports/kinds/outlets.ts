@@ -31,6 +31,7 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
   read({ name, code, region, position, address, ...apart }, { headings }) {
     const [lat = apart.lat, lng = apart.lng] = splitPosition(position, headings.position ?? '');
     const pin = { lat: readDegrees(lat, 'lat'), lng: readDegrees(lng, 'lng') };
+    if (pin.lat === null && pin.lng !== null) throw badRow('lat: needs both latitude and longitude, or neither');
     // Lists write 0, 0 for a place that nobody has located.
     const located = pin.lat === 0 && pin.lng === 0 ? {} : pin;
     const outlet = parseOrRefuse(OutletInput, {
