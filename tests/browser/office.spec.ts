@@ -1,12 +1,14 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { addDays } from '@field-service/domain';
 import { startTestServer, type TestServer } from '@field-service/server/testing';
 import { expect, test } from '@playwright/test';
+import writeWorkbook from 'write-excel-file/node';
 import { officeOn } from './support/office.ts';
 
 let server: TestServer;
 test.beforeEach(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ TIME_ZONE: 'UTC' });
   await server.addUser('ops', { email: 'ops@example.com', name: 'Olivia', regions: [] });
 });
 test.afterEach(() => server.close());
@@ -70,6 +72,7 @@ test('operations go from an empty install to a first job by hand, accessibly', a
   await expect(page.getByRole('dialog', { name: '1 job created' })).toContainText('Far Shop');
   await checkAccess('outcome');
   await click('Done');
+  await expect(page.getByRole('button', { name: 'Create jobs' })).toBeHidden();
 
   await open('Jobs');
   await expect(page.getByRole('row', { name: 'Asha Rao' })).toContainText('Assigned');
@@ -104,6 +107,57 @@ test("a list's search, order and page live in its address", async ({ page }) => 
   await page.reload();
   await expect(page.getByRole('row').nth(1)).toContainText('Shop 129');
   await expect(page.getByRole('searchbox')).toHaveValue('shop 12');
+});
+
+test('on a phone, operations move overdue work and sign a lost device out', async ({ page }) => {
+  await server.publish('amc');
+  const [asha, vik] = [
+    await server.addUser('technician', { name: 'Asha' }),
+    await server.addUser('technician', { name: 'Vik' }),
+  ];
+  const lastMonth = `${addDays(`${new Date().toISOString().slice(0, 7)}-01`, -1).slice(0, 7)}-15`;
+  const jobId = await server.addJob(asha, await server.addOutlet(), { scheduledDate: lastMonth });
+  await server.addJob(asha, await server.addOutlet(), { scheduledDate: '2099-01-01' });
+  const { signIn, click, open, pick, checkAccess } = officeOn(page, server);
+  await signIn('jobs');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await click('Period');
+  await page.getByRole('menuitem', { name: 'Last month' }).click();
+  await expect(page.getByRole('row', { name: 'Asha' })).toHaveText([/overdue/]);
+  await click('Filters (2)');
+  await expect(page.getByLabel('From', { exact: true })).toBeVisible();
+  await checkAccess('narrow-jobs');
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
+  await click('Select all found');
+  await click('Reassign jobs');
+  await pick('Technician', 'Vik (North)');
+  await click('Reassign 1 job');
+  await click('Done');
+  expect((await server.getJob(jobId)).assigneeId).toBe(vik.user.id);
+
+  await click('Menu');
+  await open('Users');
+  await click('Asha');
+  await click('Sign this device out');
+  await expect(page.getByText('No device')).toBeVisible();
+  expect((await server.call(asha, '/sync/pull?since=0')).status).toBe(401);
+});
+
+test('a workbook with a sheet for each region is imported sheet by sheet', async ({ page }) => {
+  const sheets = ['North', 'South'].map((sheet) => ({ sheet, data: [['Store Name'], [`${sheet} Kiosk`]] }));
+  const { signIn, click, open, upload } = officeOn(page, server);
+  await signIn('import');
+  await upload('Choose a file', 'shops.xlsx', await writeWorkbook(sheets).toBuffer());
+  for (const { sheet } of sheets) {
+    await page.getByLabel('Sheet').selectOption(sheet);
+    await expect(page.getByText('No column holds the region')).toBeVisible();
+    await page.getByLabel('Region for every row').fill(sheet);
+    await page.keyboard.press('Enter');
+    await click('Import 1 row');
+    await expect(page.getByText('1 created')).toBeVisible();
+  }
+  await open('Open outlets');
+  await expect(page.getByRole('row', { name: 'Kiosk' })).toHaveText([/North Kiosk.*North/, /South Kiosk.*South/]);
 });
 
 test('a mailed link is spent by a click, not by opening it', async ({ page }) => {

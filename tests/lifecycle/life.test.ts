@@ -285,3 +285,19 @@ test('any work on a missing unit finds it, and a visit to a shut shop can be rev
   expect(await api(`/jobs/${shut}/effect`, { action: 'reverse', reason: 'It was open' })).toEqual({ id: shut });
   expect((await unit('VC-001')).facts).toEqual({ configuration: 'shelves' });
 });
+
+test('lists find outlets by their units and open jobs, and units that are missing or have no visit due', async () => {
+  const { api, visit, approve, first, today } = await inService();
+  await api('/equipment', { serial: 'VC-002', model: 'Visi', status: 'in_service', outletId: null });
+  await approve(await visit('amc', first, '', { visit_outcome: 'cooler_missing' }));
+  for (const [list, found] of Object.entries({
+    'outlets?equipped=yes': { name: 'First' },
+    'outlets?equipped=no': { name: 'Second' },
+    'outlets?planned=yes': { name: 'First' },
+    'outlets?planned=no': { name: 'Second' },
+    'equipment?status=missing': { serial: 'VC-001' },
+    'equipment?covered=yes': { serial: 'VC-001', nextDue: addDays(today(), 7) },
+    'equipment?covered=no': { serial: 'VC-002' },
+  }))
+    expect((await api(`/${list}`)).rows, list).toMatchObject([found]);
+});

@@ -61,6 +61,8 @@ test('jobs have a column for each answer of every form version', async () => {
       'Cabinet, °C [cabinet]': null,
     },
     {
+      Date: new Date('2027-01-07'),
+      Submitted: expect.any(Date),
       'Form version': 2,
       'Volts [volts]': 0,
       'Cabinet, °C [cabinet]': -18.5,
@@ -70,7 +72,7 @@ test('jobs have a column for each answer of every form version', async () => {
     },
   ]);
   expect(await exportRows('jobs', 'csv', 'status=submitted')).toMatchObject([
-    { 'Job id': newer, 'Cabinet, °C [cabinet]': '-18.5' },
+    { 'Job id': newer, Date: '2027-01-07', 'Cabinet, °C [cabinet]': '-18.5' },
   ]);
 });
 

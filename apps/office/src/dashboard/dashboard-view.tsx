@@ -1,45 +1,47 @@
-import { addDays, Dashboard, generalConversationId } from '@field-service/domain';
-import { Group, Select, SimpleGrid, Text } from '@mantine/core';
+import { Dashboard, generalConversationId } from '@field-service/domain';
+import { Group, Select, Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { useApi, useRegions } from '../api/queries.ts';
-import { ListTable } from '../lists/list-table.tsx';
+import { monthOf } from '../lists/period-menu.tsx';
 import { useListAddress } from '../lists/use-list-address.ts';
 import { ConversationLink, TextLink } from '../ui/links.tsx';
 import { Loaded } from '../ui/page.tsx';
 import { Caption, Row, Section } from '../ui/section.tsx';
-import { JOB_TYPE_NAMES, optionsOf, recordOptions, showTime } from '../ui/wording.ts';
+import { countOf, JOB_TYPE_NAMES, optionsOf, recordOptions, showTime } from '../ui/wording.ts';
 import { jobsPath, type Narrowing, sumOf } from './figures.tsx';
 import { Progress } from './progress.tsx';
 import { Backlog, FirstTimeApproval } from './review-figures.tsx';
-
-function periodOf(month: string | undefined): Narrowing {
-  if (!month) return {};
-  const from = `${month}-01`;
-  return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
-}
+import { ShortTable } from './short-table.tsx';
 
 const showMonth = (month: string): string =>
   new Date(month).toLocaleDateString(undefined, { month: 'long', year: 'numeric', timeZone: 'UTC' });
 
 function Headlines({ data, period }: { data: Dashboard; period: Narrowing }) {
-  const figures: [string, number, Narrowing][] = [
-    ['Approved', sumOf(data.progress.filter(({ status }) => status === 'approved')), { ...period, status: 'approved' }],
-    ['Overdue', sumOf(data.overdue), { ...period, status: 'overdue' }],
-    ['Waiting for QC', sumOf(data.backlog), { status: 'submitted' }],
-    ['With late work', data.lateWork, { status: 'late' }],
-    ['Equipment changes held', data.heldEffects, { status: 'held' }],
+  const approved = sumOf(data.progress.filter(({ status }) => status === 'approved'));
+  const all = sumOf(data.progress.filter(({ status }) => status !== 'cancelled'));
+  const figures: [label: string, meaning: string, count: number, filter: Narrowing][] = [
+    ['Approved', `Of ${countOf(all, 'job')}`, approved, { ...period, status: 'approved' }],
+    ['Overdue', 'Not handed in by their date', sumOf(data.overdue), { ...period, status: 'overdue' }],
+    ['Waiting for QC', 'With the supervisors', sumOf(data.backlog), { status: 'submitted' }],
+    ['With late work', 'On jobs reassigned or cancelled', data.lateWork, { status: 'late' }],
+    ['Equipment changes held', 'Approved, but at odds with the records', data.heldEffects, { status: 'held' }],
   ];
   return (
-    <SimpleGrid className="sheet" cols={{ base: 2, md: figures.length }} spacing={0}>
-      {figures.map(([label, count, filter]) => (
+    <div className="sheet headlines">
+      {figures.map(([label, meaning, count, filter]) => (
         <Link key={label} to={jobsPath(filter)} className="headline">
           <Text fz={28} fw={700} c="var(--ink)">
             {count.toLocaleString()}
           </Text>
-          <Text size="sm">{label}</Text>
+          <Text size="sm" fw={600}>
+            {label}
+          </Text>
+          <Text size="sm" c="dimmed">
+            {meaning}
+          </Text>
         </Link>
       ))}
-    </SimpleGrid>
+    </div>
   );
 }
 
@@ -54,8 +56,11 @@ function SilentPhones({ silent }: Pick<Dashboard, 'silent'>) {
   return (
     <section aria-label={title}>
       <Caption aside={silent.length.toLocaleString()}>{title}</Caption>
-      <ListTable
-        rows={silent}
+      <ShortTable
+        // A phone that has gone quiet may hold work; one that was never signed in holds none.
+        rows={silent.toSorted(
+          (one, other) => (one.lastSeenAt ?? Number.MAX_VALUE) - (other.lastSeenAt ?? Number.MAX_VALUE),
+        )}
         columns={[
           {
             title: 'Name',
@@ -84,10 +89,10 @@ export function DashboardView() {
   return (
     <Loaded query={query}>
       {(data) => {
-        const period = periodOf(month);
+        const period = month ? monthOf(month) : {};
         return (
           <>
-            <Group px={24} py={12} align="flex-end">
+            <Group px="var(--edge)" py={12} align="flex-end">
               <Select
                 label="Jobs dated in"
                 placeholder="All months"

@@ -35,7 +35,7 @@ type Props = {
 export function Bars({ rows, series }: Props) {
   const withLegend = series.length > 1;
   return (
-    <Box aria-hidden className="sheet" px={24} py={12} style={{ borderBottom: 0 }}>
+    <Box aria-hidden className="sheet" px="var(--edge)" py={12} style={{ borderBottom: 0 }}>
       <BarChart
         h={rows.length * 30 + (withLegend ? 80 : 36)}
         data={rows}
@@ -48,9 +48,10 @@ export function Bars({ rows, series }: Props) {
         textColor="var(--quiet)"
         maxBarWidth={20}
         withLegend={withLegend}
+        legendProps={{ itemSorter: null }}
         accessibilityLayer={false}
-        xAxisProps={{ allowDecimals: false, fontSize: 14 }}
-        yAxisProps={{ width: 130, interval: 0, fontSize: 14 }}
+        xAxisProps={{ allowDecimals: false }}
+        yAxisProps={{ width: 'auto', interval: 0 }}
         valueFormatter={(value) => value.toLocaleString()}
       />
     </Box>

@@ -3,9 +3,8 @@ import { ListTable } from '../lists/list-table.tsx';
 import { TextLink } from '../ui/links.tsx';
 import { Caption, Row, Section } from '../ui/section.tsx';
 import { countOf } from '../ui/wording.ts';
-import { Bars, JobCount, jobsPath, type Narrowing, seriesOf, sumOf } from './figures.tsx';
-
-const TECHNICIANS_CHARTED = 10;
+import { Bars, jobsPath, type Narrowing, seriesOf, sumOf } from './figures.tsx';
+import { ROWS_AT_FIRST, ShortTable } from './short-table.tsx';
 
 export function Backlog({ backlog }: Pick<Dashboard, 'backlog'>) {
   const title = 'QC backlog by age';
@@ -22,7 +21,7 @@ export function Backlog({ backlog }: Pick<Dashboard, 'backlog'>) {
   }));
   return (
     <section aria-label={title}>
-      <Caption>{title}</Caption>
+      <Caption aside={<TextLink to={jobsPath({ status: 'submitted' })}>See these jobs</TextLink>}>{title}</Caption>
       <Bars rows={rows} series={[{ name: 'count', label: 'Jobs', color: 'var(--ink)' }]} />
       <ListTable
         rows={rows.filter(({ count }) => count > 0)}
@@ -31,7 +30,7 @@ export function Backlog({ backlog }: Pick<Dashboard, 'backlog'>) {
           {
             title: 'Jobs',
             figure: true,
-            cell: ({ count }) => <JobCount count={count} filter={{ status: 'submitted' }} />,
+            cell: ({ count }) => count.toLocaleString(),
           },
         ]}
       />
@@ -53,8 +52,8 @@ export function FirstTimeApproval({ firstTime, period }: Pick<Dashboard, 'firstT
   return (
     <section aria-label={title}>
       <Caption aside="Lowest first">{title}</Caption>
-      <Bars rows={rows.slice(0, TECHNICIANS_CHARTED)} series={seriesOf(['approved', 'returned'])} />
-      <ListTable
+      <Bars rows={rows.slice(0, ROWS_AT_FIRST)} series={seriesOf(['approved', 'returned'])} />
+      <ShortTable
         rows={rows}
         columns={[
           {

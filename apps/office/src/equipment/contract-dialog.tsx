@@ -1,10 +1,11 @@
 import { ContractInput, Count } from '@field-service/domain';
-import { Group, NumberInput, Select, Text, TextInput } from '@mantine/core';
+import { NumberInput, Select, Text, TextInput } from '@mantine/core';
 import * as v from 'valibot';
 import { call } from '../api/call.ts';
 import { useChange, useTechnicians } from '../api/queries.ts';
 import type { Selection } from '../lists/list-page.tsx';
 import { announce } from '../ui/announce.ts';
+import { FieldRow } from '../ui/field-row.tsx';
 import { FormDialog } from '../ui/form-dialog.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 import { countOf, recordOptions } from '../ui/wording.ts';
@@ -50,7 +51,7 @@ export function ContractDialog({
         data={technicians}
         {...form.getInputProps('assigneeId')}
       />
-      <Group grow align="flex-start">
+      <FieldRow>
         <NumberInput
           label="Days between visits"
           allowDecimal={false}
@@ -59,7 +60,7 @@ export function ContractDialog({
         />
         <TextInput label="Next visit" type="date" {...form.getInputProps('nextDue')} />
         <TextInput label="Last day (optional)" type="date" {...form.getInputProps('endsOn')} />
-      </Group>
+      </FieldRow>
     </FormDialog>
   );
 }

@@ -5,7 +5,7 @@ import { useRegionFilter } from '../lists/list-filters.tsx';
 import { ListPage, type Selection } from '../lists/list-page.tsx';
 import { OutletLink, UnitLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
-import { EQUIPMENT_STATUS_NAMES, optionsOf } from '../ui/wording.ts';
+import { EQUIPMENT_STATUS_NAMES, optionsOf, showDate } from '../ui/wording.ts';
 import { ContractDialog } from './contract-dialog.tsx';
 import { UnitDialog } from './unit-dialog.tsx';
 
@@ -22,7 +22,15 @@ export function EquipmentPage() {
         searchHint="Serial, model or outlet"
         empty="No units yet. Add those that already stand in your outlets."
         actions={<PageAction onClick={() => setAdding(true)}>Add unit</PageAction>}
-        filters={[useRegionFilter(), { name: 'status', label: 'Status', options: optionsOf(EQUIPMENT_STATUS_NAMES) }]}
+        filters={[
+          useRegionFilter(),
+          {
+            name: 'status',
+            label: 'Status',
+            options: optionsOf({ ...EQUIPMENT_STATUS_NAMES, missing: 'Reported missing' }),
+          },
+          { name: 'covered', label: 'AMC', options: optionsOf({ yes: 'Has a visit due', no: 'No visit due' }) },
+        ]}
         columns={[
           {
             title: 'Serial',
@@ -31,9 +39,10 @@ export function EquipmentPage() {
             cell: (unit) => <UnitLink {...unit} />,
           },
           { title: 'Model', sort: 'model', cell: (unit) => unit.model },
-          { title: 'Status', sort: 'status', cell: (unit) => EQUIPMENT_STATUS_NAMES[unit.status] },
+          { title: 'Status', sort: 'status', brief: true, cell: (unit) => EQUIPMENT_STATUS_NAMES[unit.status] },
           { title: 'Outlet', cell: (unit) => <OutletLink {...unit} /> },
           { title: 'Region', cell: (unit) => unit.regionName },
+          { title: 'Next AMC', brief: true, cell: ({ nextDue }) => nextDue && showDate(nextDue) },
         ]}
         bulk={{
           nameOf: (unit) => unit.serial ?? 'a unit with no serial',

@@ -18,7 +18,7 @@ export function IconButton({
 }) {
   return (
     <ActionIcon variant="default" size={36} aria-label={label} title={label} disabled={disabled} onClick={onClick}>
-      <Icon size={16} />
+      <Icon />
     </ActionIcon>
   );
 }

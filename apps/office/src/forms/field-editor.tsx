@@ -9,7 +9,8 @@ import {
   ROLE_KINDS,
   type Step,
 } from '@field-service/domain';
-import { Checkbox, Group, NativeSelect, Stack, TextInput } from '@mantine/core';
+import { Checkbox, NativeSelect, Stack, TextInput } from '@mantine/core';
+import { FieldRow } from '../ui/field-row.tsx';
 import { Section } from '../ui/section.tsx';
 import { optionsOf } from '../ui/wording.ts';
 import { Arrange, KeyInput } from './editor-controls.tsx';
@@ -105,7 +106,7 @@ export function FieldEditor({ jobType, steps, field, place, edit, goTo }: Props)
           value={field.hint?.en ?? ''}
           onChange={({ target }) => set({ hint: target.value ? { ...field.hint, en: target.value } : undefined })}
         />
-        <Group grow align="flex-start">
+        <FieldRow>
           <NativeSelect
             label="Kind"
             data={optionsOf(KIND_NAMES)}
@@ -118,7 +119,7 @@ export function FieldEditor({ jobType, steps, field, place, edit, goTo }: Props)
             value={place.step}
             onChange={({ target }) => moveToStep(Number(target.value))}
           />
-        </Group>
+        </FieldRow>
         <Checkbox
           label="Required"
           checked={field.required}

@@ -1,5 +1,6 @@
 import type { Band, FieldDef, FieldKind } from '@field-service/domain';
 import { Button, Checkbox, Fieldset, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { FieldRow } from '../ui/field-row.tsx';
 import { optionsOf } from '../ui/wording.ts';
 import { Arrange, LimitInput } from './editor-controls.tsx';
 import { INPUT_NAMES } from './field-words.ts';
@@ -69,7 +70,7 @@ export function FieldLimits({ field, earlier, set }: Props) {
     .map(({ key, label }) => ({ value: key, label: label.en }));
   return (
     <>
-      <Group grow align="flex-start">
+      <FieldRow>
         <LimitInput label={names[0]} whole={kind !== 'number'} value={field.min} onChange={(min) => set({ min })} />
         <LimitInput label={names[1]} whole={kind !== 'number'} value={field.max} onChange={(max) => set({ max })} />
         {kind === 'number' && (
@@ -81,9 +82,9 @@ export function FieldLimits({ field, earlier, set }: Props) {
             onChange={({ target }) => set({ unit: target.value || undefined })}
           />
         )}
-      </Group>
+      </FieldRow>
       {kind === 'text' && (
-        <Group grow align="flex-start">
+        <FieldRow>
           <NativeSelect
             label="Entered as"
             data={optionsOf(INPUT_NAMES)}
@@ -96,7 +97,7 @@ export function FieldLimits({ field, earlier, set }: Props) {
             value={field.differsFrom ?? ''}
             onChange={({ target }) => set({ differsFrom: target.value || undefined })}
           />
-        </Group>
+        </FieldRow>
       )}
       {kind === 'number' && (
         <>

@@ -81,11 +81,11 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
       <Tabs value={tab} onChange={setTab} keepMounted={false}>
         <Group px={8} pt={8} pr={24} justify="space-between">
           <Tabs.List>
-            <Tabs.Tab value="fields">Steps and fields</Tabs.Tab>
+            <Tabs.Tab value="fields">Fields</Tabs.Tab>
             <Tabs.Tab value="translations">Translations</Tabs.Tab>
             <Tabs.Tab value="versions">Versions</Tabs.Tab>
           </Tabs.List>
-          <Group gap={12} fz="sm" role="status">
+          <Group gap={12} pl={8} fz="sm" role="status">
             {draft ? (
               <>
                 <StatusStamp status="draft" /> Kept in this browser until you publish

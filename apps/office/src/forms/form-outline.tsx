@@ -24,8 +24,8 @@ export function FormOutline({ steps, faults, place, edit, goTo }: Props) {
         <Box component="span" flex={1}>
           {name}
         </Box>
-        {hasRule && <GitBranch size={14} role="img" aria-label="has a rule" />}
-        {faulty && <TriangleAlert size={14} className="warning" role="img" aria-label="has a fault" />}
+        {hasRule && <GitBranch role="img" aria-label="has a rule" />}
+        {faulty && <TriangleAlert className="warning" role="img" aria-label="has a fault" />}
       </UnstyledButton>
     );
   }

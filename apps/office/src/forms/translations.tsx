@@ -31,7 +31,7 @@ export function Translations({ steps, edit }: { steps: Step[]; edit: Edit }) {
   });
   return (
     <>
-      <Group px={24} py={12} align="flex-end">
+      <Group px="var(--edge)" py={12} align="flex-end">
         <NativeSelect
           label="Language"
           w={160}

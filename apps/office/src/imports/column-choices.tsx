@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, type ImportKind, type ImportOptions, type ImportOutcome } from '@field-service/domain';
 import { Group, NativeSelect, Radio, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { Row, Section } from '../ui/section.tsx';
+import { Facts, Row, Section } from '../ui/section.tsx';
 import { KINDS } from './kinds.ts';
 
 export type Choices = Omit<ImportOptions, 'dryRun' | 'skipErrors'>;
@@ -19,22 +19,36 @@ type Props = {
 export function ColumnChoices({ kind, outcome, choices: { map, defaults, dateOrder }, onChange }: Props) {
   const fields: Record<string, { required: boolean }> = IMPORT_FIELDS[kind];
   const columns = (outcome?.columns ?? []).map((column) => ({ value: column, label: column }));
+  const described = Object.entries(KINDS[kind].fields);
+  if (columns.length === 0)
+    return (
+      <Section title="2. Columns" aside="Found by their headings">
+        <Facts
+          of={Object.fromEntries(
+            described.map(([field, [label, hint]]) => [fields[field]?.required ? `${label} (needed)` : label, hint]),
+          )}
+        />
+      </Section>
+    );
   return (
     <Section title="2. Columns">
       <Row>
         <SimpleGrid cols={{ base: 1, sm: 2, md: 3 }} pb={8}>
-          {Object.entries(KINDS[kind].fields).map(([field, [label, hint]]) => (
+          {described.map(([field, [label, hint]]) => (
             <Stack key={field} gap={4}>
               <NativeSelect
                 label={label}
                 description={hint}
                 required={fields[field]?.required}
-                disabled={!outcome || !onChange}
-                data={[{ value: '', label: outcome ? 'Not in this file' : 'Matched by its heading' }, ...columns]}
+                disabled={!onChange}
+                data={[
+                  { value: '', label: fields[field]?.required ? 'Choose a column' : 'Not in this file' },
+                  ...columns,
+                ]}
                 value={map[field] ?? outcome?.mapping[field] ?? ''}
                 onChange={({ target }) => onChange?.({ map: { ...map, [field]: target.value } })}
               />
-              {columns.length > 0 && !outcome?.mapping[field] && SHARED_FIELDS.includes(field) && (
+              {!outcome?.mapping[field] && SHARED_FIELDS.includes(field) && (
                 <TextInput
                   key={outcome?.sheet}
                   aria-label={`${label} for every row`}

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { Link, useNavigate, useParams } from 'react-router';
 import * as v from 'valibot';
 import { call } from '../api/call.ts';
-import { useChange } from '../api/queries.ts';
+import { useChange, useSetup } from '../api/queries.ts';
 import { DeadEnd } from '../ui/dead-end.tsx';
 import { Failure, Loading, Page } from '../ui/page.tsx';
 import { saveFile } from '../ui/save-file.ts';
@@ -39,6 +39,7 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
   const check = useMutation({ mutationFn: (tried: Attempt) => sendFile(kind, { ...tried, dryRun: true }) });
   const apply = useChange((final: Attempt & { skipErrors: boolean }) => sendFile(kind, final));
+  const isSettingUp = useSetup().data?.done.jobs === false;
   const attempt = check.variables;
 
   function tryOut(next: Attempt): void {
@@ -94,11 +95,16 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
       </Section>
       {outcome?.applied ? (
         <Section title="Imported">
-          <Group className="row" justify="space-between">
-            <Text fw={600} role="status">
+          <Group className="row">
+            <Text fw={600} mr="auto" role="status">
               {describeCounts(outcome)}
             </Text>
-            <Button component={Link} to={`/${kind}`}>
+            {isSettingUp && (
+              <Button component={Link} to="/">
+                Go on with the set-up
+              </Button>
+            )}
+            <Button component={Link} to={`/${kind}`} variant={isSettingUp ? 'default' : 'filled'}>
               Open {title.toLowerCase()}
             </Button>
           </Group>

@@ -1,11 +1,11 @@
 import { BulkOutcome, JobChange } from '@field-service/domain';
 import { Select, Text, TextInput } from '@mantine/core';
 import { call } from '../api/call.ts';
-import { useChange, useTechnicians } from '../api/queries.ts';
+import { useChange, useRegions, useTechnicians } from '../api/queries.ts';
 import type { Selection } from '../lists/list-page.tsx';
 import { FormDialog } from '../ui/form-dialog.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
-import { recordOptions } from '../ui/wording.ts';
+import { showRegions } from '../ui/wording.ts';
 import { OutcomeDialog } from './outcome-dialog.tsx';
 
 export const CHANGES = {
@@ -20,19 +20,24 @@ export type PlannedChange = { action: JobChange['action']; jobs: Selection };
 
 export function ChangeDialog({ action, jobs, onClose }: PlannedChange & { onClose(): void }) {
   const { label, verb, effect } = CHANGES[action];
-  const technicians = recordOptions(useTechnicians().data);
+  const regions = useRegions().data;
+  const technicians = useTechnicians().data?.map(({ id, name, regionIds }) => ({
+    value: id,
+    label: `${name} (${showRegions(regionIds, regions) || 'no region'})`,
+  }));
   const change = useChange((body: JobChange) => call(BulkOutcome, '/api/jobs/changes', { body }));
   const { form, submit } = useSchemaForm(JobChange, { assigneeId: null, scheduledDate: '' }, (values) => ({
     ...values,
     action,
     jobs: jobs.rows,
   }));
-  if (change.data) return <OutcomeDialog outcome={change.data} verb={verb} onClose={onClose} />;
+  if (change.data) return <OutcomeDialog outcome={change.data} verb={verb} selection={jobs} onClose={onClose} />;
   const title = `${label} ${jobs.summary}`;
   return (
     <FormDialog
       title={title}
       action={title}
+      lasting={action === 'cancel'}
       dirty={form.isDirty()}
       state={change}
       onSubmit={submit(change.mutate)}
@@ -40,7 +45,13 @@ export function ChangeDialog({ action, jobs, onClose }: PlannedChange & { onClos
     >
       <Text>{effect} Submitted, approved and cancelled jobs are left as they are.</Text>
       {action === 'reassign' && (
-        <Select label="Technician" searchable data={technicians} {...form.getInputProps('assigneeId')} />
+        <Select
+          label="Technician"
+          placeholder="Name or region"
+          searchable
+          data={technicians}
+          {...form.getInputProps('assigneeId')}
+        />
       )}
       {action === 'reschedule' && <TextInput label="New date" type="date" {...form.getInputProps('scheduledDate')} />}
     </FormDialog>

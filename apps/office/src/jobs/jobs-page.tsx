@@ -8,8 +8,9 @@ import { useListAddress } from '../lists/use-list-address.ts';
 import { TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
-import { JOB_TYPE_NAMES, optionsOf, recordOptions, STATUS_NAMES, showDate } from '../ui/wording.ts';
+import { JOB_TYPE_NAMES, optionsOf, recordOptions, STATUS_NAMES } from '../ui/wording.ts';
 import { CHANGE_ACTIONS, CHANGES, ChangeDialog, type PlannedChange } from './change-dialog.tsx';
+import { JobDate } from './job-date.tsx';
 import { NewJobDialog } from './new-job-dialog.tsx';
 import { ReportMenu } from './report-menu.tsx';
 
@@ -73,8 +74,8 @@ export function JobsPage() {
             ),
           },
           { title: 'Code', code: true, cell: (job) => job.outletCode },
-          { title: 'Job type', cell: (job) => JOB_TYPE_NAMES[job.jobType] },
-          { title: 'Date', sort: 'scheduledDate', cell: (job) => showDate(job.scheduledDate) },
+          { title: 'Job type', brief: true, cell: (job) => JOB_TYPE_NAMES[job.jobType] },
+          { title: 'Date', sort: 'scheduledDate', brief: true, cell: (job) => <JobDate {...job} /> },
           { title: 'Technician', cell: (job) => job.assigneeName },
           { title: 'Region', cell: (job) => job.regionName },
           { title: 'Status', cell: (job) => <StatusStamp status={job.status} /> },
@@ -83,7 +84,11 @@ export function JobsPage() {
           nameOf: (job) => job.outletName,
           actions: (jobs) =>
             CHANGE_ACTIONS.map((action) => (
-              <Button key={action} onClick={() => setPlanned({ action, jobs })}>
+              <Button
+                key={action}
+                variant={action === 'cancel' ? 'default' : 'filled'}
+                onClick={() => setPlanned({ action, jobs })}
+              >
                 {CHANGES[action].label} jobs
               </Button>
             )),

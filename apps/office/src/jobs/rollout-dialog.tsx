@@ -2,6 +2,7 @@ import { JobPlan } from '@field-service/domain';
 import { Button, Checkbox, Group, MultiSelect, NumberInput, Select, TextInput } from '@mantine/core';
 import { useTechnicians, useToday } from '../api/queries.ts';
 import type { Selection } from '../lists/list-page.tsx';
+import { FieldRow } from '../ui/field-row.tsx';
 import { FormDialog } from '../ui/form-dialog.tsx';
 import { Failure } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
@@ -26,7 +27,7 @@ export function RolloutDialog({ outlets, onClose }: { outlets: Selection; onClos
     },
     (values) => ({ ...values, weekdays: values.weekdays.map(Number), requestId, outlets: outlets.rows }),
   );
-  if (create.data) return <OutcomeDialog outcome={create.data} verb="created" onClose={onClose} />;
+  if (create.data) return <OutcomeDialog outcome={create.data} verb="created" selection={outlets} onClose={onClose} />;
   return (
     <FormDialog
       title={`Create jobs at ${outlets.summary}`}
@@ -42,7 +43,7 @@ export function RolloutDialog({ outlets, onClose }: { outlets: Selection; onClos
         description="Each region's outlets are shared among those chosen who work there."
         searchable
         data={options}
-        styles={{ input: { maxHeight: 140, overflowY: 'auto' } }}
+        styles={{ input: { maxHeight: '8.5rem', overflowY: 'auto' } }}
         {...form.getInputProps('assigneeIds')}
       />
       <Button
@@ -58,10 +59,10 @@ export function RolloutDialog({ outlets, onClose }: { outlets: Selection; onClos
         Choose all technicians
       </Button>
       <Failure error={technicians.error} />
-      <Group grow align="flex-start">
+      <FieldRow>
         <TextInput label="First day" type="date" {...form.getInputProps('firstDate')} />
         <NumberInput label="Jobs a day for each" allowDecimal={false} hideControls {...form.getInputProps('perDay')} />
-      </Group>
+      </FieldRow>
       <Checkbox.Group label="Working days" {...form.getInputProps('weekdays')}>
         <Group my={8}>
           {WEEKDAYS.map((day, number) => (

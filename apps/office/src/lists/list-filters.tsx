@@ -1,6 +1,6 @@
 import { PlannedDate } from '@field-service/domain';
-import { Button, Group, Select, TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
+import { Button, Select, TextInput } from '@mantine/core';
+import { useDebouncedCallback, useDisclosure } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useState } from 'react';
 import * as v from 'valibot';
@@ -22,7 +22,7 @@ export function useTechnicianFilter(name: string): Filter {
   return { name, label: 'Technician', options: recordOptions(useTechnicians().data) };
 }
 
-export function useRegionFilter(): Required<Filter> {
+export function useRegionFilter(): Filter {
   return { name: 'regionId', label: 'Region', options: recordOptions(useRegions().data) };
 }
 
@@ -36,7 +36,6 @@ function DateFilter({ name, label, address }: Filter & { address: ListAddress })
     <TextInput
       type="date"
       label={label}
-      w={140}
       value={typed ?? address.filter[name] ?? ''}
       onChange={({ target: { value } }) => {
         setTyped(value);
@@ -57,17 +56,17 @@ export function ListFilters({
   filters: Filter[];
 }) {
   const [typed, setTyped] = useState<string | null>(null);
-  const dates = filters.filter(({ options }) => !options);
+  const [open, { toggle }] = useDisclosure();
+  const inUse = filters.filter(({ name }) => address.filter[name]).length;
   const searchSoon = useDebouncedCallback((search: string) => address.set({ search }, { replace: true }), 250);
   return (
-    <Group px={24} py={12} gap={12} align="flex-end" role="search">
+    <search className="filters" data-open={open || undefined}>
       <TextInput
         type="search"
         label="Search"
         placeholder={searchHint}
-        w={220}
         maxLength={200}
-        leftSection={<Search size={16} />}
+        leftSection={<Search />}
         value={typed ?? address.filter.search ?? ''}
         onChange={({ target }) => {
           setTyped(target.value);
@@ -78,36 +77,27 @@ export function ListFilters({
           setTyped(null);
         }}
       />
-      {filters.map(
-        ({ name, label, options }) =>
-          options && (
-            <Select
-              key={name}
-              label={label}
-              placeholder="All"
-              w={150}
-              comboboxProps={{ width: 240, position: 'bottom-start' }}
-              data={options}
-              searchable={options.length > 10}
-              clearable
-              clearButtonProps={{ 'aria-label': `Clear ${label}` }}
-              value={address.filter[name] ?? null}
-              onChange={(value) => address.set({ [name]: value })}
-            />
-          ),
+      <Button className="narrow-only" variant="default" aria-expanded={open} onClick={toggle}>
+        Filters{inUse > 0 && ` (${inUse})`}
+      </Button>
+      {filters.map(({ name, label, options }) =>
+        options ? (
+          <Select
+            key={name}
+            label={label}
+            placeholder="All"
+            comboboxProps={{ width: '15rem', position: 'bottom-start' }}
+            data={options}
+            searchable={options.length > 10}
+            clearable
+            clearButtonProps={{ 'aria-label': `Clear ${label}` }}
+            value={address.filter[name] ?? null}
+            onChange={(value) => address.set({ [name]: value })}
+          />
+        ) : (
+          <DateFilter key={name} {...{ name, label, address }} />
+        ),
       )}
-      {dates.length > 0 && (
-        <Group gap={12}>
-          {dates.map((filter) => (
-            <DateFilter key={filter.name} {...filter} address={address} />
-          ))}
-        </Group>
-      )}
-      {isNarrowed(address) && (
-        <Button variant="default" onClick={address.clear}>
-          Clear filters
-        </Button>
-      )}
-    </Group>
+    </search>
   );
 }

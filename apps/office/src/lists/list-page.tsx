@@ -9,10 +9,16 @@ import { countOf } from '../ui/wording.ts';
 import { ExportMenu } from './export-menu.tsx';
 import { type Filter, isNarrowed, ListFilters } from './list-filters.tsx';
 import { type Column, ListTable } from './list-table.tsx';
+import { PeriodMenu } from './period-menu.tsx';
 import { useListAddress } from './use-list-address.ts';
 
 /** The rows that a bulk action is for, as the server takes them and in words. */
-export type Selection = { rows: { ids: string[] } | { filter: Record<string, string> }; summary: string };
+export type Selection = {
+  rows: { ids: string[] } | { filter: Record<string, string> };
+  summary: string;
+  /** Called once the action is done, so that a second press cannot repeat it. */
+  clear?(): void;
+};
 
 type Props<Row> = {
   title: string;
@@ -53,6 +59,17 @@ export function ListPage<Row extends { id: string }>({
     setTicked([]);
   }
 
+  const shortcuts = (
+    <Group gap={12} ml="auto">
+      {filters.some(({ options }) => !options) && <PeriodMenu address={address} />}
+      {isNarrowed(address) && (
+        <Button variant="default" onClick={address.clear}>
+          Clear filters
+        </Button>
+      )}
+    </Group>
+  );
+
   function showRows({ rows, total, capped }: Listed<Row>): ReactNode {
     if (rows.length === 0) {
       if (!isNarrowed(address) && total === 0) return <EmptyState>{empty}</EmptyState>;
@@ -76,7 +93,7 @@ export function ListPage<Row extends { id: string }>({
     const canAct = bulk && !query.isPlaceholderData;
     return (
       <>
-        <Group px={24} pb={12} gap={12} mih={48}>
+        <Group px="var(--edge)" pb={12} gap={12} mih={48}>
           <Text size="sm" fw={600} role="status">
             {ids.length > 0 ? `Selected: ${selection.summary}` : `Found: ${all}`}
           </Text>
@@ -85,7 +102,8 @@ export function ListPage<Row extends { id: string }>({
               Select all found
             </Button>
           )}
-          {canAct && ids.length > 0 && bulk.actions(selection)}
+          {canAct && ids.length > 0 && bulk.actions({ ...selection, clear: () => setTicked([]) })}
+          {shortcuts}
         </Group>
         <ListTable
           rows={rows}
@@ -94,7 +112,7 @@ export function ListPage<Row extends { id: string }>({
           ticks={bulk && { ids, set: setTicked, nameOf: bulk.nameOf }}
         />
         <Pagination
-          px={24}
+          px="var(--edge)"
           py={16}
           hideWithOnePage
           total={Math.ceil(total / LIST_PAGE_SIZE)}
@@ -122,6 +140,11 @@ export function ListPage<Row extends { id: string }>({
       }
     >
       <ListFilters address={address} searchHint={searchHint} filters={filters} />
+      {!query.data?.rows.length && isNarrowed(address) && (
+        <Group px="var(--edge)" pb={12}>
+          {shortcuts}
+        </Group>
+      )}
       <Loaded query={query}>{showRows}</Loaded>
     </Page>
   );

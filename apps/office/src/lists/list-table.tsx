@@ -3,7 +3,15 @@ import { ArrowDown, ArrowUp, ChevronsUpDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { ListAddress } from './use-list-address.ts';
 
-export type Column<Row> = { title: string; sort?: string; code?: boolean; figure?: boolean; cell(row: Row): ReactNode };
+/** A `brief` cell, like a code or a figure, stays on one line. */
+export type Column<Row> = {
+  title: string;
+  sort?: string;
+  brief?: boolean;
+  code?: boolean;
+  figure?: boolean;
+  cell(row: Row): ReactNode;
+};
 
 export type Ticks<Row> = { ids: string[]; set(ids: string[]): void; nameOf(row: Row): string };
 
@@ -38,7 +46,7 @@ function SortHeading({
       >
         <Group component="span" gap={4} wrap="nowrap">
           {title}
-          <Icon size={14} />
+          <Icon />
         </Group>
       </UnstyledButton>
     </Table.Th>
@@ -52,7 +60,11 @@ export function ListTable<Row extends { id: string }>({ rows, columns, address, 
   const current = address?.filter.sort ?? columns.find((column) => column.sort)?.sort;
   const isTicked = (row: Row): boolean => ticks?.ids.includes(row.id) ?? false;
   return (
-    <Table.ScrollContainer minWidth={columns.length * 90} type="native" className="sheet rows">
+    <Table.ScrollContainer
+      minWidth={columns.reduce((width, { figure }) => width + (figure ? 70 : columns.length > 4 ? 135 : 110), 0)}
+      type="native"
+      className="sheet rows"
+    >
       <Table
         highlightOnHover
         highlightOnHoverColor="var(--wash)"
@@ -96,8 +108,12 @@ export function ListTable<Row extends { id: string }>({ rows, columns, address, 
                   />
                 </Table.Td>
               )}
-              {columns.map(({ title, code, figure, cell }) => (
-                <Table.Td key={title} className={code ? 'code' : undefined} ta={figure ? 'right' : undefined}>
+              {columns.map(({ title, brief, code, figure, cell }) => (
+                <Table.Td
+                  key={title}
+                  className={code ? 'code brief' : brief || figure ? 'brief' : undefined}
+                  ta={figure ? 'right' : undefined}
+                >
                   {cell(row)}
                 </Table.Td>
               ))}

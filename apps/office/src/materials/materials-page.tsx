@@ -23,7 +23,7 @@ export function MaterialsPage() {
         ...DATE_FILTERS,
       ]}
       columns={[
-        { title: 'Submitted', sort: 'submittedAt', cell: (sheet) => showTime(sheet.submittedAt) },
+        { title: 'Submitted', sort: 'submittedAt', brief: true, cell: (sheet) => showTime(sheet.submittedAt) },
         { title: 'Technician', cell: (sheet) => sheet.submitterName },
         { title: 'Outlet', cell: (sheet) => sheet.outletName },
         {
@@ -34,7 +34,7 @@ export function MaterialsPage() {
         },
         { title: 'Note', cell: (sheet) => sheet.note },
         { title: 'Status', cell: (sheet) => <StatusStamp status={sheet.status} /> },
-        { title: 'Job', cell: ({ jobId }) => jobId && <TextLink to={`/jobs/${jobId}`}>See job</TextLink> },
+        { title: 'Job', brief: true, cell: ({ jobId }) => jobId && <TextLink to={`/jobs/${jobId}`}>See job</TextLink> },
       ]}
     />
   );

@@ -1,6 +1,7 @@
 import { type ListedOutlet, OutletInput } from '@field-service/domain';
-import { Group, Select, Textarea, TextInput } from '@mantine/core';
+import { Select, Textarea, TextInput } from '@mantine/core';
 import { useRegions } from '../api/queries.ts';
+import { FieldRow } from '../ui/field-row.tsx';
 import { FormDialog, useSaveRecord } from '../ui/form-dialog.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 import { recordOptions } from '../ui/wording.ts';
@@ -26,7 +27,7 @@ export function OutletDialog({ outlet, onClose }: { outlet: Partial<ListedOutlet
       onClose={onClose}
     >
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
-      <Group grow align="flex-start">
+      <FieldRow>
         <TextInput label="Code" placeholder={code || 'Made if left empty'} {...form.getInputProps('code')} />
         <Select
           label="Region"
@@ -34,12 +35,12 @@ export function OutletDialog({ outlet, onClose }: { outlet: Partial<ListedOutlet
           nothingFoundMessage="Add a region first"
           {...form.getInputProps('regionId')}
         />
-      </Group>
+      </FieldRow>
       <Textarea label="Address" {...form.getInputProps('addressText')} />
-      <Group grow align="flex-start">
+      <FieldRow>
         <TextInput label="Latitude" placeholder="Optional" {...form.getInputProps('lat')} />
         <TextInput label="Longitude" placeholder="Optional" {...form.getInputProps('lng')} />
-      </Group>
+      </FieldRow>
     </FormDialog>
   );
 }

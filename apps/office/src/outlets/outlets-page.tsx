@@ -24,6 +24,8 @@ export function OutletsPage() {
         actions={<PageAction onClick={() => setAdding(true)}>Add outlet</PageAction>}
         filters={[
           useRegionFilter(),
+          { name: 'equipped', label: 'Equipment', options: optionsOf({ yes: 'Has a unit', no: 'No unit' }) },
+          { name: 'planned', label: 'Open jobs', options: optionsOf({ yes: 'Has an open job', no: 'No open job' }) },
           { name: 'pinned', label: 'Map pin', options: optionsOf({ yes: 'Has a pin', no: 'No pin' }) },
         ]}
         columns={[

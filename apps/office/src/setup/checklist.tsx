@@ -52,18 +52,18 @@ export function Checklist({ done }: Setup) {
   const next = STEPS.find((step) => !done[step.key]);
   return (
     <>
-      <Text px={24} py={16} fw={600}>
+      <Text px="var(--edge)" py={16} fw={600}>
         {STEPS.filter((step) => done[step.key]).length} of {STEPS.length} steps done
       </Text>
       <div className="sheet">
         {STEPS.map(({ key, title, why, action, page }) => (
-          <Group key={key} className="ruled" px={24} py={16} wrap="nowrap">
+          <Group key={key} className="ruled" px="var(--edge)" py={16}>
             {done[key] ? (
               <SquareCheckBig role="img" aria-label="Done" color="var(--ink)" />
             ) : (
               <Square role="img" aria-label="To do" />
             )}
-            <div style={{ flex: 1 }}>
+            <div style={{ flex: '1 1 15rem' }}>
               <Text fw={600}>{title}</Text>
               <Text size="sm" c="dimmed">
                 {why}

@@ -1,5 +1,6 @@
 import { Done } from '@field-service/domain';
-import { Button, Stack, Text } from '@mantine/core';
+import { Burger, Button, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import { ExternalLink, LogOut, MessageSquare } from 'lucide-react';
 import { Navigate, NavLink, Outlet, ScrollRestoration, useLocation } from 'react-router';
@@ -12,6 +13,7 @@ export function Frame() {
   const session = useSession();
   useSetup(session !== null);
   const { pathname, search } = useLocation();
+  const [menuOpen, menu] = useDisclosure();
   // This browser forgets the session even if the server cannot be told.
   const signOut = useMutation({
     mutationFn: () => call(Done, '/auth/sign-out', { method: 'POST' }),
@@ -21,38 +23,53 @@ export function Frame() {
   return (
     <div className="frame">
       <header className="sidebar">
-        <Text className="band" fw={700} c="white" px="lg">
-          Field Service
-        </Text>
-        <nav aria-label="Sections">
-          {SECTIONS.map(
-            ({ path, link }) =>
-              link && (
-                <NavLink key={path} to={path} className="section-link">
-                  <link.icon size={18} />
-                  {link.label}
-                </NavLink>
-              ),
-          )}
-          <a href="/app/messages" target="_blank" rel="noopener" className="section-link">
-            <MessageSquare size={18} />
-            Messages
-            <ExternalLink size={14} role="img" aria-label="in a new tab" />
-          </a>
-        </nav>
-        <Stack mt="auto" p="md" gap="xs">
-          <Text size="sm" c="dimmed" truncate>
-            {session.user.email}
+        <div className="band">
+          <Text fw={700} mr="auto">
+            Field Service
           </Text>
-          <Button
-            variant="default"
-            leftSection={<LogOut size={16} />}
-            loading={signOut.isPending}
-            onClick={() => signOut.mutate()}
-          >
-            Sign out
-          </Button>
-        </Stack>
+          <Burger
+            className="narrow-only"
+            color="white"
+            p={10}
+            w="auto"
+            h="auto"
+            aria-label="Menu"
+            aria-expanded={menuOpen}
+            opened={menuOpen}
+            onClick={menu.toggle}
+          />
+        </div>
+        <div className="menu" data-open={menuOpen || undefined}>
+          <nav aria-label="Sections">
+            {SECTIONS.map(
+              ({ path, link }) =>
+                link && (
+                  <NavLink key={path} to={path} className="section-link" onClick={menu.close}>
+                    <link.icon />
+                    {link.label}
+                  </NavLink>
+                ),
+            )}
+            <a href="/app/messages" target="_blank" rel="noopener" className="section-link">
+              <MessageSquare />
+              Messages
+              <ExternalLink role="img" aria-label="in a new tab" />
+            </a>
+          </nav>
+          <Stack mt="auto" p="md" gap="xs">
+            <Text size="sm" c="dimmed" truncate>
+              {session.user.email}
+            </Text>
+            <Button
+              variant="default"
+              leftSection={<LogOut />}
+              loading={signOut.isPending}
+              onClick={() => signOut.mutate()}
+            >
+              Sign out
+            </Button>
+          </Stack>
+        </div>
       </header>
       <main>
         {/* A page never shows or acts on what the last address had loaded. */}

@@ -61,7 +61,7 @@ export const theme = createTheme({
   components: {
     Modal: Modal.extend({
       defaultProps: { closeButtonProps: { 'aria-label': 'Close' }, closeOnClickOutside: false },
-      styles: { title: { fontWeight: 700, fontSize: 18 } },
+      styles: { title: { fontWeight: 700, fontSize: '1.125rem', overflowWrap: 'anywhere' } },
     }),
     Select: Select.extend({ defaultProps: { nothingFoundMessage: 'Nothing found' } }),
     MultiSelect: MultiSelect.extend({ defaultProps: { nothingFoundMessage: 'Nothing found' } }),

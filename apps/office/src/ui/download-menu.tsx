@@ -17,7 +17,7 @@ export function DownloadMenu({ label, choices, pathOf }: Props) {
   return (
     <Menu position="bottom-end">
       <Menu.Target>
-        <Button {...ON_BAND} loading={download.isPending} rightSection={<ChevronDown size={16} />}>
+        <Button {...ON_BAND} loading={download.isPending} rightSection={<ChevronDown />}>
           {label}
         </Button>
       </Menu.Target>

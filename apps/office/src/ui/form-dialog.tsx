@@ -1,5 +1,5 @@
 import { ById } from '@field-service/domain';
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Box, Button, Group, Modal, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { call } from '../api/call.ts';
 import { useChange } from '../api/queries.ts';
@@ -9,6 +9,8 @@ import { Failure } from './page.tsx';
 type Props = {
   title: string;
   action?: string;
+  /** The action cannot be undone. */
+  lasting?: boolean;
   dirty: boolean;
   state: { error: Error | null; isPending: boolean };
   onSubmit(): void;
@@ -16,7 +18,7 @@ type Props = {
   children: ReactNode;
 };
 
-export function FormDialog({ title, action = 'Save', dirty, state, onSubmit, onClose, children }: Props) {
+export function FormDialog({ title, action = 'Save', lasting, dirty, state, onSubmit, onClose, children }: Props) {
   function leave(): void {
     if (!state.isPending && (!dirty || confirm('Discard what you entered?'))) onClose();
   }
@@ -31,12 +33,16 @@ export function FormDialog({ title, action = 'Save', dirty, state, onSubmit, onC
       >
         <Stack>
           {children}
-          <Failure error={state.error} />
-          <Group justify="flex-end">
+          <Group justify="flex-end" className="dialog-actions">
+            {state.error && (
+              <Box w="100%">
+                <Failure error={state.error} />
+              </Box>
+            )}
             <Button variant="default" onClick={leave}>
               Back
             </Button>
-            <Button type="submit" loading={state.isPending}>
+            <Button type="submit" color={lasting ? 'red.9' : undefined} loading={state.isPending}>
               {action}
             </Button>
           </Group>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 /** A caption on the desk, above whatever lies on it. */
 export function Caption({ aside, children }: { aside?: ReactNode; children: ReactNode }) {
   return (
-    <Group px={24} pt={16} pb={8} mih={56} gap={12} fz="sm" align="flex-end">
+    <Group px="var(--edge)" pt={16} pb={8} mih={56} gap={12} fz="sm" align="flex-end">
       <Title order={2} size={16} flex={1}>
         {children}
       </Title>

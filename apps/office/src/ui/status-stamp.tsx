@@ -17,7 +17,7 @@ export function StatusStamp({ status, label, icon }: { status: Status; label?: s
   const Icon = icon ?? usualIcon;
   return (
     <span className="stamp" style={{ color, background }}>
-      <Icon size={14} />
+      <Icon />
       {label ?? STATUS_NAMES[status]}
     </span>
   );

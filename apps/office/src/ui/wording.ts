@@ -41,6 +41,9 @@ export const optionsOf = (names: Record<string, string>): Option[] =>
 export const recordOptions = (records: { id: string; name: string }[] = []): Option[] =>
   records.map(({ id, name }) => ({ value: id, label: name }));
 
+export const showRegions = (ids: string[], regions: { id: string; name: string }[] = []): string =>
+  regions.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(', ');
+
 export const capitalised = (words: string): string => words.replace(/^./, (first) => first.toUpperCase());
 
 export const countOf = (count: number, noun: string): string =>
@@ -59,4 +62,4 @@ export function showRange({ min, max }: { min?: number; max?: number }, unit = '
 }
 
 export const showSize = (bytes: number): string =>
-  bytes < 2 ** 20 ? `${Math.ceil(bytes / 1024)} KB` : `${Number((bytes / 2 ** 20).toFixed(1))} MB`;
+  bytes < 2 ** 20 ? `${Math.ceil(bytes / 1024)}\u00a0KB` : `${Number((bytes / 2 ** 20).toFixed(1))}\u00a0MB`;

@@ -3,6 +3,7 @@ import { Button, Checkbox, Fieldset, Group, MultiSelect, Select, Text, TextInput
 import * as v from 'valibot';
 import { call } from '../api/call.ts';
 import { useApi, useChange, useRegions } from '../api/queries.ts';
+import { FieldRow } from '../ui/field-row.tsx';
 import { FormDialog, useSaveRecord } from '../ui/form-dialog.tsx';
 import { Failure, Loaded } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
@@ -56,10 +57,10 @@ export function UserDialog({ user, onClose }: { user: Partial<ListedUser>; onClo
     >
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       <TextInput label="E-mail" type="email" {...form.getInputProps('email')} />
-      <Group grow align="flex-start">
+      <FieldRow>
         <Select label="Role" allowDeselect={false} data={optionsOf(ROLE_NAMES)} {...form.getInputProps('role')} />
         <MultiSelect label="Regions" data={regions} {...form.getInputProps('regionIds')} />
-      </Group>
+      </FieldRow>
       {id && (
         <>
           <Checkbox

@@ -1,11 +1,12 @@
 import { generalConversationId, ListedUser } from '@field-service/domain';
 import { useState } from 'react';
+import { useRegions } from '../api/queries.ts';
 import { useRegionFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
 import { OpenRow } from '../lists/list-table.tsx';
 import { ConversationLink, TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
-import { optionsOf, ROLE_NAMES, showTime } from '../ui/wording.ts';
+import { optionsOf, ROLE_NAMES, showRegions, showTime } from '../ui/wording.ts';
 import { UserDialog } from './user-dialog.tsx';
 
 function showPresence({ active, lastSeenAt }: ListedUser): string {
@@ -15,7 +16,7 @@ function showPresence({ active, lastSeenAt }: ListedUser): string {
 
 export function UsersPage() {
   const [edited, setEdited] = useState<Partial<ListedUser> | null>(null);
-  const regions = useRegionFilter();
+  const regions = useRegions().data;
   return (
     <>
       <ListPage
@@ -27,7 +28,7 @@ export function UsersPage() {
         empty="No users yet."
         actions={<PageAction onClick={() => setEdited({})}>Add user</PageAction>}
         filters={[
-          regions,
+          useRegionFilter(),
           { name: 'role', label: 'Role', options: optionsOf(ROLE_NAMES) },
           { name: 'active', label: 'Account', options: optionsOf({ yes: 'Active', no: 'Deactivated' }) },
         ]}
@@ -39,17 +40,11 @@ export function UsersPage() {
           },
           { title: 'E-mail', sort: 'email', cell: (user) => user.email },
           { title: 'Role', sort: 'role', cell: (user) => ROLE_NAMES[user.role] },
-          {
-            title: 'Regions',
-            cell: (user) =>
-              regions.options
-                .filter(({ value }) => user.regionIds.includes(value))
-                .map(({ label }) => label)
-                .join(', '),
-          },
-          { title: 'Last seen', cell: showPresence },
+          { title: 'Regions', cell: (user) => showRegions(user.regionIds, regions) },
+          { title: 'Last seen', brief: true, cell: showPresence },
           {
             title: 'Jobs',
+            brief: true,
             cell: ({ id, role }) =>
               role === 'technician' && <TextLink to={`/jobs?assigneeId=${id}`}>See jobs</TextLink>,
           },

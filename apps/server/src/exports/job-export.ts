@@ -67,7 +67,7 @@ export async function* exportJobs(services: Services, filter: JobFilter): Batche
   const jobs = queryJobs(db, filter, todayOf(services));
   const columns = await getAnswerColumns(db, jobs);
   const keys = [...columns.keys()];
-  const when = (time: number | null): Cell => (time === null ? null : localTime(time, settings.TIME_ZONE));
+  const when = (time: number | null): Cell => (time === null ? null : { date: localTime(time, settings.TIME_ZONE) });
   yield [[...HEADINGS, ...columns.values()]];
 
   const whole = jobs
@@ -90,7 +90,7 @@ export async function* exportJobs(services: Services, filter: JobFilter): Batche
         job.outletCode,
         job.regionName,
         job.jobType,
-        job.scheduledDate,
+        { date: job.scheduledDate },
         job.assigneeName,
         job.email,
         job.serial,

@@ -58,17 +58,20 @@ async function* exportUsers({ db, settings }: Services, filter: UserFilter): Bat
           role,
           regionIds.map(regionName).join('; '),
           active ? 'Yes' : 'No',
-          lastSeenAt && localTime(lastSeenAt, settings.TIME_ZONE),
+          lastSeenAt && { date: localTime(lastSeenAt, settings.TIME_ZONE) },
         ],
       ];
     },
   );
 }
 
+const headingOf = (fact: string): string =>
+  fact.replace(/^.|[A-Z]/g, (letter, place) => (place === 0 ? letter.toUpperCase() : ` ${letter.toLowerCase()}`));
+
 function exportEquipment({ db }: Services, filter: EquipmentFilter): Batches {
   const units = queryEquipment(db, filter).select(['outlets.code', 'facts']);
   return withHeadings(
-    ['Serial', 'Model', 'Status', 'Outlet code', 'Outlet name', 'Region', ...UNIT_FACTS],
+    ['Serial', 'Model', 'Status', 'Outlet code', 'Outlet name', 'Region', 'Next AMC', ...UNIT_FACTS.map(headingOf)],
     readBatches(units, { key: sql`coalesce(${sql.ref(filter.sort)}, '')`, id: 'equipment.id', order: filter.order }),
     (unit) => {
       const facts: UnitFacts = JSON.parse(unit.facts);
@@ -80,7 +83,10 @@ function exportEquipment({ db }: Services, filter: EquipmentFilter): Batches {
           unit.code,
           unit.outletName,
           unit.regionName,
-          ...UNIT_FACTS.map((name) => facts[name] ?? null),
+          unit.nextDue && { date: unit.nextDue },
+          ...UNIT_FACTS.map((name) =>
+            facts[name] && /(On|Since)$/.test(name) ? { date: facts[name] } : (facts[name] ?? null),
+          ),
         ],
       ];
     },
@@ -115,7 +121,7 @@ async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filte
         const total = totals.get(key) ?? { ...line, status: sheet.status, qty: 0 };
         totals.set(key, { ...total, qty: total.qty + Number(line.qty) });
         return [
-          localTime(sheet.submittedAt, TIME_ZONE),
+          { date: localTime(sheet.submittedAt, TIME_ZONE) },
           sheet.submitterName,
           sheet.outletName,
           sheet.outletCode,

@@ -1,10 +1,12 @@
 // Both formats are written as the rows come, so that memory stays flat.
 
 import { Readable } from 'node:stream';
+import { DAY } from '@field-service/domain';
 import { stringify } from 'csv-stringify/sync';
 import { ZipFile } from 'yazl';
 
-export type Cell = string | number | null;
+/** `date` is `YYYY-MM-DD`, with ` hh:mm:ss` for a time. */
+export type Cell = string | number | { date: string } | null;
 /** Rows in batches; the first row holds the headings. */
 export type Batches = AsyncIterable<Cell[][]>;
 
@@ -16,20 +18,31 @@ async function* toCsv(batches: Batches): AsyncGenerator<string> {
   yield '\ufeff';
   // Where a semicolon parts columns, an unquoted one could start a new cell with a formula.
   for await (const rows of batches)
-    yield stringify(rows, { cast: { string: asPlainText }, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ });
+    yield stringify(rows, {
+      cast: { string: asPlainText, object: ({ date }) => String(date) },
+      record_delimiter: 'windows',
+      quoted_match: /[;\t\r\n]/,
+    });
 }
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
-const link = (type: string, target: string): string =>
-  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="r1" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/></Relationships>`;
+const link = ([type, target]: [string, string]): string =>
+  `<Relationship Id="${type}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
+const links = (targets: Record<string, string>): string =>
+  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${Object.entries(targets).map(link).join('')}</Relationships>`;
+
+/** Places in `cellXfs` below. The date formats are built in, and follow the reader's own settings. */
+const STYLES = { plain: 0, heading: 1, date: 2, time: 3 };
+const FIRST_DAY = Date.parse('1899-12-30');
 
 /** The least that makes a workbook of one sheet. */
 const WORKBOOK = {
-  '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Override PartName="/xl/workbook.xml" ContentType="${TYPES}.sheet.main+xml"/><Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPES}.worksheet+xml"/></Types>`,
-  '_rels/.rels': link('officeDocument', 'xl/workbook.xml'),
-  'xl/workbook.xml': `<workbook xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets><sheet name="Export" sheetId="1" r:id="r1"/></sheets></workbook>`,
-  'xl/_rels/workbook.xml.rels': link('worksheet', 'worksheets/sheet1.xml'),
+  '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Override PartName="/xl/workbook.xml" ContentType="${TYPES}.sheet.main+xml"/><Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPES}.worksheet+xml"/><Override PartName="/xl/styles.xml" ContentType="${TYPES}.styles+xml"/></Types>`,
+  '_rels/.rels': links({ officeDocument: 'xl/workbook.xml' }),
+  'xl/workbook.xml': `<workbook xmlns="${SCHEMAS}/spreadsheetml/2006/main" xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><sheets><sheet name="Export" sheetId="1" r:id="worksheet"/></sheets></workbook>`,
+  'xl/_rels/workbook.xml.rels': links({ worksheet: 'worksheets/sheet1.xml', styles: 'styles.xml' }),
+  'xl/styles.xml': `<styleSheet xmlns="${SCHEMAS}/spreadsheetml/2006/main"><fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts><fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills><borders count="1"><border/></borders><cellStyleXfs count="1"><xf/></cellStyleXfs><cellXfs count="4"><xf/><xf fontId="1" applyFont="1"/><xf numFmtId="14" applyNumberFormat="1"/><xf numFmtId="22" applyNumberFormat="1"/></cellXfs><cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`,
 };
 
 const columnName = (index: number): string =>
@@ -44,11 +57,14 @@ const escapeText = (text: string): string =>
     )
     .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function cellXml(cell: Cell, name: string): string {
+function cellXml(cell: Cell, name: string, isHeading: boolean): string {
   if (cell === null) return '';
-  return typeof cell === 'number'
-    ? `<c r="${name}"><v>${cell}</v></c>`
-    : `<c r="${name}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
+  if (typeof cell === 'number') return `<c r="${name}"><v>${cell}</v></c>`;
+  if (typeof cell === 'string')
+    return `<c r="${name}" s="${isHeading ? STYLES.heading : STYLES.plain}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
+  const [day, time] = cell.date.split(' ');
+  const days = (Date.parse(`${day}T${time ?? '00:00'}Z`) - FIRST_DAY) / DAY;
+  return `<c r="${name}" s="${time ? STYLES.time : STYLES.date}"><v>${days}</v></c>`;
 }
 
 async function* sheetXml(batches: Batches): AsyncGenerator<string> {
@@ -58,7 +74,7 @@ async function* sheetXml(batches: Batches): AsyncGenerator<string> {
     yield rows
       .map(
         (cells) =>
-          `<row r="${++number}">${cells.map((cell, index) => cellXml(cell, columnName(index) + number)).join('')}</row>`,
+          `<row r="${++number}">${cells.map((cell, index) => cellXml(cell, columnName(index) + number, number === 1)).join('')}</row>`,
       )
       .join('');
   yield '</sheetData></worksheet>';

@@ -30,7 +30,10 @@ function listFilter<const Entries extends v.ObjectEntries, const Sort extends st
 
 const yesOrNo = v.optional(v.picklist(['yes', 'no']));
 
-export const OutletFilter = listFilter({ regionId: v.optional(Id), pinned: yesOrNo }, ['name', 'code']);
+export const OutletFilter = listFilter(
+  { regionId: v.optional(Id), pinned: yesOrNo, equipped: yesOrNo, planned: yesOrNo },
+  ['name', 'code'],
+);
 export type OutletFilter = v.InferOutput<typeof OutletFilter>;
 
 export const UserFilter = listFilter(
@@ -40,7 +43,12 @@ export const UserFilter = listFilter(
 export type UserFilter = v.InferOutput<typeof UserFilter>;
 
 export const EquipmentFilter = listFilter(
-  { status: v.optional(v.picklist(EQUIPMENT_STATUSES)), regionId: v.optional(Id), outletId: v.optional(Id) },
+  {
+    status: v.optional(v.picklist([...EQUIPMENT_STATUSES, 'missing'])),
+    covered: yesOrNo,
+    regionId: v.optional(Id),
+    outletId: v.optional(Id),
+  },
   ['serial', 'model', 'status'],
 );
 export type EquipmentFilter = v.InferOutput<typeof EquipmentFilter>;

@@ -87,6 +87,8 @@ export const ListedEquipment = v.object({
   serial: v.nullable(v.string()),
   outletName: v.nullable(v.string()),
   regionName: v.nullable(v.string()),
+  /** The next visit of its AMC contract. */
+  nextDue: v.nullable(CalendarDate),
 });
 export type ListedEquipment = v.InferOutput<typeof ListedEquipment>;
 

@@ -37,6 +37,7 @@ function ReasonDialog({
     <FormDialog
       title={title}
       action={title}
+      lasting
       dirty={form.isDirty()}
       state={change}
       onSubmit={submit((body) => change.mutate(body, { onSuccess: onClose }))}

@@ -41,7 +41,7 @@ export function FlagList({ job }: { job: JobRecord }) {
         return (
           <Row key={JSON.stringify(flag)}>
             <Group gap={8} wrap="nowrap" className="warning">
-              <TriangleAlert size={16} style={{ flex: 'none' }} />
+              <TriangleAlert />
               <span>
                 {field && <b>{field.label.en}: </b>}
                 {describeFlag(flag, field)}

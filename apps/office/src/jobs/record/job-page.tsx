@@ -6,8 +6,9 @@ import { ON_BAND } from '../../ui/page.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { Facts, Section } from '../../ui/section.tsx';
 import { StatusStamp } from '../../ui/status-stamp.tsx';
-import { JOB_TYPE_NAMES, showDate } from '../../ui/wording.ts';
+import { JOB_TYPE_NAMES } from '../../ui/wording.ts';
 import { CHANGE_ACTIONS, CHANGES, ChangeDialog, type PlannedChange } from '../change-dialog.tsx';
+import { JobDate } from '../job-date.tsx';
 import { ReportMenu } from '../report-menu.tsx';
 import { AnswerList } from './answer-list.tsx';
 import { AuditTrail } from './audit-trail.tsx';
@@ -22,7 +23,12 @@ function JobFacts({ job }: { job: JobRecord }) {
     <Section title="Job">
       <Facts
         of={{
-          Status: <StatusStamp status={job.status} />,
+          Status:
+            job.effect?.state === 'reversed' ? (
+              <StatusStamp status="returned" label="Approval reversed" />
+            ) : (
+              <StatusStamp status={job.status} />
+            ),
           Outlet: (
             <>
               <OutletLink {...job} /> <span className="code">{job.outletCode}</span>
@@ -31,7 +37,7 @@ function JobFacts({ job }: { job: JobRecord }) {
           Region: job.regionName,
           Unit: job.equipmentId && <UnitLink id={job.equipmentId} serial={job.serial} />,
           Technician: <TextLink to={`/jobs?assigneeId=${job.assigneeId}`}>{job.assigneeName}</TextLink>,
-          Date: showDate(job.scheduledDate),
+          Date: <JobDate {...job} />,
           Form: `${JOB_TYPE_NAMES[job.jobType]}, version ${job.templateVersion}`,
           Round: job.round,
         }}
