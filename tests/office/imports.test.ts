@@ -143,9 +143,10 @@ test('what cannot be read is refused by name', async () => {
     });
 });
 
-test('a code whose zeros a spreadsheet dropped makes no second outlet', async () => {
+test('a code in another case, or whose zeros a spreadsheet dropped, makes no second outlet', async () => {
   const { importFile } = await useOffice();
   await importFile('outlets', CLEAN);
+  expect(counts(await importFile('outlets', CLEAN.replace('K-3', 'k-3')))).toEqual(only({ unchanged: 3 }));
   expect((await importFile('outlets', CLEAN.replace('007', '7'))).errors).toEqual([
     { row: 2, message: expect.stringContaining('leading zeros') },
   ]);

@@ -40,9 +40,11 @@ function ImportSteps({ kind }: { kind: ImportKind }) {
   const check = useMutation({ mutationFn: (tried: Attempt) => sendFile(kind, { ...tried, dryRun: true }) });
   const apply = useChange((final: Attempt & { skipErrors: boolean }) => sendFile(kind, final));
   const isSettingUp = useSetup().data?.done.jobs === false;
-  const attempt = check.variables;
+  // Not read from `check`, which reports a moment later: a choice would flick back until then.
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
 
   function tryOut(next: Attempt): void {
+    setAttempt(next);
     apply.reset();
     check.mutate(next, { onSuccess: setOutcome });
   }

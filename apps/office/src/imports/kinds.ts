@@ -19,7 +19,7 @@ export const KINDS: { [Kind in ImportKind]: Described<Kind> } = {
       region: ['Region', 'Made if it is new'],
       lat: ['Latitude', 'Degrees, as 12.9716'],
       lng: ['Longitude', 'Degrees, as 77.5946'],
-      position: ['Both coordinates', 'If in one column, as 12.9716, 77.5946'],
+      position: ['Position', 'Both in one column, as 12.9716, 77.5946'],
       address: ['Address', 'Any text'],
     },
     example: [

@@ -29,6 +29,7 @@ function toNumber(typed: string): number {
 
 export function readDegrees(cell: string, field: 'lat' | 'lng'): number | null {
   if (isBlank(cell)) return null;
+  if (isPosition(cell)) throw badRow(`${field}: "${cell}" holds both coordinates. Choose its column as the position.`);
   const [sides, most] = field === 'lat' ? [/^[NS]|[NS]$/i, 90] : [/^[EW]|[EW]$/i, 180];
   const value = toNumber(
     cell

@@ -68,6 +68,7 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
       )
       .execute();
     const byCode = new Map(rows.map((row) => [row.code, row]));
+    const byAnyCase = new Map(rows.map((row) => [`${row.code.toLowerCase()} ${row.name}`, row]));
     const byLikeness = new Map(rows.map((row) => [likenessOf(row), row]));
     const known = new Set(rows.map((row) => `${row.regionId} ${row.name}`));
     const byUnpadded = new Map(
@@ -78,7 +79,9 @@ export const outletImporter: Importer<'outlets', Item, Outlet> = {
     let made = 0;
     return (item) => {
       const { region, ...given } = { ...item, regionId: regionId(item.region) };
-      const stored = byCode.get(codeOf(item)) ?? (item.code ? undefined : byLikeness.get(likenessOf(given)));
+      const stored =
+        byCode.get(codeOf(item)) ??
+        (item.code ? byAnyCase.get(`${item.code.toLowerCase()} ${item.name}`) : byLikeness.get(likenessOf(given)));
       const padded = !stored && byUnpadded.get(`${item.code} ${item.name}`);
       if (padded)
         throw badRow(
