@@ -58,3 +58,13 @@ test("scanning a unit's code offline finds its job, and fills in its serial", as
   await tech.press(tech.page.getByTestId('field-serial').getByRole('button', { name: 'Scan' }));
   await expect(tech.page.getByTestId('field-serial').getByRole('textbox')).toHaveValue('vc-ben-104');
 });
+
+test('a new job at an outlet first offers the one that is already open there', async ({ signIn }) => {
+  const tech = await signIn('tech');
+  await tech.tap('New job');
+  await tech.tap(/Station Canteen.*BEN-109/);
+  await expect(tech.text('You already have work here.')).toBeVisible();
+  await tech.picture('already-open');
+  await tech.tap(/^Site survey Draft/);
+  await expect(tech.button('Continue')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { inLocale, type Wording } from '@field-service/domain';
 import { useTranslation } from 'react-i18next';
+import { i18n } from './i18n';
 
 export type Formats = {
   locale: string;
@@ -17,13 +18,18 @@ function createFormats(locale: string): Formats {
   const moment = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
   const inThisYear = new Intl.DateTimeFormat(locale, moment);
   const withYear = new Intl.DateTimeFormat(locale, { ...moment, year: 'numeric' });
+  const clock = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
   const number = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
   return {
     locale,
     words: (wording) => inLocale(wording, locale),
     day: (date) => day.format(new Date(date)),
-    dateTime: (time) =>
-      (new Date(time).getFullYear() === new Date().getFullYear() ? inThisYear : withYear).format(time),
+    dateTime(time) {
+      const [then, now] = [new Date(time), new Date()];
+      if (then.toDateString() === now.toDateString())
+        return `${i18n.t('jobs:today', { lng: locale })}, ${clock.format(time)}`;
+      return (then.getFullYear() === now.getFullYear() ? inThisYear : withYear).format(time);
+    },
     number: (value) => number.format(value),
     megabytes: (bytes) => `${number.format(Math.ceil(bytes / 100_000) / 10)} MB`,
   };

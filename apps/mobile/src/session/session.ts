@@ -7,7 +7,8 @@ import { type Account, openAccount } from './account';
 import { startSyncing } from './sync-triggers';
 
 export type AppSession = {
-  starting: boolean /** Why the saved account could not be opened. */;
+  starting: boolean;
+  /** Why the saved account could not be opened. */
   failure: unknown;
   serverUrl: string;
   account: Account | null;

@@ -10,7 +10,10 @@ type Props = {
   tone: Tone;
   icon?: Glyph;
   title?: string;
-  message: string /** A plain button with the next step. */;
+  message?: string;
+  /** It does not scroll away, so large text must not let it crowd out the screen. */
+  pinned?: boolean;
+  /** A plain button with the next step. */
   action?: ReactNode;
   end?: ReactNode;
   children?: ReactNode;
@@ -22,6 +25,7 @@ export function Banner({
   icon = tone === 'bad' ? CircleAlert : Info,
   title,
   message,
+  pinned,
   action,
   end,
   children,
@@ -41,9 +45,11 @@ export function Banner({
             {title}
           </Text>
         ) : null}
-        <Text variant={title ? 'body' : 'small'} color={tone}>
-          {message}
-        </Text>
+        {message ? (
+          <Text variant={title ? 'body' : 'small'} color={tone} maxFontSizeMultiplier={pinned ? 1.2 : undefined}>
+            {message}
+          </Text>
+        ) : null}
         {children}
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>

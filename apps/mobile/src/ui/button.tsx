@@ -95,7 +95,8 @@ export function IconButton({
       style={({ pressed }) => [
         styles.iconButton,
         style,
-        pressed && (color === 'onBand' ? styles.bandPressed : styles.pressed),
+        pressed &&
+          (color === 'onBand' ? styles.bandPressed : color === 'onInk' ? styles.primaryPressed : styles.pressed),
         disabled && styles.faint,
       ]}
     >

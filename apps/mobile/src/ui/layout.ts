@@ -1,8 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { size, space } from './theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   /** Its ends apart, and on two lines if they do not fit. */
   spread: {
@@ -18,3 +21,18 @@ export const layout = StyleSheet.create({
 });
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide;
+
+function followKeyboard(onChange: () => void): () => void {
+  const shown = Keyboard.addListener('keyboardDidShow', onChange);
+  const hidden = Keyboard.addListener('keyboardDidHide', onChange);
+  return () => {
+    shown.remove();
+    hidden.remove();
+  };
+}
+
+/** Whether little height is left. A phone reports its keyboard; a browser shrinks the window instead. */
+export function useIsCramped(): boolean {
+  const typing = useSyncExternalStore(followKeyboard, () => Keyboard.isVisible());
+  return useWindowDimensions().height < size.short || typing;
+}

@@ -24,7 +24,8 @@ export function Sheet(props: ScreenProps & { onClose: () => void }): ReactElemen
 type DialogProps = {
   title: string;
   message?: string;
-  onClose(): void /** Buttons, one under another. */;
+  onClose(): void;
+  /** Buttons, one under another. */
   actions?: ReactNode;
   children?: ReactNode;
 };
@@ -50,7 +51,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
               {message ? <Text>{message}</Text> : null}
             </View>
             {children}
-            {actions ? <View style={styles.block}>{actions}</View> : null}
+            {actions ? <View style={[styles.block, !children && styles.joined]}>{actions}</View> : null}
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -69,6 +70,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 4,
     borderColor: colors.ink,
   },
+  joined: { paddingTop: 0 },
   block: { padding: space.l, gap: space.m },
 }));
 

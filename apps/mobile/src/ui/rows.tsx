@@ -35,7 +35,8 @@ export function Section({
 
 type RowProps = {
   icon?: Glyph;
-  onPress?: () => void /** Takes the place of a pressable row's chevron. */;
+  onPress?: () => void;
+  /** Takes the place of a pressable row's chevron. */
   end?: ReactNode;
   children: ReactNode;
 };
@@ -59,24 +60,14 @@ export function Row({ icon, onPress, end, children }: RowProps): ReactElement {
 }
 
 /** A printed caption with its value. */
-export function Fact({
-  label,
-  value,
-  code,
-  end,
-}: {
-  label: string;
-  value: string;
-  code?: boolean;
-  end?: ReactNode;
-}): ReactElement {
+export function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row end={end}>
+    <Row>
       <View>
         <Text variant="small" color="quiet">
           {label}
         </Text>
-        <Text variant={code ? 'code' : 'strong'} selectable>
+        <Text variant="strong" selectable>
           {value}
         </Text>
       </View>
@@ -87,7 +78,8 @@ export function Fact({
 type ChoiceProps = {
   label: string;
   chosen: boolean;
-  onPress(): void /** One of several that may be chosen together. */;
+  onPress(): void;
+  /** One of several that may be chosen together. */
   multiple?: boolean;
   disabled?: boolean;
 };
@@ -144,12 +136,12 @@ const useStyles = themedStyles((colors) => ({
   marked: { backgroundColor: colors.ink, borderColor: colors.ink },
 }));
 
-type LinkRowProps = { title: string; detail?: string; icon?: Glyph; tone?: Ink; onPress?: () => void };
+type LinkRowProps = { title: string; detail?: string; icon?: Glyph; tone?: Ink; end?: ReactNode; onPress?: () => void };
 
 /** A row that leads somewhere; without `onPress`, one that does not yet. */
-export function LinkRow({ title, detail, icon, tone = 'quiet', onPress }: LinkRowProps): ReactElement {
+export function LinkRow({ title, detail, icon, tone = 'quiet', end, onPress }: LinkRowProps): ReactElement {
   return (
-    <Row icon={icon} onPress={onPress}>
+    <Row icon={icon} end={end} onPress={onPress}>
       <View>
         <Text variant="strong" color={onPress ? 'ink' : 'quiet'}>
           {title}

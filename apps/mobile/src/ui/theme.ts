@@ -54,7 +54,16 @@ const dark: Colors = {
 };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
-export const size = { control: 56, touch: 48, icon: 24, smallIcon: 18, radius: 4, column: 720, wide: 1000 } as const;
+export const size = {
+  control: 56,
+  touch: 48,
+  icon: 24,
+  smallIcon: 18,
+  radius: 4,
+  column: 720,
+  wide: 1000,
+  short: 480,
+} as const;
 
 /** Left to itself, a browser on Linux may set Tamil in a font that has only a few of its letters. */
 export const typeface = Platform.select({

@@ -46,11 +46,13 @@ export function observeConversations({ store, status }: Device): Live<Conversati
   });
 }
 
-export function observeUnreadCount({ store, status }: Device): Live<number> {
+/** In one conversation, or else in all. */
+export function observeUnreadCount({ store, status }: Device, conversationId: string | null = null): Live<number> {
   return store.observe(['conversations', 'messages'], async () => {
     const [row] = await store.select<{ count: number }>(
-      `select total((${UNREAD})) as count from conversations where not hidden`,
+      `select total((${UNREAD})) as count from conversations where not hidden and id = coalesce(?, id)`,
       status.get().user.id,
+      conversationId,
     );
     return row?.count ?? 0;
   });

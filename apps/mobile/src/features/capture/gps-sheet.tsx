@@ -1,9 +1,11 @@
-import type { Point } from '@field-service/domain';
+import { distanceM, LIMITS, type Point } from '@field-service/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 import { type Fix, takeFix } from '../../platform/location';
-import { Banner, Button, layout } from '../../ui';
+import { Banner, Button, Empty, layout, Row, useColors } from '../../ui';
 import { PlaceMap } from '../maps/place-map';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
 import { FixReading, isPoor } from './fix-reading';
@@ -12,6 +14,7 @@ import { usePermission } from './use-permission';
 
 export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & { pin: Point | null }): ReactNode {
   const { t } = useTranslation('capture');
+  const { ink } = useColors();
   const permission = usePermission('location');
   const [found, setFound] = useState<Fix | 'finding' | 'none'>('finding');
   const searching = permission.state === 'granted' && found === 'finding';
@@ -19,6 +22,7 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
     if (searching) void takeFix().then((fix) => setFound(fix ?? 'none'));
   }, [searching]);
   const fix = typeof found === 'object' ? found : null;
+  const isAtOutlet = fix && pin && !isPoor(fix) && !fix.mocked && distanceM(pin, fix) <= LIMITS.offSiteM;
 
   if (permission.state === 'denied')
     return (
@@ -42,16 +46,27 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
         )
       }
     >
-      <ScrollView contentContainerStyle={layout.padded}>
+      <ScrollView contentContainerStyle={layout.grow}>
         {found === 'finding' && (
-          <>
-            <ActivityIndicator size="large" aria-label={t('gps.finding')} />
-            <Banner tone="info" title={t('gps.finding')} message={t('gps.tip')} />
-          </>
+          <Empty
+            icon={LocateFixed}
+            title={t('gps.finding')}
+            message={t('gps.tip')}
+            action={<ActivityIndicator aria-label={t('gps.finding')} size="large" color={ink} />}
+          />
         )}
         {found === 'none' && <Banner tone="bad" message={t('gps.noFix')} />}
-        {fix && <FixReading fix={fix} pin={pin} />}
-        {fix && pin && <PlaceMap pin={pin} fix={fix} />}
+        {isAtOutlet && <Banner tone="good" icon={CircleCheck} message={t('gps.atOutlet')} />}
+        {fix && (
+          <Row>
+            <FixReading fix={fix} pin={pin} />
+          </Row>
+        )}
+        {fix && pin && (
+          <Row>
+            <PlaceMap pin={pin} fix={fix} />
+          </Row>
+        )}
       </ScrollView>
     </CaptureSheet>
   );

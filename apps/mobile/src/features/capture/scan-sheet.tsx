@@ -1,9 +1,8 @@
 import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { prepareScanner } from '../../platform/camera';
-import { Banner, layout, Sheet } from '../../ui';
+import { Banner, Sheet } from '../../ui';
 import { Viewfinder } from './viewfinder';
 
 const CODES: BarcodeSettings = { barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'itf14'] };
@@ -34,9 +33,7 @@ export function ScanSheet({ onScan, onClose }: { onScan(code: string): void; onC
   return (
     <Sheet scroll={false} title={t('scan.title')} onClose={onClose}>
       {reader === 'ready' && <Viewfinder barcodeScannerSettings={CODES} onBarcodeScanned={read} />}
-      <View style={layout.padded}>
-        <Banner tone="info" message={t(reader === 'failed' ? 'scan.failed' : 'scan.hint')} />
-      </View>
+      <Banner tone="info" message={t(reader === 'failed' ? 'scan.failed' : 'scan.hint')} />
     </Sheet>
   );
 }

@@ -5,12 +5,22 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
 import { type Lens, raiseResolution } from '../../platform/camera';
-import { Banner, Button, IconButton, layout } from '../../ui';
+import { Banner, Button, IconButton, layout, size } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: '#000000' },
+  aim: {
+    position: 'absolute',
+    top: '28%',
+    bottom: '28%',
+    start: '12%',
+    end: '12%',
+    borderWidth: 3,
+    borderColor: '#FFFFFF',
+    borderRadius: size.radius,
+  },
   light: { position: 'absolute', top: 12, end: 12, backgroundColor: '#000000B0' },
 });
 
@@ -56,6 +66,7 @@ export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
         onCameraReady={prepare}
         onMountError={() => setBroken(true)}
       />
+      {scanning.onBarcodeScanned && <View style={styles.aim} />}
       <IconButton
         color="onBand"
         icon={lit ? FlashlightOff : Flashlight}

@@ -34,7 +34,8 @@ export function OutletName({ id }: { id: string }): ReactElement {
 type Props = {
   field: FieldDef;
   value: unknown;
-  media: ReadonlyMap<string, MediaView> /** In half a row, where pictures stand one under another. */;
+  media: ReadonlyMap<string, MediaView>;
+  /** In half a row, where pictures stand one under another. */
   narrow?: boolean;
 };
 

@@ -56,6 +56,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.desk,
+    borderWidth: 1,
+    borderColor: colors.rule,
     borderRadius: size.radius,
   },
 }));

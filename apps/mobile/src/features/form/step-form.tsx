@@ -24,14 +24,14 @@ function modeOf(
 
 function FormByMode(): ReactNode {
   const { t } = useTranslation('form');
-  const { phone } = useForm();
+  const { phone, jobId } = useForm();
   const mode = useFormState((state) => modeOf(state, phone.status.get().user.id));
   // Review stays up until the route changes: a second tap must not land on Reopen.
   const [submitting, setSubmitting] = useState(false);
   async function leaveOnceSubmitted(submission: Promise<void>): Promise<void> {
     setSubmitting(true);
     await submission.then(
-      () => router.dismissTo('/jobs?tab=submitted'),
+      () => router.dismissTo(`/jobs?tab=submitted&done=${jobId}`),
       (error) => {
         setSubmitting(false);
         throw error;

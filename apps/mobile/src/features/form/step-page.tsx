@@ -20,11 +20,13 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
     view ? notedFields(view).map((place) => ({ ...place, note: view.fieldNotes[place.field.key] })) : [],
   );
   if (!remark && !problem) return null;
+  // A remark that is only the notes put together is not shown a second time.
+  const isOwnWords = noted.reduce((rest, { note = '' }) => rest.replace(note, ''), remark ?? '').trim() !== '';
   return (
     <View>
       {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={describeProblem(problem)} />}
       {remark && (
-        <Banner tone="waiting" icon={Undo2} title={t('returned.title')} message={remark}>
+        <Banner tone="waiting" icon={Undo2} title={t('returned.title')} message={isOwnWords ? remark : undefined}>
           {noted.map(({ field, note, ...place }) => (
             <LinkRow key={field.key} title={word(field.label)} detail={note} onPress={() => onGo(place)} />
           ))}

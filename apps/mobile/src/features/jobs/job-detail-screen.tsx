@@ -1,20 +1,19 @@
 import type { JobView } from '@field-service/client';
-import { observeDocuments, observeJobView, reopenJob } from '@field-service/client';
+import { observeDocuments, observeJobView, observeMaterialsList, reopenJob } from '@field-service/client';
 import type { JobType, Outlet, Status } from '@field-service/domain';
 import { canReopen, checkForm, isEditable, pointOf } from '@field-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Package from 'lucide-react-native/icons/package';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
 import { useLive, usePhone } from '../../session';
 import {
   Banner,
   Button,
-  Fact,
   goBack,
   LinkRow,
   layout,
@@ -31,7 +30,8 @@ import { PlaceMap } from '../maps/place-map';
 import { openMaterials } from '../materials/open-materials';
 import { JobNotices } from './job-notices';
 import { Schedule } from './job-row';
-import { EquipmentSection, MessageRow } from './job-sections';
+import { MessageRow, OutletRow, PastVisits, UnitRow } from './job-sections';
+import { JobTypeLabel } from './job-type-label';
 import { ReportRow } from './report-row';
 
 const ACTIONS: Record<Status, string> = {
@@ -54,9 +54,7 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
     <Row>
       <WorkStamps status={job.status} syncState={syncState} />
       <View style={layout.spread}>
-        <Text variant="heading" color="ink">
-          {t(`common:jobType.${job.jobType}`)}
-        </Text>
+        <JobTypeLabel jobType={job.jobType} />
         <Schedule status={job.status} scheduledDate={job.scheduledDate} />
       </View>
       <View style={layout.spread}>
@@ -70,28 +68,31 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
   );
 }
 
-function OutletSection({ outlet }: { outlet: Outlet }): ReactElement {
+function OutletMap({ outlet }: { outlet: Outlet }): ReactElement {
   const { t } = useTranslation('jobs');
   const pin = pointOf(outlet);
-  const destination = pin ? `${pin.lat},${pin.lng}` : outlet.addressText;
   return (
     <Section title={t('detail.outlet')}>
-      {outlet.addressText ? <Fact label={t('detail.address')} value={outlet.addressText} /> : null}
-      {outlet.code ? <Fact label={t('detail.code')} value={outlet.code} code /> : null}
       <Row>{pin ? <PlaceMap pin={pin} fix={null} /> : <Text color="quiet">{t('qc:flag.no_pin')}</Text>}</Row>
-      {destination ? (
-        <LinkRow
-          icon={Navigation}
-          title={t('detail.directions')}
-          onPress={() =>
-            void Linking.openURL(
-              `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(destination)}`,
-            )
-          }
-        />
-      ) : null}
     </Section>
   );
+}
+
+/** What is already listed for the job stands before the offer to add more, so that no part is claimed twice. */
+function JobMaterials({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useLive(observeMaterialsList);
+  return (sheets.state === 'ready' ? sheets.value : [])
+    .filter((sheet) => sheet.jobId === jobId)
+    .map(({ id, status, lines }) => (
+      <LinkRow
+        key={id}
+        icon={Package}
+        title={`${t('tabs.materials')} · ${t(`status.${status}`)}`}
+        detail={lines.map(({ name }) => name).join(', ')}
+        onPress={() => router.navigate(`/materials/${id}`)}
+      />
+    ));
 }
 
 function LinkedDocuments({ jobType }: { jobType: JobType }): ReactNode {
@@ -140,14 +141,17 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
       <Summary view={view} />
       <JobNotices view={view} />
       {job.status === 'approved' && <ReportRow jobId={job.id} />}
+      <OutletRow outlet={outlet} />
+      <UnitRow unit={view.equipment} />
       <MessageRow jobId={job.id} />
+      <JobMaterials jobId={job.id} />
       <LinkRow
-        icon={Package}
+        icon={PackagePlus}
         title={t('materials:add')}
         onPress={() => void openMaterials(phone, outlet.id, job.id).catch(setError)}
       />
-      <OutletSection outlet={outlet} />
-      <EquipmentSection view={view} />
+      <OutletMap outlet={outlet} />
+      <PastVisits visits={view.pastVisits} />
       <LinkedDocuments jobType={job.jobType} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLive } from '../../session';
@@ -15,6 +15,7 @@ import { Notices } from '../sync/notices';
 import { SyncButton } from '../sync/sync-controls';
 import { SyncedList } from '../sync/synced-list';
 import { JobRow } from './job-row';
+import { JustSubmitted } from './just-submitted';
 import { ScanToJob } from './scan-to-job';
 import { UnplannedJobFlow } from './unplanned-job';
 
@@ -57,7 +58,7 @@ const Actions = memo(function Actions({ onSearch }: { onSearch(code: string): vo
 export function JobListScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('jobs');
-  const params = useLocalSearchParams<{ tab?: string }>();
+  const params = useLocalSearchParams<{ tab?: string; done?: string }>();
   const tab = JOB_TABS.find((name) => name === params.tab) ?? 'assigned';
   const [search, setSearch] = useState('');
   const [jobType, setJobType] = useState<JobType | null>(null);
@@ -74,6 +75,11 @@ export function JobListScreen(): ReactElement {
     setJobType(null);
   }
 
+  // The search that found a job has done its work once that job is submitted, and would hide all the others.
+  useEffect(() => {
+    if (params.done) setSearch('');
+  }, [params.done]);
+
   return (
     <Screen
       title={t('title')}
@@ -83,7 +89,7 @@ export function JobListScreen(): ReactElement {
         <BandTabs
           tabs={JOB_TABS.map((key) => ({ key, label: t(`tab.${key}`), count: tabs[key].length }))}
           chosen={tab}
-          onChange={(key) => router.setParams({ tab: key })}
+          onChange={(key) => router.setParams({ tab: key, done: undefined })}
         />
       }
     >
@@ -124,6 +130,7 @@ export function JobListScreen(): ReactElement {
           />
         )}
       </Loaded>
+      {params.done && jobs.state === 'ready' ? <JustSubmitted jobId={params.done} jobs={jobs.value} /> : null}
     </Screen>
   );
 }

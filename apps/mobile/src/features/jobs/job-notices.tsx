@@ -4,7 +4,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, describeProblem, describeRefusal } from '../../locales/failures';
-import type { files } from '../../locales/files';
 import { usePhone, usePhoneStatus } from '../../session';
 import { Banner, Button, ProgressBar, Row, Text } from '../../ui';
 
@@ -40,7 +39,7 @@ export function JobNotices({ view }: { view: JobView }): ReactElement {
     <>
       {job.status === 'cancelled' && <Banner tone="neutral" message={t('detail.cancelled')} />}
       {job.qcRemark && toMend ? (
-        <Banner tone="bad" icon={Undo2} title={t('detail.returned')} message={job.qcRemark} />
+        <Banner tone="bad" icon={Undo2} title={t('form:returned.title')} message={job.qcRemark} />
       ) : null}
       {job.qcRemark && !toMend ? <Banner tone="neutral" title={t('detail.remark')} message={job.qcRemark} /> : null}
       {job.problem && job.status === 'draft' ? (

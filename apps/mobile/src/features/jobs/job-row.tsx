@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { today, useFormats } from '../../locales/formats';
 import { layout, Row, Text, WorkStamps } from '../../ui';
+import { JobTypeLabel } from './job-type-label';
 
 export const Schedule = memo(function Schedule(job: Pick<JobListItem, 'status' | 'scheduledDate'>): ReactElement {
   const { t } = useTranslation('jobs');
@@ -19,17 +20,21 @@ export const Schedule = memo(function Schedule(job: Pick<JobListItem, 'status' |
 });
 
 export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem }): ReactElement {
-  const { t } = useTranslation();
   const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' ? job.problem : null;
   return (
     <Row onPress={() => router.navigate(`/jobs/${job.id}`)} end={null}>
-      <Text variant="heading" numberOfLines={2}>
-        {job.outletName}
-      </Text>
-      <View style={layout.spread}>
-        <Text variant="strong" color="ink">
-          {t(`jobType.${job.jobType}`)}
+      <View>
+        <Text variant="heading" numberOfLines={2}>
+          {job.outletName}
         </Text>
+        {job.addressText ? (
+          <Text variant="small" color="quiet" numberOfLines={1}>
+            {job.addressText}
+          </Text>
+        ) : null}
+      </View>
+      <View style={layout.spread}>
+        <JobTypeLabel jobType={job.jobType} />
         <Schedule status={job.status} scheduledDate={job.scheduledDate} />
       </View>
       {note ? (

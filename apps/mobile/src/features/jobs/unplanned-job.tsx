@@ -1,21 +1,51 @@
 import type { UnplannedJob } from '@field-service/client';
-import { observeUnitsAt, startUnplannedJob } from '@field-service/client';
+import { observeJobList, observeUnitsAt, startUnplannedJob, TAB_OF } from '@field-service/client';
 import type { JobType } from '@field-service/domain';
 import { isForStandingUnit, JOB_TYPES } from '@field-service/domain';
 import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { describeFailure } from '../../locales/failures';
-import { today } from '../../locales/formats';
+import { today, useFormats } from '../../locales/formats';
 import { useLive, usePhone } from '../../session';
-import { Banner, Button, ChoiceRow, LinkRow, layout, Row, Section, Sheet, Text } from '../../ui';
+import { Banner, Button, ChoiceRow, LinkRow, layout, Row, Section, Text } from '../../ui';
+import { CaptureSheet } from '../capture/capture-sheet';
 import { OutletName } from '../evidence/answer-value';
 import { NewOutletSheet } from '../outlets/new-outlet-sheet';
 import { OutletSheet } from '../outlets/outlet-sheet';
 
 type Place = { outlet: UnplannedJob['outlet']; equipmentId?: string };
+
+/** The user's unfinished jobs at an outlet, offered first so that one visit is not recorded twice. */
+function OpenJobs({ outletId, onOpen }: { outletId: string; onOpen(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { day } = useFormats();
+  const jobs = useLive(observeJobList);
+  const open =
+    jobs.state === 'ready'
+      ? jobs.value.filter((job) => job.outletId === outletId && TAB_OF[job.status] !== 'submitted')
+      : [];
+  if (open.length === 0) return null;
+  return (
+    <>
+      <Banner tone="waiting" message={t('jobs:unplanned.alreadyOpen')} />
+      {open.map(({ id, jobType, status, scheduledDate }) => (
+        <LinkRow
+          key={id}
+          title={t(`jobType.${jobType}`)}
+          detail={`${t(`status.${status}`)} · ${day(scheduledDate)}`}
+          onPress={() => {
+            onOpen();
+            router.navigate(`/jobs/${id}`);
+          }}
+        />
+      ))}
+    </>
+  );
+}
 
 function JobChoice({
   place: { outlet, equipmentId },
@@ -49,39 +79,49 @@ function JobChoice({
   }
 
   return (
-    <Sheet
+    <CaptureSheet
       title={t('unplanned.title')}
       onClose={onClose}
-      footer={<Button label={t('detail.start')} style={layout.fill} onPress={() => start().catch(setError)} />}
+      holdsCapture={typeof outlet !== 'string'}
+      actions={<Button label={t('detail.start')} style={layout.fill} onPress={() => start().catch(setError)} />}
     >
       {error ? <Banner tone="bad" message={describeFailure(error)} /> : null}
-      <Row>
-        {typeof outlet === 'string' ? (
-          <OutletName id={outlet} />
-        ) : (
-          <Text variant="strong" color="ink">
-            {outlet.name}
-          </Text>
+      <ScrollView>
+        <Row>
+          {typeof outlet === 'string' ? (
+            <OutletName id={outlet} />
+          ) : (
+            <Text variant="strong" color="ink">
+              {outlet.name}
+            </Text>
+          )}
+        </Row>
+        {typeof outlet === 'string' && <OpenJobs outletId={outlet} onOpen={onStarted} />}
+        {units.length > 1 && (
+          <Section title={t('detail.equipment')}>
+            {units.map(({ id, serial, model }) => (
+              <ChoiceRow
+                key={id}
+                label={`${serial} · ${model}`}
+                chosen={id === chosenId}
+                disabled={!isForStandingUnit(jobType)}
+                onPress={() => setUnitId(id)}
+              />
+            ))}
+          </Section>
         )}
-      </Row>
-      <Section title={t('filter')}>
-        {JOB_TYPES.map((option) => (
-          <ChoiceRow
-            key={option}
-            label={t(`common:jobType.${option}`)}
-            chosen={option === jobType}
-            onPress={() => setJobType(option)}
-          />
-        ))}
-      </Section>
-      {units.length > 1 && isForStandingUnit(jobType) && (
-        <Section title={t('detail.equipment')}>
-          {units.map(({ id, serial, model }) => (
-            <ChoiceRow key={id} label={`${serial} · ${model}`} chosen={id === chosenId} onPress={() => setUnitId(id)} />
+        <Section title={t('filter')}>
+          {JOB_TYPES.map((option) => (
+            <ChoiceRow
+              key={option}
+              label={t(`common:jobType.${option}`)}
+              chosen={option === jobType}
+              onPress={() => setJobType(option)}
+            />
           ))}
         </Section>
-      )}
-    </Sheet>
+      </ScrollView>
+    </CaptureSheet>
   );
 }
 
@@ -90,7 +130,14 @@ export function UnplannedJobFlow({ at, onClose }: { at?: Place; onClose(): void 
   const { t } = useTranslation('jobs');
   const [place, setPlace] = useState(at);
   const [newName, setNewName] = useState<string | null>(null);
-  if (place) return <JobChoice place={place} onStarted={onClose} onClose={onClose} />;
+  if (place)
+    return (
+      <JobChoice
+        place={place}
+        onStarted={onClose}
+        onClose={at || newName !== null ? onClose : () => setPlace(undefined)}
+      />
+    );
   if (newName !== null)
     return <NewOutletSheet name={newName} onDone={(outlet) => setPlace({ outlet })} onClose={() => setNewName(null)} />;
   return (

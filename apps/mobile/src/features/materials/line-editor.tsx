@@ -2,12 +2,11 @@ import type { MaterialSuggestion } from '@field-service/client';
 import { suggestMaterials } from '@field-service/client';
 import type { LineFault, MaterialLine } from '@field-service/domain';
 import { faultsOfLine, materialKey, readTypedNumber } from '@field-service/domain';
-import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, layout, Row, Section, size, space, TextField } from '../../ui';
+import { View } from 'react-native';
+import { Button, IconButton, layout, Row, Section, size, space, TextField, themedStyles } from '../../ui';
 import { NumberReadings, numberOrTyped } from '../form/fields/typed-numbers';
 
 /** Offered before anyone has used a unit, so that the common ones start with one spelling. */
@@ -33,6 +32,7 @@ type Props = {
 
 export function LineEditor({ line, number, known, showsFaults, onChange, onRemove }: Props): ReactElement {
   const { t } = useTranslation('materials');
+  const styles = useStyles();
   const faults = showsFaults ? faultsOfLine(toMaterialLine(line)) : [];
   const errorOf = (part: LineFault): string | null => (faults.includes(part) ? t(`fault.${part}`) : null);
   const quantity = readTypedNumber(line.qty);
@@ -55,12 +55,11 @@ export function LineEditor({ line, number, known, showsFaults, onChange, onRemov
             maxLength={200}
             onChangeText={(name) => onChange({ ...line, name })}
           />
-          <View style={layout.wrap}>
+          <View style={styles.offers}>
             {names.map((name) => (
               <Button
                 key={materialKey(name)}
                 kind="plain"
-                icon={History}
                 label={`${name.name} (${name.unit})`}
                 style={styles.offer}
                 onPress={() => onChange({ ...line, ...name })}
@@ -89,7 +88,7 @@ export function LineEditor({ line, number, known, showsFaults, onChange, onRemov
               />
             </View>
           </View>
-          <View style={layout.wrap}>
+          <View style={styles.offers}>
             {units.map((unit) => (
               <Button
                 key={unit}
@@ -109,7 +108,8 @@ export function LineEditor({ line, number, known, showsFaults, onChange, onRemov
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   pair: { flexDirection: 'row', gap: space.m },
-  offer: { minWidth: size.touch, maxWidth: '100%' },
-});
+  offers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingVertical: space.xs },
+  offer: { minWidth: size.touch, maxWidth: '100%', borderWidth: 1, borderColor: colors.outline },
+}));

@@ -19,7 +19,7 @@ export function MaterialsStanding({ sheet }: { sheet: MaterialsWithPhoto }): Rea
         <WorkStamps status={sheet.status} syncState={sheet.syncState} />
       </Row>
       {sheet.qcRemark && isEditable(sheet) ? (
-        <Banner tone="bad" icon={Undo2} title={t('detail.returned')} message={sheet.qcRemark} />
+        <Banner tone="bad" icon={Undo2} title={t('form:returned.title')} message={sheet.qcRemark} />
       ) : null}
       {sheet.problem ? (
         <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(sheet.problem)} />

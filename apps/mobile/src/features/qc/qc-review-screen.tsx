@@ -24,7 +24,7 @@ import {
   TextField,
 } from '../../ui';
 import { AnswerSections } from '../evidence/answer-sections';
-import { EquipmentSection, MessageRow } from '../jobs/job-sections';
+import { MessageRow, OutletRow, PastVisits, UnitRow } from '../jobs/job-sections';
 import { ReportRow } from '../jobs/report-row';
 import { MaterialsSummary } from '../materials/materials-summary';
 import { AnswerRemarks, Changes } from './answer-remarks';
@@ -141,7 +141,11 @@ function JobReview({ view }: { view: JobView }): ReactElement {
           </>
         )}
       />
-      <EquipmentSection view={view} />
+      <Section title={t('jobs:detail.outlet')}>
+        <OutletRow outlet={outlet} />
+        <UnitRow unit={view.equipment} />
+      </Section>
+      <PastVisits visits={view.pastVisits} />
       {noting && (
         <NoteDialog
           label={words(noting.label)}

@@ -2,11 +2,12 @@ import { freeSpace, getUnsentCount, observeStorage } from '@field-service/client
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
 import { useLive, usePhone, useUser } from '../../session';
 import { signOut } from '../../session/session';
-import { Button, Confirm, Fact, FieldError, Loaded, Row, Screen, Section, Text } from '../../ui';
+import { Button, Confirm, Fact, FieldError, Loaded, layout, Row, Screen, Section, Text } from '../../ui';
 import { LanguageRow } from './language-picker';
 import { SyncSection } from './sync-section';
 
@@ -22,16 +23,18 @@ function StorageSection(): ReactElement {
           <>
             <Fact label={t('used')} value={megabytes(usedBytes)} />
             <Row>
-              <Text variant="small" color="quiet">
-                {t('freeHint')}
-              </Text>
-              <Button
-                kind="secondary"
-                label={t('free', { size: megabytes(freeableBytes) })}
-                disabled={freeableBytes === 0}
-                onPress={() => freeSpace(phone).catch(setError)}
-              />
-              {error ? <FieldError message={describeFailure(error)} /> : null}
+              <View style={layout.stack}>
+                <Text variant="small" color="quiet">
+                  {t('freeHint')}
+                </Text>
+                <Button
+                  kind="secondary"
+                  label={t('free', { size: megabytes(freeableBytes) })}
+                  disabled={freeableBytes === 0}
+                  onPress={() => freeSpace(phone).catch(setError)}
+                />
+                {error ? <FieldError message={describeFailure(error)} /> : null}
+              </View>
             </Row>
           </>
         )}

@@ -58,9 +58,11 @@ export function SyncSection(): ReactElement {
         {(items) => (
           <>
             <Row>
-              <Text>{items.length === 0 ? t('allSent') : t('waiting', { count: items.length })}</Text>
-              {upload && <ProgressBar label={t('sync')} fraction={upload.sentBytes / upload.sizeBytes} />}
-              <Button kind="secondary" icon={RefreshCw} label={t('common:retry')} onPress={sync.retry} />
+              <View style={layout.stack}>
+                <Text>{items.length === 0 ? t('allSent') : t('waiting', { count: items.length })}</Text>
+                {upload && <ProgressBar label={t('sync')} fraction={upload.sentBytes / upload.sizeBytes} />}
+                <Button kind="secondary" icon={RefreshCw} label={t('common:retry')} onPress={sync.retry} />
+              </View>
             </Row>
             {items.slice(0, MOST_LISTED).map((item) => (
               <UnsentRow key={item.id} item={item} />

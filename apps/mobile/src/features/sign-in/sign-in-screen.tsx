@@ -111,10 +111,12 @@ export function SignInScreen(): ReactElement {
           <View style={styles.mark}>
             <Icon glyph={Refrigerator} color="onBand" size={36} />
           </View>
-          <Text role="heading" color="onBand" style={styles.name}>
+          <Text role="heading" color="onBand" maxFontSizeMultiplier={1.2} style={styles.name}>
             {t('common:appName')}
           </Text>
-          <Text color="onBandQuiet">{t('tagline')}</Text>
+          <Text color="onBandQuiet" maxFontSizeMultiplier={1.4}>
+            {t('tagline')}
+          </Text>
         </View>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={[styles.column, styles.form]}>

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhoneStatus } from '../../session';
-import { Banner, Button } from '../../ui';
+import { Banner, Button, useIsCramped } from '../../ui';
 
 export const isOffline = (status: PhoneStatus): boolean => !status.online || status.failure?.code === 'unreachable';
 
@@ -12,7 +12,8 @@ export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const offline = usePhoneStatus(isOffline);
   const signedOut = usePhoneStatus((status) => status.failure?.status === 401);
-  if (offline) return <Banner tone="neutral" icon={CloudOff} message={t('offline')} />;
+  const cramped = useIsCramped();
+  if (offline) return cramped ? null : <Banner pinned tone="neutral" icon={CloudOff} message={t('offline')} />;
   if (!signedOut) return null;
   return (
     <Banner

@@ -50,18 +50,18 @@ export function PhotoField({ field, label }: FieldProps): ReactNode {
           </View>
         ))}
         {ids.length < most && (
-          <View style={styles.slot}>
+          <View style={ids.length === 0 ? layout.fill : styles.slot}>
             <Button
               kind="secondary"
               icon={Camera}
               label={t('photo.add')}
               onPress={() => setTaking({})}
-              style={styles.empty}
+              style={ids.length > 0 && styles.empty}
             />
           </View>
         )}
       </View>
-      {most > 1 && (
+      {most > 1 && ids.length > 0 && (
         <Text variant="small" color="quiet">
           {t('photo.count', { taken: ids.length, most })}
         </Text>
