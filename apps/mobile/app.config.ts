@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   slug: 'field-service',
   scheme: 'fieldservice',
   version: '0.1.0',
-  icon: './assets/icon.png',
+  icon: './public/icon.png',
   userInterfaceStyle: 'automatic',
   android: {
     package: APP_ID,

@@ -28,3 +28,17 @@ test('messages arrive by themselves, in order, and are counted until read', asyn
   await tech.tap('Back');
   await expect(unread).toHaveAccessibleName('1 unread');
 });
+
+test("Enter sends from a keyboard, and a job's conversation leads to the job", async ({ signIn }) => {
+  const tech = await signIn('tech');
+  await tech.tab(/Messages/);
+  await tech.tap(/^Temple Road Kiosk/);
+  const box = tech.page.getByRole('textbox', { name: 'Message' });
+  for (const key of ['Enter', 'a', 'Shift+Enter', 'b']) await box.press(key);
+  await expect(box).toHaveValue('a\nb');
+  await box.press('Enter');
+  await expect(tech.page.getByTestId('message')).toHaveText([/lower grille/, /^a\sb.*Sent/]);
+  await expect(box).toHaveValue('');
+  await tech.tap('Open the job');
+  await expect(tech.button('Correct and resubmit')).toBeVisible();
+});

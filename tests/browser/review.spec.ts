@@ -101,3 +101,59 @@ test('a decision made offline is listed as decided, and one that came second is 
   await late.setOffline(false);
   await expect(late.text('Otro revisor decidió antes')).toBeVisible();
 });
+
+test('a flag leads to its answer, notes are not dropped without a question, and the queue confirms the decision', async ({
+  signIn,
+  server,
+}) => {
+  await submitAt(server, 'City Chemist', { given: { supply_v: 23 } });
+  const supervisor = await signIn('supervisor');
+  await supervisor.tap('Flags');
+  await supervisor.page.getByRole('radio', { name: 'Unusual reading' }).click();
+  await supervisor.tap(/City Chemist/);
+  await supervisor.tap(/^Live to neutral · Normal: \d+ to \d+ V/);
+  await expect(supervisor.page.getByTestId('answer-supply_v')).toBeInViewport();
+  await supervisor.tap('Add a note: Live to neutral');
+  await supervisor.page.getByLabel('Note for the technician').fill('Did you mean 230?');
+  await supervisor.tap('Keep note');
+  await supervisor.page.evaluate(() => history.back());
+  await expect(supervisor.text('Drop what you wrote?')).toBeVisible();
+  await supervisor.tap('Cancel');
+  await supervisor.tap('Message about this job');
+  await supervisor.tap('Open the job');
+  await supervisor.tap('Return');
+  await expect(supervisor.text('1 note on a field goes with it.')).toBeVisible();
+  await supervisor.tap('Send back');
+  await expect(supervisor.text('Returned: City Chemist')).toBeVisible();
+});
+
+test('at a desk, photos, answers and the queue are gone through by keyboard', async ({ signIn }) => {
+  const supervisor = await signIn('supervisor', DESK);
+  const { keyboard } = supervisor.page;
+  const heading = (name: string) => supervisor.page.getByRole('heading', { name });
+  await supervisor.page
+    .getByRole('button', { name: /Lakeview Stores/ })
+    .first()
+    .click();
+  await expect(supervisor.text('Installation · 1 of 6')).toBeVisible();
+  await keyboard.press('End');
+  await expect(supervisor.text('Directions')).toBeInViewport();
+  await supervisor.tap('Enlarge: Shop front');
+  await expect(supervisor.button('Previous photo')).toBeDisabled();
+  await keyboard.press('ArrowRight');
+  await expect(supervisor.text(/^2 of \d+$/)).toBeVisible();
+  await keyboard.press('Escape');
+  await expect(supervisor.button('Next photo')).toBeHidden();
+
+  await keyboard.press('r');
+  await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('On second thoughts');
+  await supervisor.tap('Cancel');
+  await keyboard.press('n');
+  await supervisor.tap('Leave');
+  await expect(heading('Market Juice Bar')).toBeVisible();
+  await keyboard.press('r');
+  await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('You were not at the shop');
+  await keyboard.press('Control+Enter');
+  await expect(supervisor.text('Returned: Market Juice Bar')).toBeVisible();
+  await expect(supervisor.text('2 of 5')).toBeVisible();
+});

@@ -6,6 +6,7 @@ export * from './icon';
 export * from './layout';
 export * from './overlay';
 export * from './progress';
+export * from './reveal';
 export * from './rows';
 export * from './screen';
 export * from './stamps';

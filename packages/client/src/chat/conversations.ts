@@ -11,8 +11,8 @@ export type ConversationItem = Conversation & {
 
 export type ThreadMessage = LocalMessage & { state: 'queued' | 'sent' | 'failed'; own: boolean };
 
-/** `title` is null if the phone knows nothing of the conversation or its job. */
-export type Thread = { title: string | null; jobType: JobType | null; messages: ThreadMessage[] };
+/** `title` is null if the phone knows nothing of the conversation or its job. `jobId` is set if the job can be opened. */
+export type Thread = { title: string | null; jobId: string | null; jobType: JobType | null; messages: ThreadMessage[] };
 
 const UNREAD =
   'select count(*) from messages where conversationId = conversations.id and position > readUpTo and authorId != ?';
@@ -60,8 +60,8 @@ export function observeUnreadCount({ store, status }: Device, conversationId: st
 
 export async function getThread({ store, status }: Device, conversationId: string): Promise<Thread> {
   const conversation = await store.get('conversations', conversationId);
-  const [job] = await store.select<{ title: string; jobType: JobType }>(
-    'select name as title, jobType from jobs join outlets on outlets.id = outletId where jobs.id = substr(?, 5) and not jobs.hidden',
+  const [job] = await store.select<{ id: string; title: string; jobType: JobType }>(
+    'select jobs.id, name as title, jobType from jobs join outlets on outlets.id = outletId where jobs.id = substr(?, 5) and not jobs.hidden',
     conversationId,
   );
   const rows = await store.select<LocalMessage & { uploadState: UploadState | null }>(
@@ -76,7 +76,7 @@ export async function getThread({ store, status }: Device, conversationId: strin
     return { ...message, state, own: message.authorId === status.get().user.id };
   });
   const named = job ?? conversation;
-  return { title: named?.title ?? null, jobType: named?.jobType ?? null, messages };
+  return { title: named?.title ?? null, jobId: job?.id ?? null, jobType: named?.jobType ?? null, messages };
 }
 
 export function observeThread(device: Device, conversationId: string): Live<Thread> {

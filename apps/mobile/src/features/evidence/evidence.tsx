@@ -1,29 +1,16 @@
 import type { RemoteFile } from '@field-service/client';
-import { pointOf, showPoint } from '@field-service/domain';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useFormats } from '../../locales/formats';
 import { useFileUri } from '../../session';
-import { Sheet, Text } from '../../ui';
+import { Text } from '../../ui';
 import { AudioPlayer } from '../capture/audio-player';
 import { Photo } from './photo';
-import { useZoom, ZoomButtons, ZoomedPhoto } from './zoom';
+import { type CapturedFile, type LabelledPicture, PhotoViewer, WhenAndWhere } from './photo-viewer';
 
-type Shown = RemoteFile & { capturedAt: number; lat?: number | null; lng?: number | null };
-
-function PhotoViewer({ file, label, onClose }: { file: RemoteFile; label: string; onClose(): void }): ReactElement {
-  const zoom = useZoom();
-  return (
-    <Sheet wide scroll={false} title={label} onClose={onClose} actions={<ZoomButtons zoom={zoom} />}>
-      <ZoomedPhoto file={file} label={label} zoom={zoom} />
-    </Sheet>
-  );
-}
-
-/** A thumbnail that opens to fill the screen. */
-export function Picture({ file, label }: { file: RemoteFile; label: string }): ReactElement {
+/** A thumbnail that opens to fill the screen. A `square` one is cropped. */
+export function Picture({ file, label, square }: LabelledPicture & { square?: boolean }): ReactElement {
   const { t } = useTranslation('qc');
   const [open, setOpen] = useState(false);
   return (
@@ -34,9 +21,15 @@ export function Picture({ file, label }: { file: RemoteFile; label: string }): R
         onPress={() => setOpen(true)}
         style={({ pressed }) => pressed && styles.pressed}
       >
-        <Photo small file={file} label={label} fit="contain" style={styles.photo} />
+        <Photo
+          small
+          file={file}
+          label={label}
+          fit={square ? 'cover' : 'contain'}
+          style={square ? styles.square : styles.photo}
+        />
       </Pressable>
-      {open && <PhotoViewer file={file} label={label} onClose={() => setOpen(false)} />}
+      {open && <PhotoViewer first={{ file, label }} onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -48,24 +41,16 @@ export function CaptionedPicture({
   caption,
   whole,
 }: {
-  file: Shown;
+  file: CapturedFile;
   label: string;
   caption?: string;
   whole?: boolean;
 }): ReactElement {
-  const place = pointOf({ lat: null, lng: null, ...file });
   return (
     <View style={[styles.half, whole && { width: '100%' }]}>
       <Picture file={file} label={label} />
       {caption ? <Text variant="caption">{caption}</Text> : null}
-      <Text variant="small" color="quiet">
-        {useFormats().dateTime(file.capturedAt)}
-      </Text>
-      {place && (
-        <Text variant="small" color="quiet">
-          {showPoint(place)}
-        </Text>
-      )}
+      <WhenAndWhere file={file} />
     </View>
   );
 }
@@ -88,5 +73,6 @@ export function Recording({ file, durationS }: { file: RemoteFile; durationS: nu
 const styles = StyleSheet.create({
   half: { width: '48%', maxWidth: 320 },
   photo: { aspectRatio: 4 / 3 },
+  square: { width: 76, height: 76 },
   pressed: { opacity: 0.7 },
 });

@@ -14,11 +14,15 @@ const MAX_ZOOM = 8;
 /** Valid CSS, though the library's type lists only single keywords. */
 const SCROLL_BOTH_WAYS = 'pan-x pan-y' as 'pan-x';
 
-export type Zoom = { level: number; by(factor: number): void };
+export type Zoom = { level: number; by(factor: number): void; reset(): void };
 
 export function useZoom(): Zoom {
   const [level, setLevel] = useState(1);
-  return { level, by: (factor) => setLevel((current) => Math.min(MAX_ZOOM, Math.max(1, current * factor))) };
+  return {
+    level,
+    reset: () => setLevel(1),
+    by: (factor) => setLevel((current) => Math.min(MAX_ZOOM, Math.max(1, current * factor))),
+  };
 }
 
 export function ZoomButtons({ zoom }: { zoom: Zoom }): ReactElement {

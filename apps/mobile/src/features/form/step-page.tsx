@@ -1,12 +1,12 @@
 import { type FormPlace, notedFields } from '@field-service/client';
 import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useCallback, useDeferredValue, useRef } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewInstance, View, type ViewInstance } from 'react-native';
+import { ScrollView, View, type ViewInstance } from 'react-native';
 import { describeProblem } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
-import { Banner, LinkRow } from '../../ui';
+import { Banner, LinkRow, useReveal } from '../../ui';
 import { FieldRow } from './field-row';
 import { useFormState } from './form-context';
 
@@ -41,19 +41,14 @@ const FIRST_FIELDS = 4;
 type Props = { place: FormPlace; showsFaults: boolean; onGo(place: FormPlace): void };
 
 export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
-  const scroller = useRef<ScrollViewInstance>(null);
-  const content = useRef<ViewInstance>(null);
+  const { scroller, content, show } = useReveal();
   const fields = useFormState(({ form }) => form.steps.find((step) => step.index === place.stepIndex)?.fields ?? []);
   // The step appears as soon as its first screenful is drawn, and the rest follows.
   const isWhole = useDeferredValue(true, false) || place.fieldKey !== undefined;
   // Made anew for each `place`, so that a second tap on Next scrolls again.
   const reveal = useCallback(
-    (row: ViewInstance) =>
-      requestAnimationFrame(() => {
-        if (place.fieldKey && content.current)
-          row.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
-      }),
-    [place],
+    (row: ViewInstance) => requestAnimationFrame(() => place.fieldKey && show(row)),
+    [place, show],
   );
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">

@@ -1,6 +1,7 @@
 import type { JobType } from '@field-service/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Package from 'lucide-react-native/icons/package';
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import Plug from 'lucide-react-native/icons/plug';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -23,14 +24,20 @@ const PICTURES: Record<JobType, Glyph> = {
   replacement: ArrowLeftRight,
 };
 
-/** A type has a picture beside its name, so that a list can be skimmed without reading. */
-export const JobTypeLabel = memo(function JobTypeLabel({ jobType }: { jobType: JobType }): ReactElement {
+/** A type has a picture beside its name, so that a list can be skimmed without reading. Null stands for materials. */
+export const JobTypeLabel = memo(function JobTypeLabel({
+  jobType,
+  note,
+}: {
+  jobType: JobType | null;
+  note?: string;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[layout.row, layout.shrink]}>
-      <Icon glyph={PICTURES[jobType]} color="ink" size={size.smallIcon} />
+      <Icon glyph={jobType ? PICTURES[jobType] : Package} color="ink" size={size.smallIcon} />
       <Text variant="strong" color="ink" style={layout.shrink}>
-        {t(`jobType.${jobType}`)}
+        {[t(jobType ? `jobType.${jobType}` : 'tabs.materials'), note].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

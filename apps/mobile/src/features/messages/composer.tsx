@@ -10,6 +10,7 @@ import type { GestureResponderEvent } from 'react-native';
 import { Pressable, View } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
 import { HOST } from '../../platform/host';
+import { onEnter } from '../../platform/shortcuts';
 import { usePhone } from '../../session';
 import { Banner, Button, Icon, IconButton, layout, size, space, Text, TextField, themedStyles } from '../../ui';
 import { clockTime } from '../capture/audio-player';
@@ -116,6 +117,7 @@ export function Composer({ to }: { to: Addressee }): ReactElement {
               placeholder={t('write')}
               value={text}
               onChangeText={write}
+              onKeyPress={onEnter(() => text.trim() && send())}
               maxLength={LIMITS.textLength}
               rows={text.length > 24 || text.includes('\n') ? 3 : 1}
               style={styles.input}

@@ -2,8 +2,9 @@ import type { ThreadMessage } from '@field-service/client';
 import { discardMessage, markRead, observeThread } from '@field-service/client';
 import { ConversationId } from '@field-service/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -13,8 +14,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import { useFormats } from '../../locales/formats';
-import { useLive, usePhone } from '../../session';
-import { Button, Empty, goBack, Loaded, layout, Screen, Stamp, size, space, Text, themedStyles } from '../../ui';
+import { useLive, usePhone, useUser } from '../../session';
+import {
+  Button,
+  Empty,
+  goBack,
+  IconButton,
+  Loaded,
+  layout,
+  Screen,
+  Stamp,
+  size,
+  space,
+  Text,
+  themedStyles,
+} from '../../ui';
 import { Recording } from '../evidence/evidence';
 import { Composer } from './composer';
 import { useConversationTitle } from './conversation-list-screen';
@@ -64,9 +78,10 @@ export function ThreadScreen(): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const phone = usePhone();
+  const { role } = useUser();
   const { id, title: linkedTitle } = useLocalSearchParams<{ id: string; title?: string }>();
   const thread = useLive((device) => observeThread(device, id), [id]);
-  const { title = null, jobType = null, messages = [] } = thread.state === 'ready' ? thread.value : {};
+  const { title = null, jobType = null, jobId = null, messages = [] } = thread.state === 'ready' ? thread.value : {};
   const to = { conversationId: id, title: useConversationTitle()(id, title ?? linkedTitle ?? '') };
   const latest = messages.findLast(({ position }) => position !== null)?.position;
 
@@ -81,6 +96,17 @@ export function ThreadScreen(): ReactElement {
       title={to.title || t('common:tabs.messages')}
       subtitle={jobType ? t(`common:jobType.${jobType}`) : undefined}
       onBack={goBack}
+      actions={
+        jobId &&
+        role !== 'ops' && (
+          <IconButton
+            label={t('openJob')}
+            icon={ClipboardList}
+            color="onBand"
+            onPress={() => router.dismissTo(`/${role === 'technician' ? 'jobs' : 'qc'}/${jobId}`)}
+          />
+        )
+      }
       footer={v.is(ConversationId, id) && <Composer key={id} to={to} />}
     >
       <Loaded from={thread}>

@@ -10,11 +10,13 @@ import { useFormats } from '../../locales/formats';
 import { useLive } from '../../session';
 import { BandTabs, Button, Empty, Filter, Loaded, layout, Row, Screen, StatusStamp, space, Text } from '../../ui';
 import { Photo } from '../evidence/photo';
+import { JobTypeLabel } from '../jobs/job-type-label';
 import { Notices } from '../sync/notices';
 import { SyncButton } from '../sync/sync-controls';
 import { SyncedList } from '../sync/synced-list';
+import { DecisionNote } from './decision-note';
 import { FlagStamps } from './flag-stamp';
-import { queueFilter, reviewPath } from './queue-state';
+import { lastDecision, queueFilter, reviewPath } from './queue-state';
 
 const TABS = ['waiting', 'held', 'decided'] as const;
 
@@ -26,14 +28,7 @@ function QueueRow({ item }: { item: QueueItem }): ReactElement {
       end={item.photo && <Photo small file={item.photo} label="" style={styles.thumbnail} />}
     >
       <Text variant="heading">{item.outletName}</Text>
-      <Text variant="strong" color="ink">
-        {[
-          t(item.jobType ? `jobType.${item.jobType}` : 'tabs.materials'),
-          item.round > 1 && t('qc:round', { round: item.round }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+      <JobTypeLabel jobType={item.jobType} note={item.round > 1 ? t('qc:round', { round: item.round }) : undefined} />
       <Text
         variant="small"
         color="quiet"
@@ -49,9 +44,7 @@ function DecidedRow({ item: job }: { item: DecidedJob }): ReactElement {
     <Row onPress={() => router.navigate(reviewPath({ id: job.id, targetType: 'job' }))}>
       <Text variant="heading">{job.outletName}</Text>
       <View style={layout.spread}>
-        <Text variant="strong" color="ink">
-          {t(`jobType.${job.jobType}`)}
-        </Text>
+        <JobTypeLabel jobType={job.jobType} />
         <StatusStamp status={job.status} />
       </View>
       <Text variant="small" color="quiet">{`${job.authorName} · ${useFormats().dateTime(job.decidedAt)}`}</Text>
@@ -113,8 +106,14 @@ export function QcQueueScreen(): ReactElement {
   const queue = useLive(observeQcQueue);
   const recent = useLive(observeDecidedJobs);
 
-  // The next user of this phone has other regions.
-  useEffect(() => showAll, []);
+  // The next user of this phone has other regions, and other work.
+  useEffect(
+    () => () => {
+      showAll();
+      lastDecision.update({ words: null });
+    },
+    [],
+  );
 
   const all = queue.state === 'ready' ? queue.value : [];
   const decided = recent.state === 'ready' ? recent.value : [];
@@ -153,6 +152,7 @@ export function QcQueueScreen(): ReactElement {
           )
         }
       </Loaded>
+      <DecisionNote />
     </Screen>
   );
 }

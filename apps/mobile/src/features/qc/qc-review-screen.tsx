@@ -7,8 +7,9 @@ import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewInstance } from 'react-native';
 import { useFormats } from '../../locales/formats';
+import { onEnter } from '../../platform/shortcuts';
 import { useLive } from '../../session';
 import {
   Banner,
@@ -17,11 +18,10 @@ import {
   Dialog,
   IconButton,
   RecordScreen,
-  Row,
   Section,
   space,
-  Text,
   TextField,
+  useReveal,
 } from '../../ui';
 import { AnswerSections } from '../evidence/answer-sections';
 import { MessageRow, OutletRow, PastVisits, UnitRow } from '../jobs/job-sections';
@@ -29,7 +29,7 @@ import { ReportRow } from '../jobs/report-row';
 import { MaterialsSummary } from '../materials/materials-summary';
 import { AnswerRemarks, Changes } from './answer-remarks';
 import { EffectSection } from './effect-section';
-import { FlagStamps } from './flag-stamp';
+import { FlagSection } from './flag-section';
 import { ReviewFrame } from './review-frame';
 import { useReviewed } from './use-reviewed';
 
@@ -50,7 +50,15 @@ function NoteDialog({
       onClose={() => onDone(typed)}
       actions={
         <>
-          <TextField multiline autoFocus label={t('note')} value={typed} maxLength={1000} onChangeText={setTyped} />
+          <TextField
+            multiline
+            autoFocus
+            label={t('note')}
+            value={typed}
+            maxLength={1000}
+            onChangeText={setTyped}
+            onKeyPress={onEnter(() => onDone(typed), { withCtrl: true })}
+          />
           <Button label={t('keepNote')} onPress={() => onDone(typed)} />
           {note ? <Button kind="plain" label={t('form:remove.action')} onPress={() => onDone('')} /> : null}
         </>
@@ -65,6 +73,8 @@ function JobReview({ view }: { view: JobView }): ReactElement {
   const [fieldNotes, setFieldNotes] = useState<FieldNotes>({});
   const [noting, setNoting] = useState<FieldDef | null>(null);
   const [movePin, setMovePin] = useState(false);
+  const [rows] = useState(() => new Map<string, ViewInstance | null>());
+  const reveal = useReveal();
   const { job, form, outlet, earlierAnswers } = view;
   const open = isWaitingForQc(useReviewed(job));
   const changed = earlierAnswers && job.status !== 'returned' ? changedFields(form, earlierAnswers) : null;
@@ -76,31 +86,20 @@ function JobReview({ view }: { view: JobView }): ReactElement {
     setNoting(null);
   }
 
+  function showAnswer(key: string): void {
+    const row = rows.get(key);
+    if (row) reveal.show(row);
+  }
+
   const summary = (
     <>
       {job.status === 'approved' && <ReportRow jobId={job.id} />}
-      {view.flags.length > 0 && (
-        <Section title={t('flags')}>
-          {view.flags.map((flag) => {
-            const field = form.fields.find(({ key }) => key === flag.fieldKey);
-            return (
-              <Row key={JSON.stringify(flag)}>
-                {field && (
-                  <Text variant="small" color="quiet">
-                    {words(field.label)}
-                  </Text>
-                )}
-                <FlagStamps flags={[flag]} />
-              </Row>
-            );
-          })}
-        </Section>
-      )}
+      <FlagSection flags={view.flags} form={form} onShow={showAnswer} />
       {open && offeredPin(form, pointOf(outlet)) && (
         <ChoiceRow multiple label={t('movePin')} chosen={movePin} onPress={() => setMovePin(!movePin)} />
       )}
       {changed && <Changes view={view} keys={changed} />}
-      {view.effect && <EffectSection effect={view.effect} />}
+      {view.effect && <EffectSection effect={view.effect} form={form} />}
       <MessageRow jobId={job.id} />
     </>
   );
@@ -113,8 +112,11 @@ function JobReview({ view }: { view: JobView }): ReactElement {
       authorName={job.assigneeName}
       extras={{ fieldNotes, movePin }}
       summary={summary}
+      reveal={reveal}
     >
       <AnswerSections
+        picturesFirst
+        rows={rows}
         form={form}
         media={view.media}
         fieldEnd={(field) =>

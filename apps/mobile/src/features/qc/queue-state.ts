@@ -6,3 +6,6 @@ export const queueFilter = createSignal<QueueFilter>({ regionId: null, flag: nul
 
 export const reviewPath = ({ id, targetType }: Pick<QueueItem, 'id' | 'targetType'>): string =>
   `/qc/${id}?type=${targetType}`;
+
+/** The decision just made, in words, for the screen that follows it to confirm. */
+export const lastDecision = createSignal<{ words: string | null }>({ words: null });

@@ -1,8 +1,10 @@
 import type { Verdict } from '@field-service/client';
-import { decide, filterQueue, getQcQueue } from '@field-service/client';
+import { decide, filterQueue, getQcQueue, observeQcQueue } from '@field-service/client';
 import type { Reviewed } from '@field-service/domain';
 import { isWaitingForQc, LIMITS } from '@field-service/domain';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, usePreventRemove } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -10,15 +12,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
-import { listenForKeys } from '../../platform/shortcuts';
-import { usePhone } from '../../session';
+import { HAS_KEYS, listenForKeys, onEnter } from '../../platform/shortcuts';
+import { useLive, usePhone } from '../../session';
 import {
   Banner,
   Button,
   Confirm,
   Dialog,
   goBack,
+  IconButton,
   layout,
+  type Reveal,
   Row,
   Screen,
   StatusStamp,
@@ -27,7 +31,8 @@ import {
   TextField,
   useIsWide,
 } from '../../ui';
-import { queueFilter, reviewPath } from './queue-state';
+import { DecisionNote } from './decision-note';
+import { lastDecision, queueFilter, reviewPath } from './queue-state';
 import { useReviewed } from './use-reviewed';
 
 /** A double click, or a key pressed twice, must not decide the item that has just appeared. */
@@ -42,6 +47,8 @@ type Props = {
   extras?: Pick<Verdict, 'fieldNotes' | 'movePin'>;
   /** What to look at first. On a wide screen it stands beside the answers. */
   summary?: ReactNode;
+  /** Is given the scroller that holds the answers. */
+  reveal?: Reveal;
   children: ReactNode;
 };
 
@@ -54,6 +61,7 @@ export function ReviewFrame({
   authorName,
   extras,
   summary,
+  reveal,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('qc');
@@ -61,21 +69,27 @@ export function ReviewFrame({
   const formats = useFormats();
   const wide = useIsWide();
   const work = useReviewed(synced);
-  const { after } = useLocalSearchParams<{ after?: string }>();
+  const waiting = useLive(observeQcQueue);
   const [shownAt] = useState(Date.now);
-  const [asking, setAsking] = useState<'remark' | 'approve' | 'leave' | null>(null);
+  const [asking, setAsking] = useState<'remark' | 'approve' | { leave(): void } | null>(null);
   const [remark, setRemark] = useState('');
   const [error, setError] = useState<string | null>(null);
   const notes = Object.keys(extras?.fieldNotes ?? {}).length;
   const open = isWaitingForQc(work);
+  const listed = waiting.state === 'ready' ? filterQueue(waiting.value, queueFilter.get()) : [];
+  const place = listed.findIndex(({ id }) => id === work.id) + 1;
+  // This also catches the system's back button, the swipe on iOS and a browser's reload.
+  const allowLeaving = usePreventRemove(open && (notes > 0 || remark !== ''), ({ repeat }) =>
+    setAsking({ leave: repeat }),
+  );
 
-  async function moveOn(step: 1 | -1, decided = ''): Promise<void> {
+  async function moveOn(step: 1 | -1): Promise<void> {
     const queue = filterQueue(await getQcQueue(phone), queueFilter.get()).filter(({ id }) => id !== work.id);
     const later = queue.findIndex(
       ({ submittedAt, id }) => (submittedAt - (work.submittedAt ?? 0) || (id > work.id ? 1 : -1)) > 0,
     );
     const next = queue.at(Math.max(later, 0) + Math.min(step, 0));
-    if (next) router.replace(`${reviewPath(next)}&after=${encodeURIComponent(decided)}`);
+    if (next) router.replace(reviewPath(next));
     else goBack();
   }
 
@@ -92,7 +106,9 @@ export function ReviewFrame({
         ...said,
       });
       setAsking(null);
-      await (wide ? moveOn(1, `${t(`common:status.${decision}`)}: ${title}`) : goBack());
+      allowLeaving();
+      lastDecision.update({ words: `${t(`common:status.${decision}`)}: ${title}` });
+      await (wide ? moveOn(1) : goBack());
     } catch (failure) {
       setError(describeFailure(failure));
     }
@@ -114,31 +130,33 @@ export function ReviewFrame({
   }
 
   const approve = (): unknown => (notes > 0 ? setAsking('approve') : settle('approved'));
-  const leave = (go: () => unknown): unknown => (open && (notes > 0 || remark !== '') ? setAsking('leave') : go());
   const onKey = useEffectEvent((key: string) => {
     if (key === 'a' && open) approve();
     if (key === 'r' && open) askForRemark();
-    if (key === 'n' || key === 'p') leave(() => moveOn(key === 'n' ? 1 : -1));
+    if (key === 'n' || key === 'p') void moveOn(key === 'n' ? 1 : -1);
   });
   const focused = useIsFocused();
-  useEffect(() => (wide && focused ? listenForKeys(onKey) : undefined), [wide, focused]);
+  useEffect(() => (wide && focused ? listenForKeys(onKey, 'screen') : undefined), [wide, focused]);
+  useEffect(() => {
+    // Space and the arrows scroll only what has the focus.
+    if (HAS_KEYS) reveal?.content.current?.focus();
+  }, [reveal]);
 
   const footer = open && (
     <>
       {wide && (
-        <View style={styles.hint}>
-          {after ? (
-            <Text role="status" variant="caption" color="ink" numberOfLines={1}>
-              {after}
-            </Text>
-          ) : null}
-          <Text variant="small" color="quiet">
-            {t('keys')}
-          </Text>
-        </View>
+        <Text variant="small" color="quiet" style={styles.hint}>
+          {HAS_KEYS && t('keys')}
+        </Text>
       )}
       <Button kind="danger" label={t('return')} style={layout.fill} onPress={askForRemark} />
       <Button label={t('approve')} style={layout.fill} onPress={approve} />
+    </>
+  );
+  const arrows = wide && place > 0 && listed.length > 1 && (
+    <>
+      <IconButton label={t('previousWork')} icon={ChevronLeft} color="onBand" onPress={() => moveOn(-1)} />
+      <IconButton label={t('nextWork')} icon={ChevronRight} color="onBand" onPress={() => moveOn(1)} />
     </>
   );
   const first = (
@@ -159,15 +177,26 @@ export function ReviewFrame({
     </>
   );
   return (
-    <Screen title={title} subtitle={subtitle} onBack={() => leave(goBack)} footer={footer} wide={wide} scroll={false}>
+    <Screen
+      title={title}
+      subtitle={place > 0 ? `${subtitle} · ${t('placeOf', { place, total: listed.length })}` : subtitle}
+      onBack={goBack}
+      actions={arrows}
+      footer={footer}
+      wide={wide}
+      scroll={false}
+    >
       {error && asking !== 'remark' ? <Banner tone="bad" message={error} /> : null}
       <View style={styles.columns}>
         {wide && <ScrollView style={styles.side}>{first}</ScrollView>}
-        <ScrollView style={layout.fill}>
-          {!wide && first}
-          {children}
+        <ScrollView ref={reveal?.scroller} style={layout.fill}>
+          <View ref={reveal?.content} collapsable={false} tabIndex={-1} style={styles.answers}>
+            {!wide && first}
+            {children}
+          </View>
         </ScrollView>
       </View>
+      {wide && <DecisionNote />}
       {asking === 'remark' && (
         <Dialog
           title={t('returnTitle')}
@@ -183,6 +212,7 @@ export function ReviewFrame({
                 error={error}
                 maxLength={LIMITS.textLength}
                 onChangeText={setRemark}
+                onKeyPress={onEnter(() => settle('returned'), { withCtrl: true })}
               />
               <Button label={t('send')} onPress={() => settle('returned')} />
               <Button kind="plain" label={t('common:cancel')} onPress={stopAsking} />
@@ -190,14 +220,14 @@ export function ReviewFrame({
           }
         />
       )}
-      {(asking === 'approve' || asking === 'leave') && (
+      {asking && asking !== 'remark' && (
         <Confirm
           title={t('dropNotes')}
           message={t('dropNotesMessage')}
           no={t('common:cancel')}
           onNo={stopAsking}
           yes={t(asking === 'approve' ? 'approve' : 'form:unsaved.leave')}
-          onYes={asking === 'approve' ? () => settle('approved') : goBack}
+          onYes={asking === 'approve' ? () => settle('approved') : asking.leave}
         />
       )}
     </Screen>
@@ -207,5 +237,6 @@ export function ReviewFrame({
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.l },
   side: { flexGrow: 0, flexShrink: 0, width: 400 },
+  answers: { outlineWidth: 0, outlineStyle: 'solid' },
   hint: { flex: 2 },
 });

@@ -6,12 +6,13 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useUser } from '../../session';
-import { type Glyph, Icon, size, space, Text, themedStyles } from '../../ui';
+import { type Glyph, Icon, size, space, Text, themedStyles, useIsWide } from '../../ui';
 import { UnreadBadge } from '../messages/conversation-list-screen';
 
 /** `Badge` is drawn on the icon's corner. */
@@ -30,9 +31,18 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { role } = useUser();
+  const wide = useIsWide();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View style={wide ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]}>
+      {wide && (
+        <View style={styles.railTab}>
+          <Icon glyph={Refrigerator} color="ink" />
+          <Text variant="heading" color="ink" maxFontSizeMultiplier={1}>
+            {t('appName')}
+          </Text>
+        </View>
+      )}
+      <View role="tablist" style={!wide && styles.tabs}>
         {TABS.filter((tab) => tab.roles.includes(role)).map(({ name, icon, Badge }) => {
           const chosen = state.routes[state.index]?.name === name;
           return (
@@ -41,14 +51,18 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
               role="tab"
               aria-selected={chosen}
               onPress={() => router.navigate(`/${name}`)}
-              style={({ pressed }) => [styles.tab, chosen && styles.chosen, pressed && styles.pressed]}
+              style={({ pressed }) => [
+                wide ? styles.railTab : styles.tab,
+                chosen && styles.chosen,
+                (pressed || (wide && chosen)) && styles.washed,
+              ]}
             >
               <View>
                 <Icon glyph={icon} color={chosen ? 'ink' : 'quiet'} />
                 <View style={styles.badge}>{Badge && <Badge />}</View>
               </View>
               <Text
-                variant="caption"
+                variant={wide ? 'strong' : 'caption'}
                 color={chosen ? 'ink' : 'quiet'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1}
@@ -67,7 +81,10 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
 export function TabsLayout(): ReactElement {
   const { role } = useUser();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, roles }) => (
         <Tabs.Protected key={name} guard={roles.includes(role)}>
           <Tabs.Screen name={name} />
@@ -92,8 +109,18 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 3,
     borderColor: 'transparent',
   },
+  rail: { width: 220, gap: space.s, backgroundColor: colors.sheet, borderEndWidth: 1, borderColor: colors.rule },
+  railTab: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    paddingHorizontal: space.l,
+    borderStartWidth: 4,
+    borderColor: 'transparent',
+  },
   chosen: { borderColor: colors.ink },
-  pressed: { backgroundColor: colors.wash },
+  washed: { backgroundColor: colors.wash },
   unchosen: { fontWeight: '400' },
   badge: { position: 'absolute', top: -space.xs, left: space.l },
 }));

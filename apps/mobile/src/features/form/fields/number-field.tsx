@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, layout, Text, TextField } from '../../../ui';
+import { useBandText } from '../band-text';
 import { type FieldProps, useAnswer, useFormState } from '../form-context';
 import { NumberReadings, numberOrTyped } from './typed-numbers';
 
@@ -12,6 +13,7 @@ const withOtherSign = (typed: string): string =>
 
 export function NumberField({ field, label }: FieldProps): ReactNode {
   const { t } = useTranslation('form');
+  const bandText = useBandText();
   const [value, setValue] = useAnswer('number', field);
   const [typed, setTyped] = useState('');
   const band = useFormState(({ form }) => healthyBand(field, form.answers));
@@ -46,12 +48,7 @@ export function NumberField({ field, label }: FieldProps): ReactNode {
       {band && (band.min ?? band.max) !== undefined && (
         // The same line changes its look, so that the form does not jump while 230 passes through 2 and 23.
         <Text variant="small" color={isOutside ? 'waiting' : 'quiet'}>
-          {t(band.min === undefined ? 'number.atMost' : band.max === undefined ? 'number.atLeast' : 'number.between', {
-            min: band.min,
-            max: band.max,
-            unit: field.unit ?? '',
-            context: isOutside ? 'outside' : undefined,
-          })}
+          {bandText(field, band, isOutside)}
         </Text>
       )}
     </View>
