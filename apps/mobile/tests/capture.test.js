@@ -35,6 +35,13 @@ async function takePhoto(opener = 'Add photo') {
   await waitFor(() => expect(screen.queryByText('Use photo')).toBeNull());
 }
 
+async function record() {
+  await tap('Start recording');
+  await sees('Stop');
+  await pause(600);
+  await tap('Stop');
+}
+
 afterEach(async () => {
   await kill();
   Object.assign(device, usual);
@@ -94,18 +101,17 @@ test('row 5: an empty or failed recording is refused at once, and the next is ke
   await sees(/The recording did not work/);
 
   device.microphoneBusy = false;
-  await tap('Start recording');
-  await sees('Stop');
-  await pause(600);
-  await tap('Stop');
+  await record();
   await sees(/Nothing was recorded/);
   expect((await answers()).outcome_voice).toBeUndefined();
 
   device.recording = usual.recording;
-  await tap('Start recording');
-  await sees('Stop');
-  await pause(600);
-  await tap('Stop');
+  device.recordingSpoilt = true;
+  await record();
+  await sees(/Nothing was recorded/);
+
+  device.recordingSpoilt = false;
+  await record();
   await tap('Use recording');
   await waitFor(async () => expect(await files()).toContain(`${(await answers()).outcome_voice}.m4a`));
   expect(device.locationPermission).toBe('undetermined');
@@ -189,4 +195,16 @@ test("a denied camera leads to the system's settings", async () => {
   await tap('Add photo');
   await tap('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a position that is rough because only approximate location is allowed says so', async () => {
+  device.locate = async () => ({ coords: { latitude: 12.98, longitude: 77.6, accuracy: 2000 } });
+  await openJob('Daily Fresh');
+  await tap('Capture position');
+  await sees('Accept with flag');
+  expect(screen.queryByText(/Allow precise location/)).toBeNull();
+  device.preciseLocation = false;
+  await tap('Retake');
+  await sees(/Allow precise location/);
+  await sees('Open settings');
 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { kill, pause, phone, sees, setNetwork, signIn, tab, tap, viewsOf } from './support/app';
-import { File } from './support/file-system';
+import { kill, launch, pause, phone, sees, setNetwork, signIn, tab, tap, viewsOf } from './support/app';
+import { Directory, File, Paths } from './support/file-system';
 
 afterEach(kill);
 
@@ -87,6 +87,16 @@ test("a supervisor's screens, with Google's map once the build has a key", async
   await tab('Settings');
   await sees('Everything has been sent.');
   await tap('Sign out');
+  await screen.findByLabelText('Work e-mail');
+  expect(device.secrets.has('field-service.session')).toBe(false);
+});
+
+test('a new install does not open the session that the last one left in the keychain', async () => {
+  await signIn('tech2');
+  await kill();
+  Paths.document = new Directory(outside.folder, 'reinstalled');
+  Paths.document.create({ intermediates: true, idempotent: true });
+  await launch();
   await screen.findByLabelText('Work e-mail');
   expect(device.secrets.has('field-service.session')).toBe(false);
 });

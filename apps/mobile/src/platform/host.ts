@@ -2,9 +2,11 @@
 
 import type { AppConfig } from '@field-service/domain';
 import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import type { NetworkState } from 'expo-network';
 import { NetworkStateType } from 'expo-network';
 import { Platform } from 'react-native';
+import { writePreference } from './preferences';
 
 type Host = {
   client: 'phone' | 'web';
@@ -25,6 +27,13 @@ export const HOST: Host = {
   showLanguage() {},
 };
 
-/** An installed app always starts offline, and has its storage to itself. */
-export async function prepareHost(): Promise<void> {}
+/** An iPhone's keychain outlives the app, so whoever installed it next would be signed in as its last user. */
+export async function prepareHost(): Promise<void> {
+  const installed = new File(Paths.document, 'installed');
+  if (installed.exists) return;
+  await writePreference('session', null);
+  await installed.write('');
+}
+
+/** An installed app has its storage to itself. */
 export async function claimStorage(): Promise<void> {}

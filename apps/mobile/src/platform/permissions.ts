@@ -25,3 +25,10 @@ export const getPermission = (sensor: Sensor): Promise<string> =>
 export async function ensurePermission(sensor: Sensor): Promise<boolean> {
   return (await getPermission(sensor)) === 'granted' || (await SENSORS[sensor].ask()).status === 'granted';
 }
+
+/** Both systems call location granted even when they blur it by kilometres. A browser does not tell. */
+export const isLocationBlurred = (): Promise<boolean> =>
+  getForegroundPermissionsAsync().then(
+    ({ android, ios }) => android?.accuracy === 'coarse' || ios?.accuracy === 'reduced',
+    () => false,
+  );

@@ -12,7 +12,9 @@ global.device = {
   locate: async () => ({ coords: { latitude: 12.976, longitude: 77.59, accuracy: 8 } }),
   cameraAllowed: true,
   locationPermission: 'granted',
+  preciseLocation: true,
   microphoneBusy: false,
+  recordingSpoilt: false,
   shot: { width: 4000, height: 3000, orientation: 1 },
   recording: new Uint8Array(900),
   snapshot: 'drawn',
@@ -107,7 +109,13 @@ jest.doMock('expo-location', () => ({
     device.locationPermission = 'granted';
     return { status: 'granted' };
   },
-  getForegroundPermissionsAsync: async () => ({ status: device.locationPermission }),
+  getForegroundPermissionsAsync: async () => ({
+    status: device.locationPermission,
+    ...require('react-native').Platform.select({
+      android: { android: { accuracy: device.preciseLocation ? 'fine' : 'coarse' } },
+      ios: { ios: { scope: 'whenInUse', accuracy: device.preciseLocation ? 'full' : 'reduced' } },
+    }),
+  }),
   getCurrentPositionAsync: () => device.locate(),
   getLastKnownPositionAsync: async () => null,
 }));
@@ -173,6 +181,7 @@ jest.doMock('expo-audio', () => {
     async stop() {
       recorder.prepared = false;
       recorder.uri = await device.cached(device.recording);
+      recorder.onStatus({ isFinished: true, hasError: device.recordingSpoilt });
     },
   };
   return {
@@ -180,7 +189,7 @@ jest.doMock('expo-audio', () => {
     IOSOutputFormat: {},
     getRecordingPermissionsAsync: async () => ({ status: 'granted' }),
     setAudioModeAsync: async () => {},
-    useAudioRecorder: () => recorder,
+    useAudioRecorder: (_options, onStatus) => Object.assign(recorder, { onStatus }),
     useAudioPlayer: () => ({}),
     useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
   };

@@ -4,7 +4,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
+import { openDeviceSettings } from '../../platform/device-settings';
 import { type Fix, takeFix } from '../../platform/location';
+import { isLocationBlurred } from '../../platform/permissions';
 import { Banner, Button, Empty, layout, Row, useColors } from '../../ui';
 import { PlaceMap } from '../maps/place-map';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
@@ -17,9 +19,12 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
   const { ink } = useColors();
   const permission = usePermission('location');
   const [found, setFound] = useState<Fix | 'finding' | 'none'>('finding');
+  const [blurred, setBlurred] = useState(false);
   const searching = permission.state === 'granted' && found === 'finding';
   useEffect(() => {
-    if (searching) void takeFix().then((fix) => setFound(fix ?? 'none'));
+    if (!searching) return;
+    void isLocationBlurred().then(setBlurred);
+    void takeFix().then((fix) => setFound(fix ?? 'none'));
   }, [searching]);
   const fix = typeof found === 'object' ? found : null;
   const isAtOutlet = fix && pin && !isPoor(fix) && !fix.mocked && distanceM(pin, fix) <= LIMITS.offSiteM;
@@ -47,6 +52,13 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
       }
     >
       <ScrollView contentContainerStyle={layout.grow}>
+        {blurred && (
+          <Banner
+            tone="bad"
+            message={t('gps.blurred')}
+            action={<Button kind="plain" label={t('denied.openSettings')} onPress={openDeviceSettings} />}
+          />
+        )}
         {found === 'finding' && (
           <Empty
             icon={LocateFixed}

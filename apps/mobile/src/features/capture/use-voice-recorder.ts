@@ -42,7 +42,11 @@ export function useVoiceRecorder(
   onRecorded: (capture: VoiceCapture, uri: string) => void,
   { withPlace = true } = {},
 ): VoiceRecorder {
-  const recorder = useAudioRecorder(SPEECH);
+  // When Android cannot finish a file, `stop` still resolves and leaves bytes that nothing can play.
+  const spoilt = useRef(false);
+  const recorder = useAudioRecorder(SPEECH, ({ hasError }) => {
+    spoilt.current ||= hasError;
+  });
   const [phase, setPhase] = useState<VoiceRecorder['phase']>('idle');
   const [seconds, setSeconds] = useState(0);
   const [problem, setProblem] = useState<VoiceRecorder['problem']>(null);
@@ -77,7 +81,7 @@ export function useVoiceRecorder(
 
   async function handOver(uri: string, durationS: number, place: Promise<Point | null>): Promise<boolean> {
     const recorded = await readCapturedFile(uri);
-    if (recorded.length === 0) return false;
+    if (recorded.length === 0 || spoilt.current) return false;
     const voice = await toPlayableVoice(recorded);
     listener.current({ ...voice, kind: 'voice', durationS, place: await place }, uri);
     return true;
@@ -88,6 +92,7 @@ export function useVoiceRecorder(
     if (lastUri.current) discardCapturedFile(lastUri.current);
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
+    spoilt.current = false;
     // Android counts a permission question as leaving the app, which would end the recording.
     const findPlace = withPlace ? startFindingPlace({ mayAsk: false }) : async () => null;
     // Stopped after a failed start too, or Android would refuse to prepare this recorder again.
