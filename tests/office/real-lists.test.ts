@@ -86,7 +86,7 @@ test('a workbook with several lists asks which, and a cover sheet is passed over
 test('a staff list joins names, reads job titles and lets in nobody who has left', async () => {
   const { importFile, rows } = await useOffice();
   const staff = (status) =>
-    'Emp ID,First Name,Last Name,Designation,Personal E-mail,Work E-mail,Zone,Status\n' +
+    'Emp ID,First Name,Last Name,Designation,Personal E-mail,Work E-mail [Required],Zone,Status\n' +
     `1,Asha,Rao,Sr. Field Technician,a@home.example,Asha <asha@staff.example>,North,${status}\n` +
     '2,Vikram,-,Area Supervisor,,vik@staff.example,North,Active\n' +
     '3,Ravi,Nair,Service Engineer,,ravi@staff.example,North,Resigned\n';

@@ -42,7 +42,7 @@ export function EquipmentPage() {
           { title: 'Status', sort: 'status', brief: true, cell: (unit) => EQUIPMENT_STATUS_NAMES[unit.status] },
           { title: 'Outlet', cell: (unit) => <OutletLink {...unit} /> },
           { title: 'Region', cell: (unit) => unit.regionName },
-          { title: 'Next AMC', brief: true, cell: ({ nextDue }) => nextDue && showDate(nextDue) },
+          { title: 'Next AMC', brief: true, cell: ({ nextDue }) => (nextDue ? showDate(nextDue) : 'None') },
         ]}
         bulk={{
           nameOf: (unit) => unit.serial ?? 'a unit with no serial',

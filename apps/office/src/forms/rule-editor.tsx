@@ -45,7 +45,7 @@ function ComparisonEditor({ rule, earlier, onChange }: Props<Comparison>) {
       {'above' in rule ? (
         <LimitInput label="is above" value={rule.above} onChange={(above = 0) => onChange({ field, above })} />
       ) : (
-        <Group gap={4} wrap="nowrap" align="flex-start">
+        <Group gap={4} align="flex-start">
           <NativeSelect
             aria-label="Comparison"
             data={optionsOf({ in: 'is one of', notIn: 'is none of' })}
@@ -53,7 +53,7 @@ function ComparisonEditor({ rule, earlier, onChange }: Props<Comparison>) {
             onChange={({ target }) => compare(target.value === 'notIn', chosen)}
           />
           <MultiSelect
-            flex={1}
+            flex="1 1 10rem"
             aria-label="Options"
             data={optionChoices(named(field))}
             value={chosen}

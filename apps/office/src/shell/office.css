@@ -124,8 +124,9 @@ body {
   bottom: 0;
   z-index: 2;
   padding-block: 0.75rem 1rem;
-  margin-block: -0.75rem -1rem;
+  margin-bottom: -1rem;
   background: var(--sheet);
+  border-top: 1px solid var(--rule);
 }
 .field-row {
   display: grid;
@@ -230,6 +231,15 @@ summary {
   }
   .columns:not(.even) > :nth-child(2) {
     order: -1;
+  }
+}
+
+@media (width > 72em) {
+  .editor > section {
+    position: sticky;
+    top: 0;
+    max-height: 100vh;
+    overflow-y: auto;
   }
 }
 

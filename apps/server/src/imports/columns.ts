@@ -11,8 +11,8 @@ const ROWS_SAMPLED = 200;
 
 const either = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
-/** A heading may carry a remark, as in "Latitude (degrees)". */
-const withoutRemark = (heading: string): string => squash(heading.replace(/\(.*?\)/gs, ''));
+/** A heading may carry a remark, as in "Latitude (degrees)" or "Email [Required]". An export's "[key]" is none. */
+const withoutRemark = (heading: string): string => squash(heading.replace(/\(.*?\)|\[[A-Z].*?\]/gs, ''));
 
 /** By field, the headings that may hold it. */
 function wantedHeadings(kind: ImportKind, { map, defaults }: Choices): Map<string, Required<Headings>> {
@@ -36,6 +36,8 @@ export function scoreFor(kind: ImportKind, choices: Choices): Score {
   const wanted = [...wantedHeadings(kind, choices).values()].map(({ sure, maybe }) => [...sure, ...maybe]);
   return (cells) => {
     const headings = new Set([...cells.map(squash), ...cells.map(withoutRemark)]);
+    // Far more rows of data say this than rows of headings.
+    headings.delete('active');
     return wanted.filter((names) => names.some((name) => headings.has(name))).length;
   };
 }

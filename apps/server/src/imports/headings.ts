@@ -72,7 +72,7 @@ export const HEADINGS: { [Kind in ImportKind]: Record<keyof (typeof IMPORT_FIELD
       ],
     },
     lastName: { sure: ['last name', 'surname', 'family name'] },
-    role: { sure: ['role', 'user role', 'designation', 'job title', 'position'] },
+    role: { sure: ['role', 'user role', 'designation', 'job title', 'employee title', 'position'] },
     region: { sure: REGIONS, maybe: ['area', 'cluster', 'circle', 'district'] },
     active: { sure: ['active', 'is active', 'employment status', 'employee status', 'status'] },
   },
