@@ -1,7 +1,6 @@
 // Counts come from tallies that each write keeps up, so this costs the same however many jobs there are.
 
-import type { JobType, Status } from '@field-service/domain';
-import { DAY, Dashboard, DashboardQuery, STATUSES, UserFilter } from '@field-service/domain';
+import { DAY, Dashboard, DashboardQuery, type JobType, STATUSES, type Status, UserFilter } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';

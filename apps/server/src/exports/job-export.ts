@@ -1,5 +1,12 @@
-import type { FieldDef, Flag, JobFilter } from '@field-service/domain';
-import { answerText, mediaIdsOf, readValue, visibleForm } from '@field-service/domain';
+import {
+  answerText,
+  type FieldDef,
+  type Flag,
+  type JobFilter,
+  mediaIdsOf,
+  readValue,
+  visibleForm,
+} from '@field-service/domain';
 import { sql } from 'kysely';
 import { localTime, todayOf } from '../calendar.ts';
 import { readBatches } from '../database/lists.ts';

@@ -1,6 +1,5 @@
 // Headings are those that an import recognises, so that a list can be exported, edited and imported again.
 
-import type { UnitFacts } from '@field-service/domain';
 import {
   DocumentFilter,
   EquipmentFilter,
@@ -9,6 +8,7 @@ import {
   materialKey,
   OutletFilter,
   UNIT_FACTS,
+  type UnitFacts,
   UserFilter,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
@@ -25,8 +25,7 @@ import { getRegionList, getRegionNames } from '../outlets/regions.ts';
 import type { Services } from '../services.ts';
 import { queryUsers, toListedUser } from '../users/user-list.ts';
 import { exportJobs } from './job-export.ts';
-import type { Batches, Cell } from './spreadsheets.ts';
-import { FORMATS } from './spreadsheets.ts';
+import { type Batches, type Cell, FORMATS } from './spreadsheets.ts';
 
 async function* withHeadings<Row>(
   headings: string[],

@@ -1,6 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ImportKind, ImportOptions, ImportOutcome } from '@field-service/domain';
-import { IMPORT_FIELDS, plainName } from '@field-service/domain';
+import {
+  IMPORT_FIELDS,
+  type ImportKind,
+  type ImportOptions,
+  type ImportOutcome,
+  plainName,
+} from '@field-service/domain';
 import { chunksOf } from '../database/chunks.ts';
 import type { Db } from '../database/tables.ts';
 import { ensureRegion } from '../outlets/regions.ts';

@@ -1,5 +1,4 @@
-import type { PastVisit, UnitChange } from '@field-service/domain';
-import { addDays, CLASHES, followUpOf, isWaitingForQc } from '@field-service/domain';
+import { addDays, CLASHES, followUpOf, isWaitingForQc, type PastVisit, type UnitChange } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { dayOf } from '../calendar.ts';
 import { idFrom } from '../database/lasting-id.ts';
@@ -11,10 +10,8 @@ import { findOutlet } from '../outlets/outlets.ts';
 import { Refusal } from '../refusal.ts';
 import { getLatestTemplate } from '../templates/templates.ts';
 import { findTechnicians } from '../users/users.ts';
-import type { ContractChange } from './contracts.ts';
-import { pickTechnician, planContractChange, storeContract } from './contracts.ts';
-import type { Plan } from './planning.ts';
-import { planApproval, previewEffect, showEffect, summarize } from './planning.ts';
+import { type ContractChange, pickTechnician, planContractChange, storeContract } from './contracts.ts';
+import { type Plan, planApproval, previewEffect, showEffect, summarize } from './planning.ts';
 import { redirectMaintenance, storeUnit, withVisit } from './unit-changes.ts';
 
 const FOLLOW_UP_DAYS = 3;

@@ -1,16 +1,14 @@
 // A contract plans a unit's maintenance. It rests while the unit is in no outlet.
 
 import { randomUUID } from 'node:crypto';
-import type { ContractInput, User } from '@field-service/domain';
-import { addDays, DAY } from '@field-service/domain';
+import { addDays, type ContractInput, DAY, type User } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { dayOf } from '../calendar.ts';
 import { idFrom } from '../database/lasting-id.ts';
 import type { ContractRow, Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { cancelJob } from '../jobs/assignment.ts';
-import type { NewJob } from '../jobs/job-rows.ts';
-import { createJobs, findJob } from '../jobs/job-rows.ts';
+import { createJobs, findJob, type NewJob } from '../jobs/job-rows.ts';
 import type { Services } from '../services.ts';
 import { getLatestTemplate } from '../templates/templates.ts';
 import { findTechnicians } from '../users/users.ts';

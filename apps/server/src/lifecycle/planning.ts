@@ -1,15 +1,18 @@
 // Gathers what the lifecycle rules need to know of a visit, and words what they decide.
 
-import type {
-  Clash,
-  EffectSummary,
-  Unit,
-  UnitChange,
-  UnitFacts,
-  VisibleForm,
-  VisitReport,
+import {
+  arrivalFix,
+  type Clash,
+  type EffectSummary,
+  followUpOf,
+  planEffect,
+  readReport,
+  type Unit,
+  type UnitChange,
+  type UnitFacts,
+  type VisibleForm,
+  type VisitReport,
 } from '@field-service/domain';
-import { arrivalFix, followUpOf, planEffect, readReport } from '@field-service/domain';
 import { dayOf } from '../calendar.ts';
 import { idFrom } from '../database/lasting-id.ts';
 import { prepared } from '../database/prepared.ts';

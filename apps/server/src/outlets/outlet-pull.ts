@@ -1,8 +1,7 @@
 import type { Records } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables.ts';
-import type { Page } from '../sync/page.ts';
-import { loneSource, type PullSource } from '../sync/page.ts';
+import { loneSource, type Page, type PullSource } from '../sync/page.ts';
 import { fieldRegionsOf } from '../sync/scope.ts';
 
 const OUTLET_COLUMNS = ['id', 'name', 'code', 'regionId', 'lat', 'lng', 'addressText', 'visits'] as const;

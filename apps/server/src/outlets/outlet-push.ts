@@ -1,11 +1,9 @@
-import type { Rejection } from '@field-service/domain';
-import { distanceM, LIMITS, PushedOutlet, plainName, pointOf } from '@field-service/domain';
+import { distanceM, LIMITS, PushedOutlet, plainName, pointOf, type Rejection } from '@field-service/domain';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
-import type { PushUnit } from '../sync/push-unit.ts';
-import { rowsOf } from '../sync/push-unit.ts';
+import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
 import { fieldRegionsOf } from '../sync/scope.ts';
 import { createOutlets, findOutlet, makeOutletCode } from './outlets.ts';
 

@@ -1,5 +1,4 @@
-import type { ListedRegion, Region } from '@field-service/domain';
-import { plainName } from '@field-service/domain';
+import { type ListedRegion, plainName, type Region } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { lastingId } from '../database/lasting-id.ts';
 import type { Db } from '../database/tables.ts';

@@ -1,5 +1,4 @@
-import type { Language } from '@field-service/domain';
-import { LANGUAGES } from '@field-service/domain';
+import { LANGUAGES, type Language } from '@field-service/domain';
 
 /** Each in the order of `LANGUAGES`. The translations are model-written. */
 const WORDS = {

@@ -28,8 +28,7 @@ import { findUnit } from '../outlets/equipment.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import type { ReportData, ReportLine, ReportPicture } from './report-layout.ts';
-import { REPORT_LAYOUT } from './report-layout.ts';
+import { REPORT_LAYOUT, type ReportData, type ReportLine, type ReportPicture } from './report-layout.ts';
 import { reportWords } from './report-words.ts';
 import { typeset } from './typesetting.ts';
 

@@ -1,10 +1,8 @@
-import type { Rejection } from '@field-service/domain';
-import { PushedTemplate } from '@field-service/domain';
+import { PushedTemplate, type Rejection } from '@field-service/domain';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import { loneSource } from '../sync/page.ts';
-import type { PushUnit } from '../sync/push-unit.ts';
-import { rowsOf } from '../sync/push-unit.ts';
+import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
 import { sealTemplate } from '../sync/seal.ts';
 import { storeTemplate } from './templates.ts';
 

@@ -1,5 +1,4 @@
-import type { UserInput } from '@field-service/domain';
-import { generalConversationId } from '@field-service/domain';
+import { generalConversationId, type UserInput } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
 import { deleteSession } from '../auth/sessions.ts';

@@ -1,8 +1,7 @@
 // What a visit's answers say about the equipment, read by the roles of their fields.
 
 import type { FieldRole, Wording } from '../forms/template.ts';
-import type { VisibleForm } from '../forms/visibility.ts';
-import { answerByRole, fieldByRole } from '../forms/visibility.ts';
+import { answerByRole, fieldByRole, type VisibleForm } from '../forms/visibility.ts';
 import type { JobType } from '../records/basics.ts';
 
 /** By job type, the verdict options that approval acts on. */

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Equipment, EquipmentStatus } from '@field-service/domain';
-import { EQUIPMENT_STATUSES, normalSerial, text } from '@field-service/domain';
+import { EQUIPMENT_STATUSES, type Equipment, type EquipmentStatus, normalSerial, text } from '@field-service/domain';
 import * as v from 'valibot';
 import { editUnits } from '../../lifecycle/unit-changes.ts';
 import { createEquipment, serialKeyOf } from '../../outlets/equipment.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { badRow, readCode, readKeyword } from '../cells.ts';
-import type { Importer } from '../importer.ts';
-import { findNamedOutlets, planRecord } from '../importer.ts';
+import { findNamedOutlets, type Importer, planRecord } from '../importer.ts';
 
 type Item = { serial: string; model: string; outletCode: string; status: EquipmentStatus | null };
 type Stored = Equipment & { outletCode: string | null };

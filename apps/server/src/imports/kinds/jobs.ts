@@ -1,16 +1,12 @@
-import type { JobType, User } from '@field-service/domain';
-import { isForStandingUnit, JOB_TYPES, normalSerial, plainName } from '@field-service/domain';
+import { isForStandingUnit, JOB_TYPES, type JobType, normalSerial, plainName, type User } from '@field-service/domain';
 import { idFrom } from '../../database/lasting-id.ts';
 import type { Db } from '../../database/tables.ts';
-import type { NewJob } from '../../jobs/job-rows.ts';
-import { createJobs, hasHeld } from '../../jobs/job-rows.ts';
+import { createJobs, hasHeld, type NewJob } from '../../jobs/job-rows.ts';
 import { findSoleUnits } from '../../outlets/equipment.ts';
-import type { TemplateRef } from '../../templates/templates.ts';
-import { getLatestTemplate } from '../../templates/templates.ts';
+import { getLatestTemplate, type TemplateRef } from '../../templates/templates.ts';
 import { findTechnicians } from '../../users/users.ts';
 import { badRow, readCode, readDate, readKeyword } from '../cells.ts';
-import type { Importer } from '../importer.ts';
-import { findNamedOutlets } from '../importer.ts';
+import { findNamedOutlets, type Importer } from '../importer.ts';
 
 type Item = {
   outletCode: string;

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Outlet } from '@field-service/domain';
-import { OutletInput, plainName, pointOf, RecordName } from '@field-service/domain';
+import { type Outlet, OutletInput, plainName, pointOf, RecordName } from '@field-service/domain';
 import { updateOutlets } from '../../outlets/outlet-changes.ts';
 import { createOutlets, makeOutletCode, toOutlet } from '../../outlets/outlets.ts';
 import { getRegionNames } from '../../outlets/regions.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { badRow, readCode } from '../cells.ts';
 import { readDegrees, roundDegrees, splitPosition, swapCheck } from '../coordinates.ts';
-import type { Importer } from '../importer.ts';
-import { planRecord } from '../importer.ts';
+import { type Importer, planRecord } from '../importer.ts';
 
 type Item = OutletInput & { region: string };
 

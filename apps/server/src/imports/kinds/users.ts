@@ -1,13 +1,11 @@
-import type { Role, UserInput } from '@field-service/domain';
-import { Email, RecordName, ROLES } from '@field-service/domain';
+import { Email, RecordName, ROLES, type Role, type UserInput } from '@field-service/domain';
 import * as v from 'valibot';
 import { getRegionNames } from '../../outlets/regions.ts';
 import { parseOrRefuse } from '../../refusal.ts';
 import { updateUsers } from '../../users/user-changes.ts';
 import { addUser, toUser } from '../../users/users.ts';
 import { badRow, isBlank, readKeyword, squash } from '../cells.ts';
-import type { Importer } from '../importer.ts';
-import { planRecord } from '../importer.ts';
+import { type Importer, planRecord } from '../importer.ts';
 
 type Item = { email: string; name: string; role: Role; hasLeft: boolean; regions: string[] };
 type Stored = UserInput & { id: string };

@@ -1,5 +1,4 @@
-import type { Step } from '@field-service/domain';
-import { JOB_TYPES } from '@field-service/domain';
+import { JOB_TYPES, type Step } from '@field-service/domain';
 import type { Tx } from '../../database/writer.ts';
 import { getLatestTemplate, publishTemplate } from '../templates.ts';
 import { STARTER_FORMS } from './forms.ts';
