@@ -143,7 +143,15 @@ export const TECHNICIAN_ACTIONS = {
 
   async submitMaterials(hand: Hand) {
     const id = (await pickId(hand, 'material_submissions', `${OPEN} and lines != '[]'`)) ?? (await editMaterials(hand));
-    if (id) await attempt(client.submitMaterials(hand.phone, id));
+    if (!id) return;
+    await attempt(client.submitMaterials(hand.phone, id));
+    // What a device submits is its last value, even if it was typed on another.
+    const [own] = await hand.account.select<{ note: string }>(
+      'select note from material_submissions where id = ? and deviceId = ?',
+      id,
+      hand.phone.memory.current.deviceId,
+    );
+    if (own) await hand.world.ledger.enter(hand.account, 'materials', own.note, true);
   },
 };
 
