@@ -4,15 +4,22 @@ import { join } from 'node:path';
 import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { printable } from './printable.ts';
 
-const FONTS = {
-  'noto-sans': 'NotoSans',
-  'noto-sans-devanagari': 'NotoSansDevanagari',
-  'noto-sans-bengali': 'NotoSansBengali',
-  'noto-sans-tamil': 'NotoSansTamil',
-};
+/** More than the shipped languages need, since people write names and remarks in their own script. */
+const SCRIPTS = [
+  'Devanagari',
+  'Bengali',
+  'Tamil',
+  'Telugu',
+  'Kannada',
+  'Malayalam',
+  'Gujarati',
+  'Gurmukhi',
+  'Oriya',
+  'Arabic',
+];
+const FAMILIES = ['Noto Sans', ...SCRIPTS.map((script) => `Noto Sans ${script}`), 'Noto Emoji'];
 
-/** The fonts come with the server, for the shipped languages. Any other script needs a font on the machine. */
-export const TEXT_FONTS = '("Noto Sans", "Noto Sans Devanagari", "Noto Sans Bengali", "Noto Sans Tamil")';
+export const TEXT_FONTS = `(${FAMILIES.map((family) => `"${family}"`)})`;
 
 /** A folder that does not exist: a page can read only the pictures that it is handed. */
 const WORKSPACE = join(import.meta.dirname, 'pictures');
@@ -21,8 +28,10 @@ let loading: Promise<NodeCompiler> | undefined;
 
 async function loadCompiler(): Promise<NodeCompiler> {
   const { resolve } = createRequire(import.meta.url);
-  const paths = Object.entries(FONTS).flatMap(([family, name]) =>
-    ['400Regular', '700Bold'].map((weight) => resolve(`@expo-google-fonts/${family}/${weight}/${name}_${weight}.ttf`)),
+  const paths = FAMILIES.map((family) => family.split(' ')).flatMap((words) =>
+    ['400Regular', '700Bold'].map((weight) =>
+      resolve(`@expo-google-fonts/${words.join('-').toLowerCase()}/${weight}/${words.join('')}_${weight}.ttf`),
+    ),
   );
   const typst = await import('@myriaddreamin/typst-ts-node-compiler');
   return typst.NodeCompiler.create({
