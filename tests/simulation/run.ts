@@ -41,7 +41,8 @@ if (process.send) {
     }),
   );
   const totals: Record<string, number> = {};
-  for (const counts of (await Promise.all(children.map((child) => once(child, 'message')))).flat(2))
+  const reports = await Promise.all(children.map((child) => once(child, 'message')));
+  for (const counts of reports.flatMap(([counted]) => counted))
     for (const [event, count] of Object.entries<number>(counts)) totals[event] = (totals[event] ?? 0) + count;
   console.table(totals);
   process.exitCode = totals.passed === runs ? 0 : 1;
