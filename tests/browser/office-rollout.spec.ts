@@ -83,7 +83,9 @@ test('from an empty install to a four-region rollout, and one visit back', async
   await click('Choose all technicians');
   await field('Jobs a day for each').fill('10');
   await click('Create jobs');
-  await expect(page.getByRole('dialog', { name: '5,000 jobs created' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: '4,999 jobs created' })).toContainText(
+    '1 skipped. A job of this type is already open there.दुकान 0',
+  );
   await click('Done');
 
   const connection = { fetch, clock: systemClock, serverUrl: server.url };
@@ -96,7 +98,7 @@ test('from an empty install to a four-region rollout, and one visit back', async
     const views = await Promise.all(listed.map(({ id }) => getJobView(phone, id)));
     const versions = Map.groupBy(views, ({ job }) => job.templateVersion);
     expect(versions.get(1).map(({ outlet }) => outlet.code)).toEqual(['00000']);
-    // The 1,250 outlets of a region, shared among its 29 technicians.
+    // The region's other 1,249 outlets, shared among its 29 technicians.
     expect([43, 44]).toContain(versions.get(2).length);
     [visited] = versions.get(2);
     const { id } = visited.job;
@@ -119,14 +121,14 @@ test('from an empty install to a four-region rollout, and one visit back', async
   await page.getByRole('link', { name: '1 Waiting for QC' }).click();
   await expect(page.getByRole('row').nth(1)).toContainText(visited.outlet.name);
   await click('Clear filters');
-  await expect(page.getByText('Found: 5,001 jobs')).toBeVisible();
+  await expect(page.getByText('Found: 5,000 jobs')).toBeVisible();
   const [
     {
       data: [headings, ...rows],
     },
   ] = await readWorkbook(await download('Export', 'Excel'));
   const jobs = rows.map((cells) => Object.fromEntries(headings.map((heading, index) => [heading, cells[index]])));
-  expect(jobs).toHaveLength(5001);
+  expect(jobs).toHaveLength(5000);
   expect(jobs.filter((job) => job['Form version'] === 1)).toMatchObject([{ 'Outlet code': '00000' }]);
   expect(jobs.filter((job) => job.Status === 'submitted')).toMatchObject([
     {

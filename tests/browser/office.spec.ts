@@ -83,16 +83,28 @@ test('operations go from an empty install to a first job by hand, accessibly', a
   await click('Done');
   await expect(page.getByRole('row', { name: 'Asha Rao' })).toContainText('Cancelled');
 
-  await click('Add job');
-  await pick('Outlet', 'Sharma Stores');
-  await pick('Job type', 'AMC');
-  await pick('Technician', 'Asha Rao');
-  await field('Date').fill('2031-05-04');
+  async function fillInJob(): Promise<void> {
+    await click('Add job');
+    await pick('Outlet', 'Sharma Stores');
+    await pick('Job type', 'AMC');
+    await pick('Technician', 'Asha Rao');
+    await field('Date').fill('2031-05-04');
+  }
+  await fillInJob();
   await checkAccess('new-job');
   await click('Create job');
   await click('Done');
   await page.getByLabel('From', { exact: true }).fill('2031-05-04');
   await expect(page.getByRole('row', { name: 'Asha Rao' })).toHaveText([/May 4, 2031.*Assigned/]);
+
+  await fillInJob();
+  await click('Create job');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('already open');
+  await checkAccess('second-job');
+  await page.getByLabel('Add it even if').check();
+  await click('Create job');
+  await click('Done');
+  await expect(page.getByRole('row', { name: 'Asha Rao' })).toHaveCount(2);
 });
 
 test("a list's search, order and page live in its address", async ({ page }) => {

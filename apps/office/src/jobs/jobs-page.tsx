@@ -2,13 +2,13 @@ import { ListedJob, OutletRecord } from '@field-service/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { useApi } from '../api/queries.ts';
-import { DATE_FILTERS, JOB_TYPE_FILTER, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
+import { JOB_TYPE_FILTER, periodFilters, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
 import { useListAddress } from '../lists/use-list-address.ts';
 import { TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
-import { JOB_TYPE_NAMES, optionsOf, recordOptions, STATUS_NAMES } from '../ui/wording.ts';
+import { JOB_TYPE_NAMES, optionsOf, recordOptions, STATUS_NAMES, showDate } from '../ui/wording.ts';
 import { CHANGE_ACTIONS, CHANGES, ChangeDialog, type PlannedChange } from './change-dialog.tsx';
 import { JobDate } from './job-date.tsx';
 import { NewJobDialog } from './new-job-dialog.tsx';
@@ -59,7 +59,7 @@ export function JobsPage() {
           JOB_TYPE_FILTER,
           useRegionFilter(),
           useTechnicianFilter('assigneeId'),
-          ...DATE_FILTERS,
+          ...periodFilters('Visit'),
           ...(filter.outletId && outlet
             ? [{ name: 'outletId', label: 'Outlet', options: recordOptions([outlet]) }]
             : []),
@@ -75,7 +75,14 @@ export function JobsPage() {
           },
           { title: 'Code', code: true, cell: (job) => job.outletCode },
           { title: 'Job type', brief: true, cell: (job) => JOB_TYPE_NAMES[job.jobType] },
-          { title: 'Date', sort: 'scheduledDate', brief: true, cell: (job) => <JobDate {...job} /> },
+          filter.dateOf
+            ? {
+                title: 'Approved',
+                sort: 'date',
+                brief: true,
+                cell: ({ approvedOn }) => approvedOn && showDate(approvedOn),
+              }
+            : { title: 'Date', sort: 'date', brief: true, cell: (job) => <JobDate {...job} /> },
           { title: 'Technician', cell: (job) => job.assigneeName },
           { title: 'Region', cell: (job) => job.regionName },
           { title: 'Status', cell: (job) => <StatusStamp status={job.status} /> },

@@ -1,5 +1,5 @@
 import { ChosenId, JobPlan, type ListedOutlet } from '@field-service/domain';
-import { Select, TextInput } from '@mantine/core';
+import { Checkbox, Select, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useTechnicians, useToday } from '../api/queries.ts';
@@ -13,7 +13,7 @@ import { useCreateJobs } from './use-create-jobs.ts';
 const NewJob = v.object({
   outletId: ChosenId,
   assigneeId: ChosenId,
-  ...v.pick(JobPlan, ['jobType', 'firstDate']).entries,
+  ...v.pick(JobPlan, ['jobType', 'firstDate', 'evenIfOpen']).entries,
 });
 
 /** A rollout of one. */
@@ -23,10 +23,11 @@ export function NewJobDialog({ at, onClose }: { at?: ListedOutlet; onClose(): vo
   const local = useTechnicians().data?.filter(({ regionIds }) => !outlet || regionIds.includes(outlet.regionId));
   const { form, submit } = useSchemaForm(
     NewJob,
-    { jobType: null, assigneeId: null, firstDate: useToday() },
+    { jobType: null, assigneeId: null, firstDate: useToday(), evenIfOpen: false },
     (values) => ({ ...values, outletId: outlet?.id }),
   );
-  if (create.data) return <OutcomeDialog outcome={create.data} verb="created" onClose={onClose} />;
+  const refused = create.data?.skipped[0];
+  if (create.data && !refused) return <OutcomeDialog outcome={create.data} verb="created" onClose={onClose} />;
   return (
     <FormDialog
       title={at ? `New job at ${at.name}` : 'New job'}
@@ -65,6 +66,16 @@ export function NewJobDialog({ at, onClose }: { at?: ListedOutlet; onClose(): vo
         {...form.getInputProps('assigneeId')}
       />
       <TextInput label="Date" type="date" {...form.getInputProps('firstDate')} />
+      <Checkbox
+        label="Add it even if a job of this type is open there"
+        description="For a second unit at the same outlet."
+        {...form.getInputProps('evenIfOpen', { type: 'checkbox' })}
+      />
+      {refused && (
+        <div role="alert" className="warning">
+          No job was created. {refused.reason}
+        </div>
+      )}
     </FormDialog>
   );
 }

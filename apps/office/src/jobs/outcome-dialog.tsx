@@ -31,8 +31,15 @@ export function OutcomeDialog({ outcome, verb, selection, onClose }: Props) {
               </Text>
               <Text size="sm" c="dimmed">
                 {names.slice(0, NAMES_SHOWN).join(', ')}
-                {more > 0 && ` and ${more.toLocaleString()} more`}
               </Text>
+              {more > 0 && (
+                <details>
+                  <summary>{more.toLocaleString()} more</summary>
+                  <Text size="sm" c="dimmed">
+                    {names.slice(NAMES_SHOWN).join(', ')}
+                  </Text>
+                </details>
+              )}
             </div>
           );
         })}

@@ -37,10 +37,15 @@ export function RolloutDialog({ outlets, onClose }: { outlets: Selection; onClos
       onSubmit={submit(create.mutate)}
       onClose={onClose}
     >
-      <Select label="Job type" data={optionsOf(JOB_TYPE_NAMES)} {...form.getInputProps('jobType')} />
+      <Select
+        label="Job type"
+        description="Outlets that already have an open job of this type are left out."
+        data={optionsOf(JOB_TYPE_NAMES)}
+        {...form.getInputProps('jobType')}
+      />
       <MultiSelect
         label="Technicians"
-        description="Each region's outlets are shared among those chosen who work there."
+        description="Each gets an even share of their region, with neighbouring outlets on the same day."
         searchable
         data={options}
         styles={{ input: { maxHeight: '8.5rem', overflowY: 'auto' } }}

@@ -8,10 +8,12 @@ import { useRegions, useTechnicians } from '../api/queries.ts';
 import { JOB_TYPE_NAMES, type Option, optionsOf, recordOptions } from '../ui/wording.ts';
 import type { ListAddress } from './use-list-address.ts';
 
-/** Without options, it takes a date. */
-export type Filter = { name: string; label: string; options?: Option[] };
+/** Without options, it takes a date. `unset` says what applies while no option is chosen. */
+export type Filter = { name: string; label: string; options?: Option[]; unset?: string };
 
-export const DATE_FILTERS: Filter[] = [
+/** A period, which goes by the list's `usual` date unless that of approval is chosen. */
+export const periodFilters = (usual: string): Filter[] => [
+  { name: 'dateOf', label: 'By date of', unset: usual, options: optionsOf({ approval: 'Approval' }) },
   { name: 'from', label: 'From' },
   { name: 'to', label: 'To' },
 ];
@@ -80,12 +82,12 @@ export function ListFilters({
       <Button className="narrow-only" variant="default" aria-expanded={open} onClick={toggle}>
         Filters{inUse > 0 && ` (${inUse})`}
       </Button>
-      {filters.map(({ name, label, options }) =>
+      {filters.map(({ name, label, options, unset = 'All' }) =>
         options ? (
           <Select
             key={name}
             label={label}
-            placeholder="All"
+            placeholder={unset}
             comboboxProps={{ width: '15rem', position: 'bottom-start' }}
             data={options}
             searchable={options.length > 10}

@@ -1,6 +1,7 @@
 import { ListedMaterials } from '@field-service/domain';
-import { DATE_FILTERS, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
+import { periodFilters, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
+import { useListAddress } from '../lists/use-list-address.ts';
 import { TextLink } from '../ui/links.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
 import { optionsOf, STATUS_NAMES, showTime } from '../ui/wording.ts';
@@ -8,6 +9,7 @@ import { optionsOf, STATUS_NAMES, showTime } from '../ui/wording.ts';
 const { submitted, returned, approved } = STATUS_NAMES;
 
 export function MaterialsPage() {
+  const { filter } = useListAddress();
   return (
     <ListPage
       title="Materials"
@@ -20,10 +22,17 @@ export function MaterialsPage() {
         { name: 'status', label: 'Status', options: optionsOf({ submitted, returned, approved }) },
         useRegionFilter(),
         useTechnicianFilter('submitterId'),
-        ...DATE_FILTERS,
+        ...periodFilters('Submission'),
       ]}
       columns={[
-        { title: 'Submitted', sort: 'submittedAt', brief: true, cell: (sheet) => showTime(sheet.submittedAt) },
+        filter.dateOf
+          ? {
+              title: 'Approved',
+              sort: 'date',
+              brief: true,
+              cell: ({ approvedAt }) => approvedAt && showTime(approvedAt),
+            }
+          : { title: 'Submitted', sort: 'date', brief: true, cell: (sheet) => showTime(sheet.submittedAt) },
         { title: 'Technician', cell: (sheet) => sheet.submitterName },
         { title: 'Outlet', cell: (sheet) => sheet.outletName },
         {

@@ -57,6 +57,8 @@ export type JobRow = Omit<Job, 'assigneeName'> & {
   clockOffsetMs: number;
   /** JSON: ids of earlier assignees, whose late work is still taken in. */
   formerAssignees: string;
+  /** The day in `TIME_ZONE` on which the server took the approval. Stored, so that a paid month never shifts. */
+  approvedOn: string | null;
   createdBy: string | null;
   createdAt: number;
   seq: number;

@@ -7,11 +7,11 @@ import {
   readValue,
   visibleForm,
 } from '@field-service/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { localTime, todayOf } from '../calendar.ts';
 import { readBatches } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
-import { queryJobs } from '../jobs/job-list.ts';
+import { dateColumnOf, queryJobs } from '../jobs/job-list.ts';
 import { getOutletNames } from '../jobs/job-record.ts';
 import { readStoredAnswers, valuesOf } from '../jobs/stored-answers.ts';
 import type { Services } from '../services.ts';
@@ -33,6 +33,7 @@ const HEADINGS = [
   'Form version',
   'Submitted',
   'Decided',
+  'Approved',
   'QC remark',
   'Flags',
   'Equipment change',
@@ -48,12 +49,13 @@ function cellOf(field: FieldDef, value: unknown, outletNames: Record<string, str
 }
 
 /** A column for each field key of the forms that these jobs use, headed as its newest version words it. */
-async function getAnswerColumns(db: Db, jobs: ReturnType<typeof queryJobs>): Promise<Map<string, string>> {
+async function getAnswerColumns(
+  db: Db,
+  jobs: ReturnType<typeof queryJobs>,
+  date: RawBuilder<unknown>,
+): Promise<Map<string, string>> {
   const used = new Set(['']);
-  for await (const batch of readBatches(jobs.clearSelect().select(['id', 'templateId']), {
-    key: sql.ref('scheduledDate'),
-    order: 'asc',
-  }))
+  for await (const batch of readBatches(jobs.clearSelect().select(['id', 'templateId']), { key: date, order: 'asc' }))
     for (const { templateId } of batch) used.add(templateId);
   const columns = new Map<string, string>();
   for (const { id } of await db
@@ -72,7 +74,8 @@ async function getAnswerColumns(db: Db, jobs: ReturnType<typeof queryJobs>): Pro
 export async function* exportJobs(services: Services, filter: JobFilter): Batches {
   const { db, settings } = services;
   const jobs = queryJobs(db, filter, todayOf(services));
-  const columns = await getAnswerColumns(db, jobs);
+  const date = sql.ref(dateColumnOf(filter));
+  const columns = await getAnswerColumns(db, jobs, date);
   const keys = [...columns.keys()];
   const when = (time: number | null): Cell => (time === null ? null : { date: localTime(time, settings.TIME_ZONE) });
   yield [[...HEADINGS, ...columns.values()]];
@@ -83,7 +86,7 @@ export async function* exportJobs(services: Services, filter: JobFilter): Batche
       selectFrom('users').select('email').whereRef('users.id', '=', 'jobs.assigneeId').as('email'),
       selectFrom('equipment').select('serial').whereRef('equipment.id', '=', 'jobs.equipmentId').as('serial'),
     ]);
-  for await (const batch of readBatches(whole, { key: sql.ref('scheduledDate'), order: filter.order })) {
+  for await (const batch of readBatches(whole, { key: date, order: filter.order })) {
     const rows: Cell[][] = [];
     for (const job of batch) {
       const steps = await getSteps(db, job.templateId);
@@ -106,6 +109,7 @@ export async function* exportJobs(services: Services, filter: JobFilter): Batche
         job.templateVersion,
         when(job.submittedAt),
         when(job.decidedAt),
+        job.approvedOn && { date: job.approvedOn },
         job.qcRemark,
         flags || null,
         JSON.parse(job.effect ?? '{}').state ?? null,

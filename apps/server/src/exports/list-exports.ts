@@ -18,7 +18,7 @@ import { localTime, todayOf } from '../calendar.ts';
 import { readBatches } from '../database/lists.ts';
 import { queryDocuments } from '../documents/documents.ts';
 import { route, sendAttachment } from '../http/route.ts';
-import { queryMaterials } from '../materials/material-list.ts';
+import { queryMaterials, timeColumnOf } from '../materials/material-list.ts';
 import { linesOf } from '../materials/material-rows.ts';
 import { queryEquipment, queryOutlets } from '../outlets/outlet-list.ts';
 import { getRegionList, getRegionNames } from '../outlets/regions.ts';
@@ -107,12 +107,24 @@ async function* exportRegions({ db }: Services): Batches {
 async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filter: MaterialFilter): Batches {
   const totals = new Map<string, { status: string; name: string; unit: string; qty: number }>();
   const sheets = readBatches(queryMaterials(db, filter, TIME_ZONE), {
-    key: sql.ref('submittedAt'),
+    key: sql.ref(timeColumnOf(filter)),
     id: 'sheet.id',
     order: filter.order,
   });
   yield* withHeadings(
-    ['Submitted', 'Technician', 'Outlet', 'Outlet code', 'Job', 'Status', 'Material', 'Quantity', 'Unit', 'Note'],
+    [
+      'Submitted',
+      'Technician',
+      'Outlet',
+      'Outlet code',
+      'Job',
+      'Status',
+      'Material',
+      'Quantity',
+      'Unit',
+      'Note',
+      'Approved',
+    ],
     sheets,
     (sheet) =>
       linesOf(sheet).map((line) => {
@@ -130,6 +142,7 @@ async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filte
           line.qty,
           line.unit,
           sheet.note,
+          sheet.approvedAt && { date: localTime(sheet.approvedAt, TIME_ZONE) },
         ];
       }),
   );
@@ -146,6 +159,7 @@ async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filte
       name,
       Number(qty.toPrecision(12)),
       unit,
+      null,
       null,
     ]);
 }

@@ -1,9 +1,10 @@
-import { isEditable, type JobFilter, type ListedJob, type ListPage, STATUSES } from '@field-service/domain';
+import { isEditable, isFinished, type JobFilter, type ListedJob, type ListPage, STATUSES } from '@field-service/domain';
 import { sql } from 'kysely';
 import { anyContains, readPage } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
 
 export const NOT_HANDED_IN = STATUSES.filter((status) => isEditable({ status, round: 1, frozenRound: 0 }));
+export const OPEN = STATUSES.filter((status) => !isFinished({ status, round: 1, frozenRound: 0 }));
 
 /** Filters that have an index in the list's order, the narrowest first. */
 const INDEXED = ['outletId', 'assigneeId', 'jobType', 'regionId', 'status'] as const;
@@ -12,7 +13,19 @@ const FEW_OUTLETS = 250;
 const COUNT_AHEAD_IN_HISTORY = 1000;
 
 /** Approved jobs pile up for years; every other status is a small share. */
-const spansHistory = ({ status }: JobFilter): boolean => status === undefined || status === 'approved';
+const spansHistory = ({ status, dateOf }: JobFilter): boolean =>
+  dateOf === 'approval' || status === undefined || status === 'approved';
+
+/** The date that a filter's period and order go by. */
+export const dateColumnOf = ({ dateOf }: JobFilter): 'approvedOn' | 'scheduledDate' =>
+  dateOf === 'approval' ? 'approvedOn' : 'scheduledDate';
+
+/** The columns that start the index which serves a filter best. */
+function leadingColumns(filter: JobFilter): string[] {
+  if (filter.outletId) return ['outletId'];
+  if (filter.dateOf === 'approval') return ['assigneeId', 'status'];
+  return spansHistory(filter) ? INDEXED.filter((name) => filter[name]).slice(0, 1) : ['status'];
+}
 
 const outletsMatching = (db: Db, search: string) =>
   db
@@ -27,7 +40,7 @@ const outletsMatching = (db: Db, search: string) =>
 export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?: string[]) {
   let query = db
     .selectFrom('jobs')
-    .select(['id', 'jobType', 'status', 'scheduledDate', 'templateVersion', 'outletId', 'assigneeId'])
+    .select(['id', 'jobType', 'status', 'scheduledDate', 'approvedOn', 'templateVersion', 'outletId', 'assigneeId'])
     .select(({ selectFrom }) => {
       const outlet = selectFrom('outlets').whereRef('outlets.id', '=', 'jobs.outletId');
       const region = selectFrom('regions').whereRef('regions.id', '=', 'jobs.regionId');
@@ -39,16 +52,12 @@ export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?
         assignee.select('name').$asScalar().$notNull().as('assigneeName'),
       ];
     });
-  const { search, status, from, to, sort, order } = filter;
+  const { search, status, from, to, order } = filter;
+  const date = dateColumnOf(filter);
   // SQLite does not know which filter is the narrowest, so the others are written in a way that no index serves.
-  const leading =
-    searchedIds || filter.outletId
-      ? 'outletId'
-      : spansHistory(filter)
-        ? INDEXED.find((name) => filter[name])
-        : 'status';
+  const leading = searchedIds ? ['outletId'] : leadingColumns(filter);
   const column = (name: (typeof INDEXED)[number]) =>
-    name === leading ? sql.ref<string>(name) : sql<string>`${sql.ref(name)} || ''`;
+    leading.includes(name) ? sql.ref<string>(name) : sql<string>`${sql.ref(name)} || ''`;
 
   for (const name of INDEXED) {
     const value = filter[name];
@@ -63,9 +72,10 @@ export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?
   else if (status === 'held')
     query = query.where('id', 'in', db.selectFrom('effects').select('jobId').where('state', '=', 'held'));
   else if (status) query = query.where(column('status'), '=', status);
-  if (from) query = query.where('scheduledDate', '>=', from);
-  if (to) query = query.where('scheduledDate', '<=', to);
-  return query.orderBy(sort, order).orderBy('id', order);
+  if (date === 'approvedOn') query = query.where(column('status'), '=', 'approved').where(date, 'is not', null);
+  if (from) query = query.where(date, '>=', from);
+  if (to) query = query.where(date, '<=', to);
+  return query.orderBy(date, order).orderBy('id', order);
 }
 
 export async function listJobs(db: Db, filter: JobFilter, today: string): Promise<ListPage<ListedJob>> {

@@ -26,6 +26,7 @@ export const jobSource = workSource<JobRow, 'assigneeId'>(
         submittedFrom,
         clockOffsetMs,
         formerAssignees,
+        approvedOn,
         createdBy,
         createdAt,
         seq,

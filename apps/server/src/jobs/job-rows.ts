@@ -63,6 +63,7 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       clockOffsetMs: 0,
       queuedAt: null,
       decidedAt: null,
+      approvedOn: null,
       qcRemark: null,
       problem: null,
       flags: '[]',

@@ -1,4 +1,5 @@
 import { offeredPin, pointOf } from '@field-service/domain';
+import { dayOf } from '../calendar.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { applyApproval } from '../lifecycle/approval.ts';
@@ -31,6 +32,7 @@ export const jobReview: ReviewTarget<JobRow> = {
       qcRemark: remark || null,
       fieldNotes,
       decidedAt: tx.now,
+      approvedOn: decision === 'approved' ? dayOf(tx.now, tx.timeZone) : null,
       updatedAt: tx.now,
     });
     if (job.round === job.firstRound)

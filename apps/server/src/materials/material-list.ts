@@ -7,12 +7,14 @@ import { route } from '../http/route.ts';
 import type { Services } from '../services.ts';
 import { linesOf } from './material-rows.ts';
 
+/** The time that a filter's period and order go by. */
+export const timeColumnOf = ({ dateOf }: MaterialFilter): 'decidedAt' | 'submittedAt' =>
+  dateOf === 'approval' ? 'decidedAt' : 'submittedAt';
+
 /** Every handed-in submission that the filter matches, in its order. */
-export function queryMaterials(
-  db: Db,
-  { search, status, regionId, submitterId, from, to, order }: MaterialFilter,
-  timeZone: string,
-) {
+export function queryMaterials(db: Db, filter: MaterialFilter, timeZone: string) {
+  const { search, status, regionId, submitterId, dateOf, from, to, order } = filter;
+  const time = timeColumnOf(filter);
   let query = db
     .selectFrom('material_submissions as sheet')
     .innerJoin('outlets', 'outlets.id', 'sheet.outletId')
@@ -28,14 +30,16 @@ export function queryMaterials(
       'outlets.name as outletName',
       'outlets.code as outletCode',
     ])
+    .select((sheet) => sheet.case().when('status', '=', 'approved').then(sheet.ref('decidedAt')).end().as('approvedAt'))
     .$narrowType<{ submittedAt: number }>()
     .where('status', 'in', status ? [status] : ['submitted', 'returned', 'approved']);
   if (search) query = query.where(anyContains(['lines', 'outlets.name', 'outlets.code'], search));
   if (regionId) query = query.where('sheet.regionId', '=', regionId);
   if (submitterId) query = query.where('submitterId', '=', submitterId);
-  if (from) query = query.where('submittedAt', '>=', startOfDay(from, timeZone));
-  if (to) query = query.where('submittedAt', '<', startOfDay(addDays(to, 1), timeZone));
-  return query.orderBy('submittedAt', order).orderBy('sheet.id', order);
+  if (dateOf === 'approval') query = query.where('status', '=', 'approved').where(time, 'is not', null);
+  if (from) query = query.where(time, '>=', startOfDay(from, timeZone));
+  if (to) query = query.where(time, '<', startOfDay(addDays(to, 1), timeZone));
+  return query.orderBy(time, order).orderBy('sheet.id', order);
 }
 
 export function materialRoutes(app: FastifyInstance, { db, settings }: Services): void {

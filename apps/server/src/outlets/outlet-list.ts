@@ -1,7 +1,7 @@
 import type { EquipmentFilter, OutletFilter } from '@field-service/domain';
 import { anyContains } from '../database/lists.ts';
 import type { Db } from '../database/tables.ts';
-import { NOT_HANDED_IN } from '../jobs/job-list.ts';
+import { OPEN } from '../jobs/job-list.ts';
 
 /** Every outlet that the filter matches, in its order. */
 export function queryOutlets(db: Db, { search, regionId, pinned, equipped, planned, sort, order }: OutletFilter) {
@@ -28,10 +28,7 @@ export function queryOutlets(db: Db, { search, regionId, pinned, equipped, plann
     query = query.where('id', equipped === 'yes' ? 'in' : 'not in', standing);
   }
   if (planned) {
-    const open = db
-      .selectFrom('jobs')
-      .select('outletId')
-      .where('status', 'in', [...NOT_HANDED_IN, 'submitted']);
+    const open = db.selectFrom('jobs').select('outletId').where('status', 'in', OPEN);
     query = query.where('id', planned === 'yes' ? 'in' : 'not in', open);
   }
   return query.orderBy(sort, order).orderBy('id', order);

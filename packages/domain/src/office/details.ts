@@ -28,6 +28,7 @@ export const ListedMaterials = v.object({
   id: Id,
   status: v.picklist(STATUSES),
   submittedAt: Time,
+  approvedAt: v.nullable(Time),
   submitterName: v.string(),
   outletName: v.string(),
   jobId: v.nullable(Id),

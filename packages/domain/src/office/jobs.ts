@@ -11,6 +11,7 @@ export const ListedJob = v.object({
   jobType: v.picklist(JOB_TYPES),
   status: v.picklist(STATUSES),
   scheduledDate: CalendarDate,
+  approvedOn: v.nullable(CalendarDate),
   templateVersion: Count,
   outletId: Id,
   outletName: v.string(),
@@ -40,6 +41,8 @@ export const JobPlan = v.object({
   perDay: v.message(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1000)), 'must be from 1 to 1000'),
   /** Working days; Sunday is 0. */
   weekdays: v.pipe(v.array(v.picklist([0, 1, 2, 3, 4, 5, 6])), v.nonEmpty('must name at least one day')),
+  /** Without it, an outlet that has an open job of this type is skipped. */
+  evenIfOpen: v.optional(v.boolean()),
 });
 export type JobPlan = v.InferOutput<typeof JobPlan>;
 

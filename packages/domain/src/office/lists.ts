@@ -29,6 +29,12 @@ function listFilter<const Entries extends v.ObjectEntries, const Sort extends st
 }
 
 const yesOrNo = v.optional(v.picklist(['yes', 'no']));
+const period = {
+  /** Keeps only approved work, and has `from`, `to` and the order go by its date of approval. */
+  dateOf: v.optional(v.literal('approval')),
+  from: v.optional(CalendarDate),
+  to: v.optional(CalendarDate),
+};
 
 export const OutletFilter = listFilter(
   { regionId: v.optional(Id), pinned: yesOrNo, equipped: yesOrNo, planned: yesOrNo },
@@ -60,10 +66,9 @@ export const JobFilter = listFilter(
     regionId: v.optional(Id),
     assigneeId: v.optional(Id),
     outletId: v.optional(Id),
-    from: v.optional(CalendarDate),
-    to: v.optional(CalendarDate),
+    ...period,
   },
-  ['scheduledDate'],
+  ['date'],
 );
 export type JobFilter = v.InferOutput<typeof JobFilter>;
 
@@ -72,10 +77,9 @@ export const MaterialFilter = listFilter(
     status: v.optional(v.picklist(['submitted', 'returned', 'approved'])),
     regionId: v.optional(Id),
     submitterId: v.optional(Id),
-    from: v.optional(CalendarDate),
-    to: v.optional(CalendarDate),
+    ...period,
   },
-  ['submittedAt'],
+  ['date'],
 );
 export type MaterialFilter = v.InferOutput<typeof MaterialFilter>;
 

@@ -88,6 +88,7 @@ export async function createFieldWork(db: Db, dialect: Dialect): Promise<void> {
     .addColumn('clockOffsetMs', 'bigint', required)
     .addColumn('queuedAt', 'bigint')
     .addColumn('decidedAt', 'bigint')
+    .addColumn('approvedOn', 'text')
     .addColumn('createdBy', 'text')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('updatedAt', 'bigint', required)

@@ -32,6 +32,7 @@ export async function createMaterialsAndMessages(db: Db): Promise<void> {
   await addIndex(db, 'material_submissions', ['submitterId', 'status', 'seq']);
   await addIndex(db, 'material_submissions', ['regionId', 'status', 'reviewSeq'], 'reviewSeq');
   await addIndex(db, 'material_submissions', ['submittedAt', 'id']);
+  await addIndex(db, 'material_submissions', ['decidedAt', 'id'], 'decidedAt');
   await addIndex(db, 'material_submissions', ['outletId']);
 
   await db.schema

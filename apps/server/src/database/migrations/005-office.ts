@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../tables.ts';
 import { addIndex, required } from './columns.ts';
 
@@ -10,6 +11,16 @@ export async function prepareOffice(db: Db): Promise<void> {
   for (const column of ['status', 'assigneeId', 'regionId', 'outletId'])
     await addIndex(db, 'jobs', [column, 'scheduledDate', 'id']);
   await addIndex(db, 'jobs', ['jobType', 'scheduledDate', 'id', 'regionId']);
+  // The same by date of approval. A job enters these only then, so its technician's pushes never write to them.
+  await addIndex(db, 'jobs', ['status', 'approvedOn', 'id', 'jobType', 'regionId'], 'approvedOn');
+  await addIndex(db, 'jobs', ['assigneeId', 'status', 'approvedOn', 'id'], 'approvedOn');
+  // Finds an outlet's open jobs without reading its history.
+  await db.schema
+    .createIndex('unapproved_jobs_by_outletId')
+    .on('jobs')
+    .column('outletId')
+    .where(sql.ref('approvedOn'), 'is', null)
+    .execute();
 
   await db.schema
     .createTable('tallies')
