@@ -175,6 +175,13 @@ test('a job shows its rounds and a reused photo; its held change and late work c
   await click('Send to QC');
   await expect(section('Job')).toContainText(/Submitted.*Asha/);
   await expect(section('Answers')).toContainText('222');
+
+  await open('Jobs');
+  await page.getByLabel('By date of', { exact: true }).first().click();
+  await page.getByRole('option', { name: 'Approval' }).click();
+  await expect(page.getByRole('columnheader', { name: 'Approved' })).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Shop' })).toHaveText([/Corner Shop.*Vik.*Approved/]);
+  await checkAccess('approved-jobs');
 });
 
 test('the example files import in turn, and a doubtful file is asked about', async ({ page }) => {

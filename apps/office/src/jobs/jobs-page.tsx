@@ -2,7 +2,7 @@ import { ListedJob, OutletRecord } from '@field-service/domain';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { useApi } from '../api/queries.ts';
-import { JOB_TYPE_FILTER, periodFilters, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
+import { JOB_TYPE_FILTER, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
 import { useListAddress } from '../lists/use-list-address.ts';
 import { TextLink } from '../ui/links.tsx';
@@ -29,6 +29,7 @@ export function JobsPage() {
         noun="job"
         list="jobs"
         row={ListedJob}
+        datedBy="Visit"
         searchHint="Outlet name or code"
         empty={
           <span>
@@ -59,7 +60,6 @@ export function JobsPage() {
           JOB_TYPE_FILTER,
           useRegionFilter(),
           useTechnicianFilter('assigneeId'),
-          ...periodFilters('Visit'),
           ...(filter.outletId && outlet
             ? [{ name: 'outletId', label: 'Outlet', options: recordOptions([outlet]) }]
             : []),

@@ -8,15 +8,8 @@ import { useRegions, useTechnicians } from '../api/queries.ts';
 import { JOB_TYPE_NAMES, type Option, optionsOf, recordOptions } from '../ui/wording.ts';
 import type { ListAddress } from './use-list-address.ts';
 
-/** Without options, it takes a date. `unset` says what applies while no option is chosen. */
-export type Filter = { name: string; label: string; options?: Option[]; unset?: string };
-
-/** A period, which goes by the list's `usual` date unless that of approval is chosen. */
-export const periodFilters = (usual: string): Filter[] => [
-  { name: 'dateOf', label: 'By date of', unset: usual, options: optionsOf({ approval: 'Approval' }) },
-  { name: 'from', label: 'From' },
-  { name: 'to', label: 'To' },
-];
+/** `unset` says what applies while no option is chosen. */
+export type Filter = { name: string; label: string; options: Option[]; unset?: string };
 
 export const JOB_TYPE_FILTER: Filter = { name: 'jobType', label: 'Job type', options: optionsOf(JOB_TYPE_NAMES) };
 
@@ -31,7 +24,23 @@ export function useRegionFilter(): Filter {
 export const isNarrowed = ({ filter: { sort, order, ...narrowing } }: ListAddress): boolean =>
   Object.keys(narrowing).length > 0;
 
-function DateFilter({ name, label, address }: Filter & { address: ListAddress }) {
+function ChoiceFilter({ name, label, options, unset = 'All', address }: Filter & { address: ListAddress }) {
+  return (
+    <Select
+      label={label}
+      placeholder={unset}
+      comboboxProps={{ width: '15rem', position: 'bottom-start' }}
+      data={options}
+      searchable={options.length > 10}
+      clearable
+      clearButtonProps={{ 'aria-label': `Clear ${label}` }}
+      value={address.filter[name] ?? null}
+      onChange={(value) => address.set({ [name]: value })}
+    />
+  );
+}
+
+function DateFilter({ name, label, address }: Pick<Filter, 'name' | 'label'> & { address: ListAddress }) {
   // A year passes through 0002, 0020 and 0202 as it is typed, and the address would lag behind the keys.
   const [typed, setTyped] = useState<string | null>(null);
   return (
@@ -52,14 +61,18 @@ export function ListFilters({
   address,
   searchHint,
   filters,
+  datedBy,
 }: {
   address: ListAddress;
   searchHint: string;
   filters: Filter[];
+  datedBy?: string;
 }) {
   const [typed, setTyped] = useState<string | null>(null);
   const [open, { toggle }] = useDisclosure();
-  const inUse = filters.filter(({ name }) => address.filter[name]).length;
+  const inUse = [...filters.map(({ name }) => name), 'dateOf', 'from', 'to'].filter(
+    (name) => address.filter[name],
+  ).length;
   const searchSoon = useDebouncedCallback((search: string) => address.set({ search }, { replace: true }), 250);
   return (
     <search className="filters" data-open={open || undefined}>
@@ -82,23 +95,21 @@ export function ListFilters({
       <Button className="narrow-only" variant="default" aria-expanded={open} onClick={toggle}>
         Filters{inUse > 0 && ` (${inUse})`}
       </Button>
-      {filters.map(({ name, label, options, unset = 'All' }) =>
-        options ? (
-          <Select
-            key={name}
-            label={label}
-            placeholder={unset}
-            comboboxProps={{ width: '15rem', position: 'bottom-start' }}
-            data={options}
-            searchable={options.length > 10}
-            clearable
-            clearButtonProps={{ 'aria-label': `Clear ${label}` }}
-            value={address.filter[name] ?? null}
-            onChange={(value) => address.set({ [name]: value })}
+      {filters.map((filter) => (
+        <ChoiceFilter key={filter.name} {...filter} address={address} />
+      ))}
+      {datedBy && (
+        <div className="period">
+          <ChoiceFilter
+            name="dateOf"
+            label="By date of"
+            unset={datedBy}
+            options={optionsOf({ approval: 'Approval' })}
+            address={address}
           />
-        ) : (
-          <DateFilter key={name} {...{ name, label, address }} />
-        ),
+          <DateFilter name="from" label="From" address={address} />
+          <DateFilter name="to" label="To" address={address} />
+        </div>
       )}
     </search>
   );

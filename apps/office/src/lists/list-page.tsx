@@ -29,6 +29,8 @@ type Props<Row> = {
   row: v.GenericSchema<unknown, Row>;
   columns: Column<Row>[];
   filters: Filter[];
+  /** Offers a period, and names the date that it goes by unless that of approval is chosen. */
+  datedBy?: string;
   searchHint: string;
   /** What to do about a list with no rows at all. */
   empty: ReactNode;
@@ -45,6 +47,7 @@ export function ListPage<Row extends { id: string }>({
   row,
   columns,
   filters,
+  datedBy,
   searchHint,
   empty,
   actions,
@@ -61,7 +64,7 @@ export function ListPage<Row extends { id: string }>({
 
   const shortcuts = (
     <Group gap={12} ml="auto">
-      {filters.some(({ options }) => !options) && <PeriodMenu address={address} />}
+      {datedBy && <PeriodMenu address={address} />}
       {isNarrowed(address) && (
         <Button variant="default" onClick={address.clear}>
           Clear filters
@@ -139,7 +142,7 @@ export function ListPage<Row extends { id: string }>({
         </>
       }
     >
-      <ListFilters address={address} searchHint={searchHint} filters={filters} />
+      <ListFilters address={address} searchHint={searchHint} filters={filters} datedBy={datedBy} />
       {!query.data?.rows.length && isNarrowed(address) && (
         <Group px="var(--edge)" pb={12}>
           {shortcuts}

@@ -1,5 +1,5 @@
 import { ListedMaterials } from '@field-service/domain';
-import { periodFilters, useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
+import { useRegionFilter, useTechnicianFilter } from '../lists/list-filters.tsx';
 import { ListPage } from '../lists/list-page.tsx';
 import { useListAddress } from '../lists/use-list-address.ts';
 import { TextLink } from '../ui/links.tsx';
@@ -16,13 +16,13 @@ export function MaterialsPage() {
       noun="submission"
       list="materials"
       row={ListedMaterials}
+      datedBy="Submission"
       searchHint="Material or outlet"
       empty="No materials yet. Technicians submit them from the app."
       filters={[
         { name: 'status', label: 'Status', options: optionsOf({ submitted, returned, approved }) },
         useRegionFilter(),
         useTechnicianFilter('submitterId'),
-        ...periodFilters('Submission'),
       ]}
       columns={[
         filter.dateOf

@@ -87,8 +87,16 @@ body {
   align-items: center;
   padding: 0 0.5rem;
   font-weight: 600;
+  color: var(--stamp-text);
   white-space: nowrap;
+  background: var(--stamp-fill);
   border: 1px solid;
+}
+/* Swapped, the two colours keep their contrast and do not glare. */
+[data-mantine-color-scheme="dark"] .stamp {
+  color: var(--stamp-fill);
+  background: var(--stamp-text);
+  border-color: color-mix(in srgb, currentcolor 35%, transparent);
 }
 
 .on-band:hover {
@@ -111,13 +119,21 @@ body {
   align-items: flex-end;
   padding: 0.75rem var(--edge);
 }
-.filters > div {
+.filters > div,
+.period > div {
   flex: 1 1 8.25rem;
   max-width: 12rem;
 }
 .filters > div:first-child {
   flex-basis: 12.5rem;
   max-width: 18rem;
+}
+.filters > .period {
+  display: flex;
+  flex: 3 1 28rem;
+  flex-wrap: wrap;
+  gap: inherit;
+  max-width: 37.5rem;
 }
 .dialog-actions {
   position: sticky;
@@ -183,6 +199,10 @@ figure {
 summary {
   color: var(--ink);
   cursor: pointer;
+}
+.inset {
+  margin-top: 0.5rem;
+  border: 1px solid var(--rule);
 }
 
 .headline {

@@ -61,7 +61,10 @@ export const theme = createTheme({
   components: {
     Modal: Modal.extend({
       defaultProps: { closeButtonProps: { 'aria-label': 'Close' }, closeOnClickOutside: false },
-      styles: { title: { fontWeight: 700, fontSize: '1.125rem', overflowWrap: 'anywhere' } },
+      styles: {
+        content: { border: '1px solid var(--rule)' },
+        title: { fontWeight: 700, fontSize: '1.125rem', overflowWrap: 'anywhere' },
+      },
     }),
     Select: Select.extend({ defaultProps: { nothingFoundMessage: 'Nothing found' } }),
     MultiSelect: MultiSelect.extend({ defaultProps: { nothingFoundMessage: 'Nothing found' } }),

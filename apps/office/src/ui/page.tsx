@@ -44,10 +44,11 @@ export function EmptyState({ children }: { children: ReactNode }) {
   );
 }
 
-export function Failure({ error }: { error: Error | null }) {
+export function Failure({ error, lead }: { error: Error | null; lead?: string }) {
   return (
     error && (
       <div className="failure" role="alert">
+        {lead && <b>{lead} </b>}
         {error.message}
       </div>
     )

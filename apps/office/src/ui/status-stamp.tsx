@@ -1,4 +1,5 @@
 import type { Status } from '@field-service/domain';
+import { Box } from '@mantine/core';
 import { Ban, Check, CircleDashed, type LucideIcon, Pencil, Send, Undo2 } from 'lucide-react';
 import { STATUS_NAMES } from './wording.ts';
 
@@ -13,12 +14,12 @@ const STAMPS: Record<Status, [icon: LucideIcon, text: string, fill: string]> = {
 
 /** With `label` and `icon`, another kind of state borrows a status's colours. */
 export function StatusStamp({ status, label, icon }: { status: Status; label?: string; icon?: LucideIcon }) {
-  const [usualIcon, color, background] = STAMPS[status];
+  const [usualIcon, text, fill] = STAMPS[status];
   const Icon = icon ?? usualIcon;
   return (
-    <span className="stamp" style={{ color, background }}>
+    <Box component="span" className="stamp" style={{ '--stamp-text': text, '--stamp-fill': fill }}>
       <Icon />
       {label ?? STATUS_NAMES[status]}
-    </span>
+    </Box>
   );
 }

@@ -5,6 +5,7 @@ import { call } from '../../api/call.ts';
 import { useChange } from '../../api/queries.ts';
 import { EffectLines, EffectStamp } from '../../lifecycle/effect-lines.tsx';
 import { FormDialog } from '../../ui/form-dialog.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Failure } from '../../ui/page.tsx';
 import { useSchemaForm } from '../../ui/schema-form.ts';
 import { Row, Section } from '../../ui/section.tsx';
@@ -63,7 +64,15 @@ export function EffectSection({ jobId, effect }: { jobId: string; effect: Effect
       <Row>
         <Stack gap={12}>
           <EffectLines effect={effect} />
-          {state === 'held' && <Failure error={retry.error} />}
+          {state === 'held' && (
+            <>
+              <div>
+                The job is approved, but the equipment is unchanged. Mend the record in{' '}
+                <TextLink to="/equipment">Equipment</TextLink> and try again, or dismiss the change.
+              </div>
+              <Failure lead="Still held." error={retry.error} />
+            </>
+          )}
           {state !== 'planned' && state !== 'reversed' && (
             <Group gap={12}>
               {state === 'held' && (

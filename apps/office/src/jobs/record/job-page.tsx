@@ -6,7 +6,7 @@ import { ON_BAND } from '../../ui/page.tsx';
 import { RecordPage } from '../../ui/record-page.tsx';
 import { Facts, Section } from '../../ui/section.tsx';
 import { StatusStamp } from '../../ui/status-stamp.tsx';
-import { JOB_TYPE_NAMES } from '../../ui/wording.ts';
+import { JOB_TYPE_NAMES, showDate } from '../../ui/wording.ts';
 import { CHANGE_ACTIONS, CHANGES, ChangeDialog, type PlannedChange } from '../change-dialog.tsx';
 import { JobDate } from '../job-date.tsx';
 import { ReportMenu } from '../report-menu.tsx';
@@ -38,6 +38,7 @@ function JobFacts({ job }: { job: JobRecord }) {
           Unit: job.equipmentId && <UnitLink id={job.equipmentId} serial={job.serial} />,
           Technician: <TextLink to={`/jobs?assigneeId=${job.assigneeId}`}>{job.assigneeName}</TextLink>,
           Date: <JobDate {...job} />,
+          Approved: job.approvedOn && showDate(job.approvedOn),
           Form: `${JOB_TYPE_NAMES[job.jobType]}, version ${job.templateVersion}`,
           Round: job.round,
         }}

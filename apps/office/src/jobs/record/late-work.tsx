@@ -1,5 +1,5 @@
 import { ById, type JobRecord } from '@field-service/domain';
-import { Button, Group, Stack } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { useNavigate } from 'react-router';
 import { call } from '../../api/call.ts';
 import { useChange } from '../../api/queries.ts';
@@ -28,18 +28,23 @@ function Work({ job, work }: { job: JobRecord; work: JobRecord['lateWork'][numbe
     <Row>
       <Stack gap={8} align="flex-start">
         <div>
-          <b>{work.authorName}</b> did this work, but {REASONS[work.reason]}. Last changed {showTime(work.updatedAt)}.
+          <b>{work.authorName}</b> did this work, but {REASONS[work.reason]}.
+          <Text size="sm" c="dimmed">
+            Last changed {showTime(work.updatedAt)}
+          </Text>
         </div>
         <details style={{ alignSelf: 'stretch' }}>
           <summary>Answers by {work.authorName}</summary>
-          <AnswerList job={job} answers={work.answers} />
+          <div className="inset">
+            <AnswerList job={job} answers={work.answers} />
+          </div>
         </details>
         {work.state === 'open' ? (
           <>
             <div>
               {handedIn
-                ? 'Sent to QC, it becomes a job of its own.'
-                : `Sent to QC, it becomes this job's work, under ${work.authorName}.`}
+                ? `${job.assigneeName} has already handed this job in. If you send this work to QC, it counts as a second job, under ${work.authorName}.`
+                : `If you send it to QC, it becomes this job's work, under ${work.authorName}.`}
             </div>
             <Group gap={12}>
               <Button disabled={settle.isPending} onClick={() => settle.mutate('send')}>
