@@ -13,18 +13,18 @@ const FEW_OUTLETS = 250;
 const COUNT_AHEAD_IN_HISTORY = 1000;
 
 /** Approved jobs pile up for years; every other status is a small share. */
-const spansHistory = ({ status, dateOf }: JobFilter): boolean =>
-  dateOf === 'approval' || status === undefined || status === 'approved';
+const spansHistory = ({ status }: JobFilter): boolean => status === undefined || status === 'approved';
 
 /** The date that a filter's period and order go by. */
 export const dateColumnOf = ({ dateOf }: JobFilter): 'approvedOn' | 'scheduledDate' =>
   dateOf === 'approval' ? 'approvedOn' : 'scheduledDate';
 
-/** The columns that start the index which serves a filter best. */
-function leadingColumns(filter: JobFilter): string[] {
-  if (filter.outletId) return ['outletId'];
-  if (filter.dateOf === 'approval') return ['assigneeId', 'status'];
-  return spansHistory(filter) ? INDEXED.filter((name) => filter[name]).slice(0, 1) : ['status'];
+/** The column that starts the index which serves a filter best. */
+function leadingColumn(filter: JobFilter): (typeof INDEXED)[number] | null {
+  if (filter.outletId) return 'outletId';
+  // These few jobs are found by their ids.
+  if (filter.status === 'late' || filter.status === 'held') return null;
+  return (spansHistory(filter) && INDEXED.find((name) => filter[name])) || 'status';
 }
 
 const outletsMatching = (db: Db, search: string) =>
@@ -55,9 +55,9 @@ export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?
   const { search, status, from, to, order } = filter;
   const date = dateColumnOf(filter);
   // SQLite does not know which filter is the narrowest, so the others are written in a way that no index serves.
-  const leading = searchedIds ? ['outletId'] : leadingColumns(filter);
+  const leading = searchedIds ? 'outletId' : leadingColumn(filter);
   const column = (name: (typeof INDEXED)[number]) =>
-    leading.includes(name) ? sql.ref<string>(name) : sql<string>`${sql.ref(name)} || ''`;
+    name === leading ? sql.ref<string>(name) : sql<string>`${sql.ref(name)} || ''`;
 
   for (const name of INDEXED) {
     const value = filter[name];
@@ -72,7 +72,11 @@ export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?
   else if (status === 'held')
     query = query.where('id', 'in', db.selectFrom('effects').select('jobId').where('state', '=', 'held'));
   else if (status) query = query.where(column('status'), '=', status);
-  if (date === 'approvedOn') query = query.where(column('status'), '=', 'approved').where(date, 'is not', null);
+  if (date === 'approvedOn') {
+    query = query.where(date, 'is not', null);
+    // It follows from the date, but without it the index that starts with the status is of no use.
+    if (leading === 'status') query = query.where('status', '=', 'approved');
+  }
   if (from) query = query.where(date, '>=', from);
   if (to) query = query.where(date, '<=', to);
   return query.orderBy(date, order).orderBy('id', order);

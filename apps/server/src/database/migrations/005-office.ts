@@ -12,8 +12,9 @@ export async function prepareOffice(db: Db): Promise<void> {
     await addIndex(db, 'jobs', [column, 'scheduledDate', 'id']);
   await addIndex(db, 'jobs', ['jobType', 'scheduledDate', 'id', 'regionId']);
   // The same by date of approval. A job enters these only then, so its technician's pushes never write to them.
-  await addIndex(db, 'jobs', ['status', 'approvedOn', 'id', 'jobType', 'regionId'], 'approvedOn');
-  await addIndex(db, 'jobs', ['assigneeId', 'status', 'approvedOn', 'id'], 'approvedOn');
+  for (const column of ['status', 'assigneeId', 'regionId'])
+    await addIndex(db, 'jobs', [column, 'approvedOn', 'id'], 'approvedOn');
+  await addIndex(db, 'jobs', ['jobType', 'approvedOn', 'id', 'regionId'], 'approvedOn');
   // Finds an outlet's open jobs without reading its history.
   await db.schema
     .createIndex('unapproved_jobs_by_outletId')
