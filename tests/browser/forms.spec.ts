@@ -22,3 +22,17 @@ for (const [jobType, outlet] of Object.entries(OUTLETS)) {
     await expect(tech.button(new RegExp(outlet))).toContainText(/Submitted.*Synced/);
   });
 }
+
+test("the browser's back button asks before it drops a photo", async ({ signIn }) => {
+  const tech = await signIn('tech');
+  await startJob(tech, 'City Chemist');
+  await tech.tap('Add photo');
+  await tech.tap('Take photo');
+  await tech.button('Use photo').waitFor();
+  await tech.page.evaluate(() => history.back());
+  await tech.tap('Stay');
+  await tech.tap('Use photo');
+  await expect(tech.button('Enlarge: Photo 1')).toBeVisible();
+  await tech.tap('Close');
+  await expect(tech.button('Continue')).toBeVisible();
+});

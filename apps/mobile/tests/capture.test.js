@@ -208,3 +208,19 @@ test('a position that is rough because only approximate location is allowed says
   await sees(/Allow precise location/);
   await sees('Open settings');
 });
+
+test('an answer that could not be saved is not left behind without a question', async () => {
+  await openJob('Corner Tea Stall');
+  const write = jest.spyOn(phone().store, 'write').mockRejectedValue(new Error('database or disk is full'));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Shop closed' }));
+  await sees(/storage is full/);
+  for (const leave of [() => act(async () => router.back()), () => tap('Close')]) {
+    await leave();
+    await sees('Leave without saving?');
+    await tap('Stay');
+  }
+  write.mockRestore();
+  await tap('Close');
+  await screen.findByRole('button', { name: 'Sync now' });
+  expect((await answers()).visit_outcome).toBe('shop_closed');
+});

@@ -107,7 +107,7 @@ export function ChoiceRow({ label, chosen, onPress, multiple = false, disabled =
 }
 
 const useStyles = themedStyles((colors) => ({
-  captionLine: { flexDirection: 'row', alignItems: 'flex-end' },
+  captionLine: { flexDirection: 'row', alignItems: 'flex-end', paddingEnd: space.xs },
   caption: { flex: 1, paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
   ruledTop: { borderTopWidth: 1, borderColor: colors.rule },
   row: {

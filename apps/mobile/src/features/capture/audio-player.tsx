@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, layout, ProgressBar, Text } from '../../ui';
+import { IconButton, layout, ProgressBar, Text, useColors } from '../../ui';
 
 export function clockTime(seconds: number): string {
   const whole = Math.round(seconds);
@@ -16,6 +16,7 @@ const END_SLACK_S = 0.15;
 /** `uri` is null while the file is on its way. `durationS` is given, since a browser's own recording states none. */
 export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS: number }): ReactNode {
   const { t } = useTranslation('capture');
+  const { ink } = useColors();
   const player = useAudioPlayer(uri, { updateInterval: 200 });
   const { playing, currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
   const length = Number.isFinite(duration) && duration > 0 ? duration : durationS;
@@ -31,6 +32,8 @@ export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS:
       <IconButton
         icon={playing ? Pause : Play}
         label={t(playing ? 'player.pause' : 'player.play')}
+        color="onInk"
+        style={{ backgroundColor: ink }}
         disabled={uri === null}
         onPress={playing ? () => player.pause() : play}
       />

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Confirm, layout, Sheet } from '../../ui';
@@ -18,10 +19,12 @@ type Props = {
   children: ReactNode;
 };
 
-export function CaptureSheet({ title, onClose, holdsCapture, keep, actions, children }: Props): ReactNode {
+export function CaptureSheet({ title, onClose, holdsCapture = false, keep, actions, children }: Props): ReactNode {
   const { t } = useTranslation('capture');
   const [error, setError] = useState<unknown>(null);
   const [asking, setAsking] = useState(false);
+  // A browser's back button would take the screen under the sheet away, and the capture with it.
+  usePreventRemove(holdsCapture, () => setAsking(true));
   async function save(): Promise<void> {
     setError(null);
     await keep?.run().then((result) => result !== false && onClose(), setError);

@@ -1,5 +1,6 @@
 import { asFailure } from '@field-service/client';
-import type { ReactNode } from 'react';
+import { usePreventRemove } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Confirm } from '../../ui';
 
@@ -16,16 +17,20 @@ export function SaveFailure({ error, onRetry }: { error: unknown; onRetry?: () =
   );
 }
 
-export function UnsavedQuestion({ onLeave, onStay }: { onLeave(): void; onStay(): void }): ReactNode {
+/** While `unsaved`, asks before its screen is left in any way: by a button, the system's back or a swipe. */
+export function UnsavedGuard({ unsaved }: { unsaved: boolean }): ReactNode {
   const { t } = useTranslation('form');
+  const [blocked, setBlocked] = useState<{ repeat(): void } | null>(null);
+  usePreventRemove(unsaved, setBlocked);
+  if (!blocked) return null;
   return (
     <Confirm
       title={t('unsaved.title')}
       message={t('unsaved.message')}
       yes={t('unsaved.leave')}
       no={t('unsaved.stay')}
-      onYes={onLeave}
-      onNo={onStay}
+      onYes={blocked.repeat}
+      onNo={() => setBlocked(null)}
     />
   );
 }

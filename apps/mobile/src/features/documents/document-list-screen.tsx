@@ -10,6 +10,7 @@ import { useFormats } from '../../locales/formats';
 import { useLive, usePhoneStatus } from '../../session';
 import { Empty, LinkRow, Loaded, Screen } from '../../ui';
 import { isOffline } from '../sync/connection-banner';
+import { SyncButton } from '../sync/sync-controls';
 import { SyncedList } from '../sync/synced-list';
 
 export function DocumentRow({ item }: { item: DocumentItem }): ReactElement {
@@ -31,7 +32,7 @@ export function DocumentListScreen(): ReactElement {
   const { t } = useTranslation('documents');
 
   return (
-    <Screen title={t('common:tabs.documents')} scroll={false}>
+    <Screen title={t('common:tabs.documents')} scroll={false} actions={<SyncButton />}>
       <Loaded from={useLive(observeDocuments)}>
         {(items) => (
           <SyncedList

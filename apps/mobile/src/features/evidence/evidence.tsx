@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFileUri } from '../../session';
-import { Text } from '../../ui';
+import { Text, useIsWide } from '../../ui';
 import { AudioPlayer } from '../capture/audio-player';
 import { Photo } from './photo';
 import { type CapturedFile, type LabelledPicture, PhotoViewer, WhenAndWhere } from './photo-viewer';
@@ -12,6 +12,7 @@ import { type CapturedFile, type LabelledPicture, PhotoViewer, WhenAndWhere } fr
 /** A thumbnail that opens to fill the screen. A `square` one is cropped. */
 export function Picture({ file, label, square }: LabelledPicture & { square?: boolean }): ReactElement {
   const { t } = useTranslation('qc');
+  const side = useIsWide() ? 158 : 76;
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -26,7 +27,7 @@ export function Picture({ file, label, square }: LabelledPicture & { square?: bo
           file={file}
           label={label}
           fit={square ? 'cover' : 'contain'}
-          style={square ? styles.square : styles.photo}
+          style={square ? { width: side, height: side } : styles.photo}
         />
       </Pressable>
       {open && <PhotoViewer first={{ file, label }} onClose={() => setOpen(false)} />}
@@ -73,6 +74,5 @@ export function Recording({ file, durationS }: { file: RemoteFile; durationS: nu
 const styles = StyleSheet.create({
   half: { width: '48%', maxWidth: 320 },
   photo: { aspectRatio: 4 / 3 },
-  square: { width: 76, height: 76 },
   pressed: { opacity: 0.7 },
 });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { Button, IconButton, Screen } from '../../ui';
-import { SaveFailure, UnsavedQuestion } from '../capture/save-failure';
+import { SaveFailure, UnsavedGuard } from '../capture/save-failure';
 import { useForm, useFormState } from './form-context';
 import { ReviewPage } from './review-page';
 import { StepList, StepProgress, useSteps } from './step-list';
@@ -37,7 +37,7 @@ export function FormPages({
   });
   // Someone sent to a field, by Review or by a supervisor's note, is not walked through the finished steps again.
   const [correcting, setCorrecting] = useState(place.fieldKey !== undefined);
-  const [overlay, setOverlay] = useState<'steps' | 'unsaved' | null>(null);
+  const [listsSteps, setListsSteps] = useState(false);
   const [submitError, setSubmitError] = useState<unknown>(null);
   const position = steps.findIndex(({ index }) => index === place.stepIndex);
   const step = steps[position];
@@ -45,7 +45,7 @@ export function FormPages({
 
   function go(to: FormPlace): void {
     Keyboard.dismiss();
-    setOverlay(null);
+    setListsSteps(false);
     setSubmitError(null);
     setPlace(to);
   }
@@ -68,8 +68,8 @@ export function FormPages({
     else go(following === undefined ? REVIEW : { stepIndex: following });
   }
   async function leave(): Promise<void> {
-    if (await draft.save()) onLeave();
-    else setOverlay('unsaved');
+    await draft.save();
+    onLeave();
   }
   function back(): boolean {
     if (previous) walk(previous.index);
@@ -95,7 +95,7 @@ export function FormPages({
       onClose={leave}
       bandContent={step && <StepProgress position={position} total={steps.length} />}
       actions={
-        <IconButton color="onBand" icon={ListChecks} label={t('steps.title')} onPress={() => setOverlay('steps')} />
+        <IconButton color="onBand" icon={ListChecks} label={t('steps.title')} onPress={() => setListsSteps(true)} />
       }
       footer={
         <>
@@ -116,10 +116,10 @@ export function FormPages({
       ) : (
         <ReviewPage onGo={correct} />
       )}
-      {overlay === 'steps' && (
-        <StepList steps={steps} onStep={walk} onReview={() => go(REVIEW)} onClose={() => setOverlay(null)} />
+      {listsSteps && (
+        <StepList steps={steps} onStep={walk} onReview={() => go(REVIEW)} onClose={() => setListsSteps(false)} />
       )}
-      {overlay === 'unsaved' && <UnsavedQuestion onLeave={onLeave} onStay={() => setOverlay(null)} />}
+      <UnsavedGuard unsaved={failureText !== null} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { useLive, usePhone } from '../../session';
 import type { ScreenProps } from '../../ui';
 import { Button, FieldError, goBack, layout, Row, Screen, Section, TextField } from '../../ui';
 import { CameraSheet } from '../capture/camera-sheet';
-import { SaveFailure, UnsavedQuestion } from '../capture/save-failure';
+import { SaveFailure, UnsavedGuard } from '../capture/save-failure';
 import { CaptionedPicture } from '../evidence/evidence';
 import { RemoveButton } from '../form/fields/evidence';
 import type { TypedLine } from './line-editor';
@@ -42,7 +42,7 @@ export function MaterialsEditor({
   const names = useLive(observeMaterialNames);
   const [typed, setTyped] = useState(() => typedOf(sheet));
   const [tried, setTried] = useState(false);
-  const [overlay, setOverlay] = useState<'camera' | 'unsaved' | null>(null);
+  const [taking, setTaking] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const { lines } = typed;
 
@@ -76,7 +76,7 @@ export function MaterialsEditor({
   return (
     <Screen
       {...heading}
-      onBack={() => (error ? setOverlay('unsaved') : goBack())}
+      onBack={goBack}
       footer={
         <View style={[layout.fill, layout.stack]}>
           {error ? <SaveFailure error={error} onRetry={save} /> : null}
@@ -115,7 +115,7 @@ export function MaterialsEditor({
               icon={Camera}
               label={t(sheet.photo ? 'form:photo.retake' : 'form:photo.add')}
               style={layout.fill}
-              onPress={() => setOverlay('camera')}
+              onPress={() => setTaking(true)}
             />
             {sheet.photo && <RemoveButton onRemove={() => setMaterialsPhoto(phone, sheet.id, null).catch(setError)} />}
           </View>
@@ -130,14 +130,14 @@ export function MaterialsEditor({
           />
         </Row>
       </Section>
-      {overlay === 'camera' && (
+      {taking && (
         <CameraSheet
           title={t('photo')}
           onCapture={(photo) => setMaterialsPhoto(phone, sheet.id, photo)}
-          onClose={() => setOverlay(null)}
+          onClose={() => setTaking(false)}
         />
       )}
-      {overlay === 'unsaved' && <UnsavedQuestion onLeave={goBack} onStay={() => setOverlay(null)} />}
+      <UnsavedGuard unsaved={error !== null} />
     </Screen>
   );
 }

@@ -136,7 +136,7 @@ export function Composer({ to }: { to: Addressee }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s },
-  input: { minHeight: size.touch, maxHeight: 120 },
+  input: { minHeight: size.touch, maxHeight: 120, paddingTop: space.l },
   action: {
     width: size.control,
     height: size.control,

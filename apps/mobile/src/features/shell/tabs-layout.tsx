@@ -12,7 +12,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useUser } from '../../session';
-import { type Glyph, Icon, size, space, Text, themedStyles, useIsWide } from '../../ui';
+import { type Glyph, Icon, layout, size, space, Text, themedStyles, useIsWide } from '../../ui';
 import { UnreadBadge } from '../messages/conversation-list-screen';
 
 /** `Badge` is drawn on the icon's corner. */
@@ -59,17 +59,18 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
             >
               <View>
                 <Icon glyph={icon} color={chosen ? 'ink' : 'quiet'} />
-                <View style={styles.badge}>{Badge && <Badge />}</View>
+                <View style={styles.badge}>{Badge && !wide && <Badge />}</View>
               </View>
               <Text
                 variant={wide ? 'strong' : 'caption'}
                 color={chosen ? 'ink' : 'quiet'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1}
-                style={!chosen && styles.unchosen}
+                style={[wide && layout.fill, !chosen && styles.unchosen]}
               >
                 {t(`tabs.${name}`)}
               </Text>
+              {Badge && wide && <Badge />}
             </Pressable>
           );
         })}
