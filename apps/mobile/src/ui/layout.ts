@@ -5,6 +5,9 @@ import { size, space } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  /** For a footer's pair of buttons: they share the line, and stack rather than crush their words. */
+  sideAction: { flexGrow: 1, flexShrink: 1 },
+  mainAction: { flexGrow: 4, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   /** Its ends apart, and on two lines if they do not fit. */

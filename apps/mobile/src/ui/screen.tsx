@@ -31,7 +31,7 @@ export type ScreenProps = {
   actions?: ReactNode;
   /** The rest of the band: tabs or progress. */
   bandContent?: ReactNode;
-  /** Stays at the bottom, above the keyboard. Its children stand side by side. */
+  /** Stays at the bottom, above the keyboard. Its children stand side by side if they fit. */
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a list does. */
   scroll?: boolean;
@@ -72,7 +72,7 @@ export function Screen({
                 variant={subtitle ? 'heading' : 'title'}
                 color="onBand"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={subtitle ? 1.4 : 1.2}
               >
                 {title}
               </Text>
@@ -125,7 +125,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.l,
     paddingTop: space.s,
   },
-  footerRow: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  footerRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m, rowGap: space.s },
 }));
 
 type RecordProps<Value> = {

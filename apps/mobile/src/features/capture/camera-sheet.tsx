@@ -54,7 +54,13 @@ export function CameraSheet({ title, onCapture, onClose }: SheetProps<PhotoCaptu
       keep={shot && { label: t('camera.keep'), run: () => keep(shot) }}
       actions={
         shot ? (
-          <Button kind="secondary" key="retake" label={t('camera.retake')} onPress={() => setShot(null)} />
+          <Button
+            kind="secondary"
+            key="retake"
+            label={t('camera.retake')}
+            onPress={() => setShot(null)}
+            style={layout.sideAction}
+          />
         ) : (
           lens && <Button icon={Camera} label={t('camera.take')} onPress={shoot} style={layout.fill} />
         )

@@ -38,7 +38,7 @@ export function CaptureSheet({ title, onClose, holdsCapture = false, keep, actio
         (actions || keep) && (
           <>
             {actions}
-            {keep && <Button label={keep.label} onPress={save} style={layout.fill} />}
+            {keep && <Button label={keep.label} onPress={save} style={layout.mainAction} />}
           </>
         )
       }

@@ -46,7 +46,7 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
             kind="secondary"
             label={t(fix ? 'gps.retake' : 'tryAgain')}
             onPress={() => setFound('finding')}
-            style={!fix && layout.fill}
+            style={layout.sideAction}
           />
         )
       }

@@ -71,7 +71,14 @@ export function SignatureSheet({
       onClose={onClose}
       holdsCapture={strokes.length > 0 || name !== lastName}
       keep={{ label: t('signature.keep'), run: keep }}
-      actions={<Button kind="secondary" label={t('signature.clear')} onPress={() => setStrokes([])} />}
+      actions={
+        <Button
+          kind="secondary"
+          label={t('signature.clear')}
+          onPress={() => setStrokes([])}
+          style={layout.sideAction}
+        />
+      }
     >
       <GestureHandlerRootView>
         <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">

@@ -1,16 +1,22 @@
 import { LIMITS } from '@field-service/domain';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Banner, Button, layout, ProgressBar, Text } from '../../ui';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner, Button, Icon, layout, ProgressBar, space, Text } from '../../ui';
 import { AudioPlayer, clockTime } from './audio-player';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
 import { PermissionDenied } from './permission-denied';
 import { useVoiceRecorder, type VoiceCapture } from './use-voice-recorder';
 
-const styles = StyleSheet.create({ clock: { fontSize: 56, lineHeight: 68, textAlign: 'center', marginVertical: 24 } });
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', gap: space.l, padding: space.xl },
+  picture: { alignSelf: 'center' },
+  clock: { fontSize: 56, lineHeight: 68, textAlign: 'center' },
+  centred: { textAlign: 'center' },
+});
 
 export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCapture>): ReactNode {
   const { t } = useTranslation('capture');
@@ -32,7 +38,13 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
       keep={taken && { label: t('voice.keep'), run: () => onCapture(taken.capture) }}
       actions={
         taken ? (
-          <Button kind="secondary" key="again" label={t('voice.again')} onPress={() => setTaken(null)} />
+          <Button
+            kind="secondary"
+            key="again"
+            label={t('voice.again')}
+            onPress={() => setTaken(null)}
+            style={layout.sideAction}
+          />
         ) : (
           <Button
             icon={recording ? Square : Mic}
@@ -44,22 +56,26 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
         )
       }
     >
-      <ScrollView contentContainerStyle={layout.padded}>
+      {problem && <Banner tone="bad" message={t(`voice.${problem}`)} />}
+      <ScrollView contentContainerStyle={styles.page}>
+        <View style={styles.picture}>
+          <Icon glyph={taken ? AudioLines : Mic} color={recording ? 'bad' : 'ink'} size={48} />
+        </View>
         {taken ? (
-          <>
-            <Text>{t('voice.listen')}</Text>
-            <AudioPlayer uri={taken.uri} durationS={taken.capture.durationS} />
-          </>
+          <AudioPlayer uri={taken.uri} durationS={taken.capture.durationS} />
         ) : (
           <>
-            <Text role="timer" variant="code" color="ink" style={styles.clock}>
+            <Text role="timer" variant="code" color={recording ? 'bad' : 'ink'} style={styles.clock}>
               {clockTime(phase === 'idle' ? 0 : seconds)}
             </Text>
             <ProgressBar label={title} fraction={phase === 'idle' ? 0 : seconds / LIMITS.voiceSeconds} />
-            <Text>{t(recording ? 'voice.recording' : 'voice.limit', { limit: clockTime(LIMITS.voiceSeconds) })}</Text>
           </>
         )}
-        {problem && <Banner tone="bad" message={t(`voice.${problem}`)} />}
+        <Text color="quiet" style={styles.centred}>
+          {t(taken ? 'voice.listen' : recording ? 'voice.recording' : 'voice.limit', {
+            limit: clockTime(LIMITS.voiceSeconds),
+          })}
+        </Text>
       </ScrollView>
     </CaptureSheet>
   );

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useFormats } from '../../locales/formats';
-import { Button, IconButton, Screen } from '../../ui';
+import { Button, IconButton, layout, Screen } from '../../ui';
 import { SaveFailure, UnsavedGuard } from '../capture/save-failure';
 import { useForm, useFormState } from './form-context';
 import { ReviewPage } from './review-page';
@@ -99,13 +99,13 @@ export function FormPages({
       }
       footer={
         <>
-          <Button kind="secondary" label={t('common:back')} onPress={back} style={{ flex: 1 }} />
+          <Button kind="secondary" label={t('common:back')} onPress={back} style={layout.sideAction} />
           {/* One button for both, so that a double tap on the last Next cannot submit. */}
           <Button
             label={t(step ? 'next' : 'review.submit')}
             disabled={!step && !isComplete}
             onPress={step ? next : submit}
-            style={{ flex: 2 }}
+            style={layout.mainAction}
           />
         </>
       }

@@ -123,14 +123,14 @@ function JobDetail({ view }: { view: JobView }): ReactElement {
         <Button
           kind="secondary"
           label={t('detail.reopen')}
-          style={layout.fill}
+          style={layout.sideAction}
           onPress={() => reopenJob(phone, job.id).then(openForm, setError)}
         />
       )}
       <Button
         kind={isEditable(job) ? 'primary' : 'secondary'}
         label={t(`detail.${ACTIONS[job.status]}`)}
-        style={layout.fill}
+        style={layout.mainAction}
         onPress={openForm}
       />
     </>

@@ -149,8 +149,8 @@ export function ReviewFrame({
           {HAS_KEYS && t('keys')}
         </Text>
       )}
-      <Button kind="danger" label={t('return')} style={layout.fill} onPress={askForRemark} />
-      <Button label={t('approve')} style={layout.fill} onPress={approve} />
+      <Button kind="danger" label={t('return')} style={layout.sideAction} onPress={askForRemark} />
+      <Button label={t('approve')} style={layout.mainAction} onPress={approve} />
     </>
   );
   const arrows = wide && place > 0 && listed.length > 1 && (
@@ -238,5 +238,5 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.l },
   side: { flexGrow: 0, flexShrink: 0, width: 400 },
   answers: { outlineWidth: 0, outlineStyle: 'solid' },
-  hint: { flex: 2 },
+  hint: { flex: 16 },
 });
