@@ -87,16 +87,8 @@ body {
   align-items: center;
   padding: 0 0.5rem;
   font-weight: 600;
-  color: var(--stamp-text);
   white-space: nowrap;
-  background: var(--stamp-fill);
   border: 1px solid;
-}
-/* Swapped, the two colours keep their contrast and do not glare. */
-[data-mantine-color-scheme="dark"] .stamp {
-  color: var(--stamp-fill);
-  background: var(--stamp-text);
-  border-color: color-mix(in srgb, currentcolor 35%, transparent);
 }
 
 .on-band:hover {

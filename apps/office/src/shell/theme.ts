@@ -10,6 +10,16 @@ const LIGHT = {
   wash: '#E8E6FB',
   band: '#2A2178',
   fault: '#991B1B',
+  neutral: '#374151',
+  neutralFill: '#F3F4F6',
+  waiting: '#713F12',
+  waitingFill: '#FEF3C7',
+  info: '#1E3A8A',
+  infoFill: '#DBEAFE',
+  bad: '#7F1D1D',
+  badFill: '#FEE2E2',
+  good: '#14532D',
+  goodFill: '#DCFCE7',
 };
 const DARK: typeof LIGHT = {
   desk: '#0F1020',
@@ -21,6 +31,16 @@ const DARK: typeof LIGHT = {
   wash: '#2C2860',
   band: '#221C5C',
   fault: '#FCA5A5',
+  neutral: '#E5E7EB',
+  neutralFill: '#2B2F42',
+  waiting: '#FDE68A',
+  waitingFill: '#3F2A0A',
+  info: '#BFDBFE',
+  infoFill: '#172554',
+  bad: '#FECACA',
+  badFill: '#4C1212',
+  good: '#BBF7D0',
+  goodFill: '#0C331B',
 };
 
 export const theme = createTheme({
