@@ -39,7 +39,9 @@ async function record() {
   await tap('Start recording');
   await sees('Stop');
   await pause(600);
+  expect(device.wakeLocks.size).toBe(1);
   await tap('Stop');
+  await waitFor(() => expect(device.wakeLocks.size).toBe(0));
 }
 
 afterEach(async () => {

@@ -6,6 +6,7 @@ global.device = {
   secrets: new Map(),
   tasks: new Map(),
   shared: [],
+  wakeLocks: new Set(),
   build: { scheme: 'fieldservice' },
   network: { isConnected: true, type: 'CELLULAR' },
   networkListeners: new Set(),
@@ -167,6 +168,11 @@ jest.doMock('expo-image-manipulator', () => ({
       };
     },
   },
+}));
+
+jest.doMock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => device.wakeLocks.add(tag),
+  deactivateKeepAwake: async (tag) => device.wakeLocks.delete(tag),
 }));
 
 jest.doMock('expo-audio', () => {

@@ -1,9 +1,10 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { prepareAudio } from '../../platform/audio-session';
 import { IconButton, layout, ProgressBar, Text, useColors } from '../../ui';
 
 export function clockTime(seconds: number): string {
@@ -22,7 +23,7 @@ export function AudioPlayer({ uri, durationS }: { uri: string | null; durationS:
   const length = Number.isFinite(duration) && duration > 0 ? duration : durationS;
 
   async function play(): Promise<void> {
-    await setAudioModeAsync({ playsInSilentMode: true });
+    await prepareAudio();
     if (didJustFinish || currentTime >= length - END_SLACK_S) await player.seekTo(0);
     player.play();
   }

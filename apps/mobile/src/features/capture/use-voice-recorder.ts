@@ -1,8 +1,9 @@
 import type { Capture } from '@field-service/client';
 import { LIMITS, type Point, SECOND } from '@field-service/domain';
-import { AudioQuality, IOSOutputFormat, type RecordingOptions, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { AudioQuality, IOSOutputFormat, type RecordingOptions, useAudioRecorder } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { whileRecording } from '../../platform/audio-session';
 import { discardCapturedFile, readCapturedFile } from '../../platform/captured-file';
 import { startFindingPlace } from '../../platform/location';
 import { ensurePermission } from '../../platform/permissions';
@@ -90,15 +91,13 @@ export function useVoiceRecorder(
   async function record(ended: Promise<boolean>): Promise<VoiceRecorder['problem']> {
     if (!(await ensurePermission('microphone'))) return 'denied';
     if (lastUri.current) discardCapturedFile(lastUri.current);
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    await recorder.prepareToRecordAsync();
-    spoilt.current = false;
     // Android counts a permission question as leaving the app, which would end the recording.
     const findPlace = withPlace ? startFindingPlace({ mayAsk: false }) : async () => null;
-    // Stopped after a failed start too, or Android would refuse to prepare this recorder again.
-    const durationS = await recordUntil(ended).finally(async () => {
-      await recorder.stop();
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    const durationS = await whileRecording(async () => {
+      await recorder.prepareToRecordAsync();
+      spoilt.current = false;
+      // Stopped after a failed start too, or Android would refuse to prepare this recorder again.
+      return recordUntil(ended).finally(() => recorder.stop());
     });
     const { uri } = recorder;
     lastUri.current = uri;
