@@ -1,7 +1,6 @@
-import type { JobType, Session } from '@field-service/domain';
-
 // Sets the scene through the server and the real client, for tests whose subject comes later.
 
+import type { JobType, Session } from '@field-service/domain';
 import type { TestServer } from '@field-service/server/testing';
 import { startSession } from '../../../apps/server/src/auth/sessions.ts';
 import { sendSampleVisit, type Visit } from '../../../apps/server/src/demo/sample-visit.ts';

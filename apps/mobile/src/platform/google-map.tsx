@@ -1,10 +1,8 @@
-import type { Point } from '@field-service/domain';
-import { LIMITS } from '@field-service/domain';
+import { LIMITS, type Point } from '@field-service/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
-import type { MapProps } from './map-view';
-import { boundsOf } from './map-view';
+import { boundsOf, type MapProps } from './map-view';
 
 const at = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 

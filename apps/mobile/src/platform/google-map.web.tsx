@@ -1,9 +1,7 @@
 import { LIMITS } from '@field-service/domain';
 import { APIProvider, Circle, Map as MapView, Marker } from '@vis.gl/react-google-maps';
-import type { ReactElement } from 'react';
-import { useEffect } from 'react';
-import type { MapProps } from './map-view';
-import { boundsOf } from './map-view';
+import { type ReactElement, useEffect } from 'react';
+import { boundsOf, type MapProps } from './map-view';
 
 export default function GoogleMap({ apiKey, pin, fix, onShown, onFailure }: MapProps): ReactElement {
   useEffect(() => {

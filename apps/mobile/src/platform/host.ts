@@ -3,8 +3,7 @@
 import type { AppConfig } from '@field-service/domain';
 import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
-import type { NetworkState } from 'expo-network';
-import { NetworkStateType } from 'expo-network';
+import { type NetworkState, NetworkStateType } from 'expo-network';
 import { Platform } from 'react-native';
 import { writePreference } from './preferences';
 

@@ -1,5 +1,4 @@
-import type { Point } from '@field-service/domain';
-import { LIMITS } from '@field-service/domain';
+import { LIMITS, type Point } from '@field-service/domain';
 
 /** An outlet's pin and a captured position; at least one is there. */
 export type Places = { pin: Point | null; fix: Point | null };

@@ -1,5 +1,4 @@
-import type { Socket } from '@field-service/client';
-import { type Network, openPhone, type Phone, type Platform, systemClock } from '@field-service/client';
+import { type Network, openPhone, type Phone, type Platform, type Socket, systemClock } from '@field-service/client';
 import type { Session } from '@field-service/domain';
 import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openAccountDatabase, wipeAccountDatabase } from '../platform/account-database';

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Ink, inkOf } from './text';
 import { size, useColors } from './theme';

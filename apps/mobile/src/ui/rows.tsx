@@ -3,8 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
-import type { Ink } from './text';
-import { Text } from './text';
+import { type Ink, Text } from './text';
 import { size, space, themedStyles } from './theme';
 
 /** A captioned stretch of sheet that holds rows. */

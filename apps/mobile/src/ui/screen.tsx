@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import type { Loadable } from './states';
-import { Empty, Loaded } from './states';
+import { Empty, type Loadable, Loaded } from './states';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 

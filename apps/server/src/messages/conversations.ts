@@ -1,5 +1,4 @@
-import type { User } from '@field-service/domain';
-import { jobConversationId } from '@field-service/domain';
+import { jobConversationId, type User } from '@field-service/domain';
 import type { ConversationRow, Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import type { Topic } from '../live/bus.ts';

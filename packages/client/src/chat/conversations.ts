@@ -1,5 +1,4 @@
-import type { Conversation, JobType } from '@field-service/domain';
-import { generalConversationId } from '@field-service/domain';
+import { type Conversation, generalConversationId, type JobType } from '@field-service/domain';
 import type { Device } from '../phone.ts';
 import type { LocalMessage, UploadState } from '../store/schema.ts';
 import type { Live } from '../store/store.ts';

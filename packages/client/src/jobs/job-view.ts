@@ -1,12 +1,13 @@
-import type { EffectSummary, PastVisit } from '@field-service/domain';
 import {
   type Answer,
   type Answers,
+  type EffectSummary,
   type Equipment,
   type FieldNotes,
   type Flag,
   type Job,
   type Outlet,
+  type PastVisit,
   type PulledMedia,
   type QcDecision,
   type Step,

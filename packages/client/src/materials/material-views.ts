@@ -1,12 +1,9 @@
-import type { JobType, MaterialLine, MaterialName } from '@field-service/domain';
-import { materialKey, plainName } from '@field-service/domain';
-import type { MediaView } from '../jobs/job-view.ts';
-import { selectMedia } from '../jobs/job-view.ts';
+import { type JobType, type MaterialLine, type MaterialName, materialKey, plainName } from '@field-service/domain';
+import { type MediaView, selectMedia } from '../jobs/job-view.ts';
 import type { Device } from '../phone.ts';
 import type { LocalMaterials, LocalTable } from '../store/schema.ts';
 import type { Live } from '../store/store.ts';
-import type { SyncState } from '../sync/unsent.ts';
-import { UNSENT_WORK } from '../sync/unsent.ts';
+import { type SyncState, UNSENT_WORK } from '../sync/unsent.ts';
 
 export type MaterialsView = Omit<LocalMaterials, 'lines'> & {
   lines: MaterialLine[];

@@ -1,5 +1,4 @@
-import type { DocumentItem } from '@field-service/client';
-import { observeDocuments } from '@field-service/client';
+import { type DocumentItem, observeDocuments } from '@field-service/client';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';

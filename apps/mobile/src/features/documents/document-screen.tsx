@@ -1,5 +1,4 @@
-import type { DocumentItem } from '@field-service/client';
-import { ensureFile, forgetCopy, observeDocument } from '@field-service/client';
+import { type DocumentItem, ensureFile, forgetCopy, observeDocument } from '@field-service/client';
 import { toAsciiDigits } from '@field-service/domain';
 import { fromByteArray } from 'base64-js';
 import { useLocalSearchParams } from 'expo-router';
@@ -7,8 +6,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
-import { lazy, Suspense, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useFileUri, useLive } from '../../session';

@@ -2,10 +2,8 @@
 
 import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { ReactElement, TouchEvent } from 'react';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { ReadPart } from './pdf-reading';
-import { openPdf } from './pdf-reading';
+import { type ReactElement, type TouchEvent, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { openPdf, type ReadPart } from './pdf-reading';
 
 /** A larger canvas comes out blank on an iPhone, and exhausts a cheap Android. */
 const MOST_PIXELS = 12_000_000;

@@ -1,7 +1,5 @@
-import type { MediaView } from '@field-service/client';
-import { isLost, observeOutlet } from '@field-service/client';
-import type { FieldDef } from '@field-service/domain';
-import { answerText, mediaIdsOf, readValue } from '@field-service/domain';
+import { isLost, type MediaView, observeOutlet } from '@field-service/client';
+import { answerText, type FieldDef, mediaIdsOf, readValue } from '@field-service/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,5 @@
 import type { RemoteFile } from '@field-service/client';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFileUri } from '../../session';

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
-import { useSyncExternalStore } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales/formats';
 import { IconButton } from '../../ui';

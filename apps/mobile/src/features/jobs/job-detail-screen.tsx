@@ -1,12 +1,17 @@
-import type { JobView } from '@field-service/client';
-import { observeDocuments, observeJobView, observeMaterialsList, reopenJob } from '@field-service/client';
-import type { JobType, Outlet, Status } from '@field-service/domain';
-import { canReopen, checkForm, isEditable, pointOf } from '@field-service/domain';
+import { type JobView, observeDocuments, observeJobView, observeMaterialsList, reopenJob } from '@field-service/client';
+import {
+  canReopen,
+  checkForm,
+  isEditable,
+  type JobType,
+  type Outlet,
+  pointOf,
+  type Status,
+} from '@field-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
-import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeFailure } from '../../locales/failures';

@@ -1,7 +1,6 @@
 import { fetchReport } from '@field-service/client';
 import FileDown from 'lucide-react-native/icons/file-down';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../locales/failures';
 import { sharePdf } from '../../platform/sharing';

@@ -1,8 +1,7 @@
 import { findByScan } from '@field-service/client';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhone } from '../../session';
 import { IconButton } from '../../ui';

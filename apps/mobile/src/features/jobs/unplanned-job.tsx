@@ -1,11 +1,8 @@
-import type { UnplannedJob } from '@field-service/client';
-import { observeJobList, observeUnitsAt, startUnplannedJob, TAB_OF } from '@field-service/client';
-import type { JobType } from '@field-service/domain';
-import { isForStandingUnit, JOB_TYPES } from '@field-service/domain';
+import { observeJobList, observeUnitsAt, startUnplannedJob, TAB_OF, type UnplannedJob } from '@field-service/client';
+import { isForStandingUnit, JOB_TYPES, type JobType } from '@field-service/domain';
 import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { describeFailure } from '../../locales/failures';

@@ -1,6 +1,5 @@
 import { distanceM, LIMITS, SECOND, showPoint } from '@field-service/domain';
-import type { ReactElement } from 'react';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';

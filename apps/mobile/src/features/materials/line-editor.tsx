@@ -1,7 +1,5 @@
-import type { MaterialSuggestion } from '@field-service/client';
-import { suggestMaterials } from '@field-service/client';
-import type { LineFault, MaterialLine } from '@field-service/domain';
-import { faultsOfLine, materialKey, readTypedNumber } from '@field-service/domain';
+import { type MaterialSuggestion, suggestMaterials } from '@field-service/client';
+import { faultsOfLine, type LineFault, type MaterialLine, materialKey, readTypedNumber } from '@field-service/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,19 +2,16 @@ import { observeMaterialNames, saveMaterials, setMaterialsPhoto, submitMaterials
 import { areLinesComplete, LIMITS } from '@field-service/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLive, usePhone } from '../../session';
-import type { ScreenProps } from '../../ui';
-import { Button, FieldError, goBack, layout, Row, Screen, Section, TextField } from '../../ui';
+import { Button, FieldError, goBack, layout, Row, Screen, type ScreenProps, Section, TextField } from '../../ui';
 import { CameraSheet } from '../capture/camera-sheet';
 import { SaveFailure, UnsavedGuard } from '../capture/save-failure';
 import { CaptionedPicture } from '../evidence/evidence';
 import { RemoveButton } from '../form/fields/evidence';
-import type { TypedLine } from './line-editor';
-import { LineEditor, toMaterialLine } from './line-editor';
+import { LineEditor, type TypedLine, toMaterialLine } from './line-editor';
 import { MaterialsStanding } from './materials-standing';
 import type { MaterialsWithPhoto } from './materials-summary';
 

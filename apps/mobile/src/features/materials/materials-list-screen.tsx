@@ -1,10 +1,14 @@
-import type { JobListItem, MaterialsView } from '@field-service/client';
-import { filterJobs, observeJobList, observeMaterialsList } from '@field-service/client';
+import {
+  filterJobs,
+  type JobListItem,
+  type MaterialsView,
+  observeJobList,
+  observeMaterialsList,
+} from '@field-service/client';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';

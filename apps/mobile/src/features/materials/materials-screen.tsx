@@ -1,8 +1,7 @@
 import { observeMaterials, reopenMaterials } from '@field-service/client';
 import { canReopen, isEditable } from '@field-service/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLive, usePhone } from '../../session';
 import { Button, goBack, layout, RecordScreen, Screen } from '../../ui';

@@ -1,5 +1,4 @@
-import type { Phone } from '@field-service/client';
-import { startMaterials } from '@field-service/client';
+import { type Phone, startMaterials } from '@field-service/client';
 import { router } from 'expo-router';
 
 export async function openMaterials(phone: Phone, outletId: string, jobId: string | null): Promise<void> {

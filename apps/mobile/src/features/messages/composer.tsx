@@ -1,13 +1,10 @@
-import type { Addressee, Phone } from '@field-service/client';
-import { sendClip, sendText } from '@field-service/client';
+import { type Addressee, type Phone, sendClip, sendText } from '@field-service/client';
 import { LIMITS } from '@field-service/domain';
 import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactElement } from 'react';
-import { useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GestureResponderEvent } from 'react-native';
-import { Pressable, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
 import { HOST } from '../../platform/host';
 import { onEnter } from '../../platform/shortcuts';
@@ -15,8 +12,7 @@ import { usePhone } from '../../session';
 import { Banner, Button, Icon, IconButton, layout, size, space, Text, TextField, themedStyles } from '../../ui';
 import { clockTime } from '../capture/audio-player';
 import { SaveFailure } from '../capture/save-failure';
-import type { VoiceCapture, VoiceRecorder } from '../capture/use-voice-recorder';
-import { useVoiceRecorder } from '../capture/use-voice-recorder';
+import { useVoiceRecorder, type VoiceCapture, type VoiceRecorder } from '../capture/use-voice-recorder';
 
 const CANCEL_SLIDE_PX = 100;
 

@@ -1,5 +1,4 @@
-import type { ConversationItem } from '@field-service/client';
-import { observeConversations, observeUnreadCount } from '@field-service/client';
+import { type ConversationItem, observeConversations, observeUnreadCount } from '@field-service/client';
 import { generalConversationId } from '@field-service/domain';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

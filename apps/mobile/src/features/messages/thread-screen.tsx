@@ -1,5 +1,4 @@
-import type { ThreadMessage } from '@field-service/client';
-import { discardMessage, markRead, observeThread } from '@field-service/client';
+import { discardMessage, markRead, observeThread, type ThreadMessage } from '@field-service/client';
 import { ConversationId } from '@field-service/domain';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -8,8 +7,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import type { ReactElement } from 'react';
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';

@@ -1,8 +1,6 @@
-import type { NewOutlet } from '@field-service/client';
-import { observeRegions } from '@field-service/client';
+import { type NewOutlet, observeRegions } from '@field-service/client';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Fix } from '../../platform/location';

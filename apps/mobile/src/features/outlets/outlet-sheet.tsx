@@ -1,8 +1,7 @@
 import { observeOutletMatches } from '@field-service/client';
 import type { Outlet } from '@field-service/domain';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, ReactNode } from 'react';
-import { useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useLive } from '../../session';

@@ -1,7 +1,5 @@
-import type { JobView } from '@field-service/client';
-import { observeOutlet } from '@field-service/client';
-import type { FieldDef } from '@field-service/domain';
-import { answerByRole, pointOf, readValue } from '@field-service/domain';
+import { type JobView, observeOutlet } from '@field-service/client';
+import { answerByRole, type FieldDef, pointOf, readValue } from '@field-service/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,15 @@
-import type { DecidedJob, QueueFilter, QueueItem } from '@field-service/client';
-import { filterQueue, observeDecidedJobs, observeQcQueue, observeRegions } from '@field-service/client';
+import {
+  type DecidedJob,
+  filterQueue,
+  observeDecidedJobs,
+  observeQcQueue,
+  observeRegions,
+  type QueueFilter,
+  type QueueItem,
+} from '@field-service/client';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import type { ReactElement } from 'react';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';

@@ -1,11 +1,15 @@
-import type { JobView } from '@field-service/client';
-import { observeJobView, observeMaterials } from '@field-service/client';
-import type { FieldDef, FieldNotes } from '@field-service/domain';
-import { changedFields, isWaitingForQc, offeredPin, pointOf } from '@field-service/domain';
+import { type JobView, observeJobView, observeMaterials } from '@field-service/client';
+import {
+  changedFields,
+  type FieldDef,
+  type FieldNotes,
+  isWaitingForQc,
+  offeredPin,
+  pointOf,
+} from '@field-service/domain';
 import { useLocalSearchParams } from 'expo-router';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewInstance } from 'react-native';
 import { useFormats } from '../../locales/formats';

@@ -1,5 +1,4 @@
-import type { QueueFilter, QueueItem } from '@field-service/client';
-import { createSignal } from '@field-service/client';
+import { createSignal, type QueueFilter, type QueueItem } from '@field-service/client';
 
 /** The queue's filter, which also decides what the next review is. */
 export const queueFilter = createSignal<QueueFilter>({ regionId: null, flag: null });

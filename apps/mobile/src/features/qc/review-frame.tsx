@@ -1,13 +1,10 @@
-import type { Verdict } from '@field-service/client';
-import { decide, filterQueue, getQcQueue, observeQcQueue } from '@field-service/client';
-import type { Reviewed } from '@field-service/domain';
-import { isWaitingForQc, LIMITS } from '@field-service/domain';
+import { decide, filterQueue, getQcQueue, observeQcQueue, type Verdict } from '@field-service/client';
+import { isWaitingForQc, LIMITS, type Reviewed } from '@field-service/domain';
 import { router, useIsFocused, usePreventRemove } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement, ReactNode } from 'react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../locales/failures';

@@ -1,8 +1,6 @@
-import type { Language } from '@field-service/domain';
-import { LANGUAGES } from '@field-service/domain';
+import { LANGUAGES, type Language } from '@field-service/domain';
 import Languages from 'lucide-react-native/icons/languages';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseLanguage } from '../../locales/language';
 import { ChoiceDialog, LinkRow } from '../../ui';

@@ -1,6 +1,5 @@
 import { freeSpace, getUnsentCount, observeStorage } from '@field-service/client';
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeFailure } from '../../locales/failures';

@@ -1,5 +1,4 @@
-import type { UnsentItem } from '@field-service/client';
-import { Failure, observeUnsent } from '@field-service/client';
+import { Failure, observeUnsent, type UnsentItem } from '@field-service/client';
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';

@@ -2,8 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { OutletName } from '../../evidence/answer-value';
 import { OutletSheet } from '../../outlets/outlet-sheet';
-import type { FieldProps } from '../form-context';
-import { useAnswer, useFormState } from '../form-context';
+import { type FieldProps, useAnswer, useFormState } from '../form-context';
 import { SheetAnswer } from './sheet-fields';
 
 export function OutletField({ field, label }: FieldProps): ReactNode {
