@@ -92,8 +92,9 @@ export function createWriter(
 
   async function run(): Promise<void> {
     while (waiting.length > 0) {
-      // Lets the requests that have already arrived join this group.
-      await setImmediate();
+      // Requests join this group for as long as each turn of the event loop brings more.
+      for (let gathered = 0; gathered < Math.min(waiting.length, GROUP_SIZE); await setImmediate())
+        gathered = waiting.length;
       const group = waiting.splice(0, GROUP_SIZE);
       await commit(group).catch((error: unknown) => {
         for (const task of group) task.reject(error);

@@ -29,7 +29,7 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   );
   const stray = answers.find((answer) => !keys.has(answer.fieldKey));
   if (stray) throw new Refusal(400, 'invalid', `This job's form has no field "${stray.fieldKey}".`);
-  await declareMedia(tx, user, rowsOf(unit, 'media_items', MediaItem));
+  const declared = await declareMedia(tx, user, rowsOf(unit, 'media_items', MediaItem));
 
   const { job, standing, losers, late, superseded } = mergeEdits(
     stored,
@@ -57,6 +57,7 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   const saved = await settleJob(tx, stored, job, {
     resend: outOfStep && job.assigneeId === user.id,
     answers: standing,
+    declared,
   });
 
   const rejected = superseded.map((row) => ({ ...row, error: SUPERSEDED, message: WHY_LATE[reason] }));

@@ -68,14 +68,22 @@ async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFa
   };
 }
 
+/** What the caller has at hand of the changed job, and so need not be read again. */
+type AtHand = { answers?: StoredAnswers; declared?: MediaRow[] };
+
 /** An invalid submission becomes a draft again; a valid one enters the QC Queue once its files are stored. */
-async function judge(tx: Tx, job: JobRow, answers = readStoredAnswers(job)): Promise<JobRow> {
+async function judge(
+  tx: Tx,
+  job: JobRow,
+  { answers = readStoredAnswers(job), declared = [] }: AtHand,
+): Promise<JobRow> {
   const form = await getForm(tx.db, job, answers);
-  const needed = [...new Set(listedMediaIds(form.fields, form.answers))];
-  const media = await findMedia(tx.db, needed);
+  const needed = new Set(listedMediaIds(form.fields, form.answers));
+  const atHand = declared.filter(({ id }) => needed.has(id));
+  const media = atHand.length === needed.size ? atHand : await findMedia(tx.db, [...needed]);
   const problem = findProblem(job, form, media);
   if (problem) return { ...job, status: 'draft', problem };
-  if (media.filter((item) => item.storedAt !== null).length < needed.length) return job;
+  if (media.filter((item) => item.storedAt !== null).length < needed.size) return job;
 
   const flags = flagsOf(form, await getFacts(tx.db, job, form));
   const files = media.map(toAuditedFile);
@@ -96,21 +104,14 @@ async function judge(tx: Tx, job: JobRow, answers = readStoredAnswers(job)): Pro
   return { ...job, effect, frozenRound: job.round, queuedAt: tx.now, flags: JSON.stringify(flags), updatedAt: tx.now };
 }
 
-type Settling = {
-  /** Saves the job even if it is unchanged. */
-  resend?: boolean;
-  /** The changed job's answers, if the caller has them parsed. */
-  answers?: StoredAnswers;
-};
-
-/** Saves a job, first taking a submission as far towards QC as it can go. */
+/** Saves a job, first taking a submission as far towards QC as it can go. `resend` saves even an unchanged one. */
 export async function settleJob(
   tx: Tx,
   before: JobRow,
   changed: JobRow,
-  { resend, answers }: Settling = {},
+  { resend, ...atHand }: AtHand & { resend?: boolean } = {},
 ): Promise<JobRow> {
-  const job = canReopen(changed) ? await judge(tx, changed, answers) : changed;
+  const job = canReopen(changed) ? await judge(tx, changed, atHand) : changed;
   const differs = changedColumns(before, job).length > 0;
   if (!differs && !resend) return before;
   const saved = await saveJob(tx, before, differs ? { ...job, updatedAt: tx.now } : job);
