@@ -30,6 +30,8 @@ export async function buildWeb(): Promise<void> {
     globPatterns: ['**/*'],
     // The default leaves out `node_modules`, under which SQLite's WebAssembly is exported.
     globIgnores: [],
+    // Kept under its own address, a script is compiled once, at install, instead of at each start.
+    dontCacheBustURLsMatching: /[\da-f]{32}/,
     maximumFileSizeToCacheInBytes: 20_000_000,
     swDest: join(DIST, 'service-worker.js'),
     navigateFallback: '/app/index.html',

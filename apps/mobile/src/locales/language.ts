@@ -1,5 +1,4 @@
 import { Language } from '@field-service/domain';
-import { getLocales } from 'expo-localization';
 import * as v from 'valibot';
 import { HOST } from '../platform/host';
 import { readPreference, writePreference } from '../platform/preferences';
@@ -12,7 +11,7 @@ async function show(language: Language): Promise<void> {
 
 /** The language last chosen on this device, or else the first of the device's own that the app has. */
 export async function restoreLanguage(): Promise<void> {
-  const wanted = [await readPreference('language'), ...getLocales().map(({ languageCode }) => languageCode)];
+  const wanted = [await readPreference('language'), ...HOST.languageTags().map((tag) => tag.split('-')[0])];
   await show(wanted.find((code) => v.is(Language, code)) ?? 'en');
 }
 

@@ -11,8 +11,12 @@ export const HOST: typeof NativeHost = {
     const { type, saveData } = (navigator as { connection?: { type?: string; saveData?: boolean } }).connection ?? {};
     return !saveData && (type ? type === 'wifi' || type === 'ethernet' : matchMedia('(pointer: fine)').matches);
   },
+  languageTags: () => navigator.languages,
   showLanguage(language) {
     document.documentElement.lang = language;
+  },
+  preferStartAt(path) {
+    if (location.pathname === '/app/') history.replaceState(history.state, '', `/app${path}`);
   },
 };
 

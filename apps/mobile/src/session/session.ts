@@ -1,10 +1,12 @@
 import { createSignal, endSession, getUnsentCount } from '@field-service/client';
-import type { Session } from '@field-service/domain';
+import type { Role, Session } from '@field-service/domain';
 import { restoreLanguage } from '../locales/language';
 import { HOST, prepareHost } from '../platform/host';
 import { readPreference, writePreference } from '../platform/preferences';
 import { type Account, openAccount } from './account';
 import { startSyncing } from './sync-triggers';
+
+export const HOMES: Record<Role, string> = { technician: '/jobs', supervisor: '/qc', ops: '/messages' };
 
 export type AppSession = {
   starting: boolean;
@@ -67,8 +69,11 @@ async function resume(): Promise<void> {
     await prepareHost();
     const serverUrl = (await readPreference('server')) ?? HOST.serverUrl;
     appSession.update({ serverUrl });
-    const saved = await readPreference('session');
-    if (saved) await open(serverUrl, JSON.parse(saved));
+    const saved: Session | null = JSON.parse((await readPreference('session')) ?? 'null');
+    if (saved) {
+      HOST.preferStartAt(HOMES[saved.user.role]);
+      await open(serverUrl, saved);
+    }
     appSession.update({ starting: false });
   } catch (failure) {
     appSession.update({ starting: false, failure });

@@ -2,6 +2,7 @@ import type { Role } from '@field-service/domain';
 import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountContext, useAppSession, useUser } from '../../session';
+import { HOMES } from '../../session/session';
 import { ScreenNotices } from '../../ui';
 import { ConnectionBanner } from '../sync/connection-banner';
 
@@ -23,8 +24,6 @@ export function SignedInLayout(): ReactElement {
 export function RoleLayout({ only }: { only: Role }): ReactElement {
   return useUser().role === only ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />;
 }
-
-const HOMES: Record<Role, string> = { technician: '/jobs', supervisor: '/qc', ops: '/messages' };
 
 export function Home(): ReactElement {
   return <Redirect href={HOMES[useUser().role]} />;

@@ -1,0 +1,8 @@
+// Hermes has no plural rules of its own.
+import 'intl-pluralrules';
+import './session/background-sync';
+import 'expo-router/entry';
+import { resumeSession } from './session/session';
+
+// The database opens while the router is still drawing itself.
+void resumeSession();
