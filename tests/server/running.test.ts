@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { LIMITS } from '@field-service/domain';
 import { expect, test } from 'vitest';
 import { freePorts } from '../../scripts/daemons.ts';
@@ -121,4 +123,18 @@ test('sizes, counts and rates past their limits are refused', async () => {
   expect(codes).toEqual([200, 200, 200, 200, 200, 429]);
   const reports = await Promise.all(ids(121).map((id) => statusOf(`/reports/${id}`)));
   expect(reports.filter((status) => status === 429)).toHaveLength(1);
+});
+
+test('an install is filled from the command line before its server has first run', async () => {
+  const environment = await useStorage();
+  for (const [kind, text] of Object.entries({
+    outlets: 'name,code,region\nKiosk,K1,North',
+    users: 'email,role,region\ntech@example.com,technician,North',
+    jobs: 'outlet,type,technician,date\nK1,recce,tech@example.com,2027-04-13',
+  })) {
+    const file = join(environment.DATA_DIR, `${kind}.csv`);
+    await writeFile(file, text);
+    const { output } = await runCli(environment, 'import', kind, file, '--json');
+    expect(JSON.parse(output)).toEqual({ created: 1, updated: 0, unchanged: 0, errors: [] });
+  }
 });

@@ -3,6 +3,7 @@ import { ImportKind, type ImportOptions, type ImportOutcome } from '@field-servi
 import { Command, Option } from 'commander';
 import { runImport } from '../imports/run-import.ts';
 import { parseOrRefuse, Refusal } from '../refusal.ts';
+import { publishStarters } from '../templates/starters/publish.ts';
 import { withServices } from './with-services.ts';
 
 type Flags = Omit<ImportOptions, 'map' | 'defaults'> & { map: string[]; default: string[]; json?: boolean };
@@ -72,13 +73,15 @@ export const importCommand = new Command('import')
       const bytes = await readFile(file).catch((error: Error) =>
         Promise.reject(new Refusal(404, 'not_found', error.message)),
       );
-      const outcome = await withServices((services) =>
-        runImport(services, null, parseOrRefuse(ImportKind, kind, kind), bytes, {
+      const outcome = await withServices(async (services) => {
+        // Jobs need forms, and an install may be filled before its server has first run.
+        if (kind === 'jobs') await services.write(publishStarters);
+        return runImport(services, null, parseOrRefuse(ImportKind, kind, kind), bytes, {
           ...options,
           map: byField(map),
           defaults: byField(defaults),
-        }),
-      );
+        });
+      });
       const { created, updated, unchanged, errors } = outcome;
       // A program must not be told of records that a refused file would have made.
       const counts =
