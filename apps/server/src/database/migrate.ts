@@ -5,6 +5,11 @@ import { createFieldWork } from './migrations/002-field-work.ts';
 import { createMaterialsAndMessages } from './migrations/003-materials-and-messages.ts';
 import { createLifecycle } from './migrations/004-lifecycle.ts';
 import { prepareOffice } from './migrations/005-office.ts';
+import { prepareRounds } from './migrations/006-rounds.ts';
+import { prepareSessions } from './migrations/007-sessions.ts';
+import { prepareFiles } from './migrations/008-files.ts';
+import { createFormDrafts } from './migrations/009-form-drafts.ts';
+import { prepareConversations } from './migrations/010-conversations.ts';
 import type { Dialect } from './open.ts';
 import type { Db } from './tables.ts';
 
@@ -15,6 +20,11 @@ const MIGRATIONS: Record<string, (db: Db, dialect: Dialect) => Promise<void>> = 
   '003-materials-and-messages': createMaterialsAndMessages,
   '004-lifecycle': createLifecycle,
   '005-office': prepareOffice,
+  '006-rounds': prepareRounds,
+  '007-sessions': prepareSessions,
+  '008-files': prepareFiles,
+  '009-form-drafts': createFormDrafts,
+  '010-conversations': prepareConversations,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -1,33 +1,24 @@
 // Times are epoch milliseconds, yes/no is 1/0 and nested data is JSON text, which both databases store alike.
 // `seq` is the change counter's value at a row's last change; pulls are ranges of it.
 import type {
-  Conversation,
   EffectSummary,
-  FormTemplate,
   Job,
   MaterialName,
   MaterialSubmission,
-  Message,
-  PulledMedia,
   QcDecision,
   Records,
-  ReferenceDocument,
   Region,
-  Role,
   Unit,
 } from '@field-service/domain';
 import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts.ts';
+import type { ConversationTables } from './tables/conversations.ts';
+import type { FileTables } from './tables/files.ts';
+import type { FormTables } from './tables/forms.ts';
 
-export type UserRow = {
-  id: string;
-  email: string;
-  name: string;
-  role: Role;
-  regionIds: string;
-  locale: string;
-  active: 0 | 1;
-  createdAt: number;
-};
+export type * from './tables/accounts.ts';
+export type * from './tables/conversations.ts';
+export type * from './tables/files.ts';
 
 export type OutletRow = Records['outlets'] & {
   /** For an outlet added in the field, a known one that it may repeat. */
@@ -78,11 +69,6 @@ export type MaterialRow = Omit<MaterialSubmission, 'submitterName'> & {
   reviewSeq: number | null;
 };
 
-/** `memberId` is the job's assignee, or the user whose channel to operations this is. */
-export type ConversationRow = Conversation & { memberId: string; regionId: string | null };
-
-export type DocumentRow = ReferenceDocument & { sha256: string; createdAt: number; seq: number };
-
 /** What the approval of one job does to the equipment. */
 export type EffectRow = {
   jobId: string;
@@ -123,8 +109,6 @@ export type LateWorkRow = {
   updatedAt: number;
 };
 
-export type MediaRow = PulledMedia & { storedAt: number | null };
-
 export type DecisionRow = QcDecision & {
   /** `held` waits for its round, after a restore; `superseded` came second. */
   outcome: 'applied' | 'held' | 'superseded';
@@ -142,52 +126,28 @@ export type AuditRow = {
   hash: string;
 };
 
-export type Tables = {
-  meta: { key: string; value: string };
-  /** One row. Every write and pull reads it, so it is where a running server learns of a restore. */
-  change_counter: { value: number; epoch: string; restored: 0 | 1 };
-  departures: { audience: string; tableName: string; recordId: string; seq: number };
-  users: UserRow;
-  sessions: {
-    id: string;
-    userId: string;
-    deviceId: string | null;
-    deviceName: string;
-    createdAt: number;
-    lastSeenAt: number;
+export type Tables = AccountTables &
+  ConversationTables &
+  FileTables &
+  FormTables & {
+    meta: { key: string; value: string };
+    /** One row. Every write and pull reads it, so it is where a running server learns of a restore. */
+    change_counter: { value: number; epoch: string; restored: 0 | 1 };
+    departures: { audience: string; tableName: string; recordId: string; seq: number };
+    regions: Region & { seq: number };
+    outlets: OutletRow;
+    equipment: EquipmentRow;
+    jobs: JobRow;
+    late_work: LateWorkRow;
+    material_submissions: MaterialRow;
+    material_names: MaterialName & { seq: number };
+    effects: EffectRow;
+    effect_units: { unitId: string; jobId: string };
+    contracts: ContractRow;
+    tallies: Tally & { count: number };
+    qc_decisions: DecisionRow;
+    audit_log: AuditRow;
+    audit_chains: { chain: string; length: number; hash: string };
   };
-  sign_in_codes: { linkHash: string; codeHash: string; userId: string; tries: number; createdAt: number };
-  regions: Region & { seq: number };
-  outlets: OutletRow;
-  equipment: EquipmentRow;
-  form_templates: FormTemplate & { publishedAt: number; seq: number };
-  jobs: JobRow;
-  late_work: LateWorkRow;
-  material_submissions: MaterialRow;
-  material_names: MaterialName & { seq: number };
-  conversations: ConversationRow;
-  messages: Message & { seq: number };
-  documents: DocumentRow;
-  effects: EffectRow;
-  effect_units: { unitId: string; jobId: string };
-  contracts: ContractRow;
-  photo_checks: { jobId: string; queuedAt: number };
-  photo_prints: {
-    mediaId: string;
-    jobId: string;
-    ownerId: string;
-    outletId: string;
-    sha256: string;
-    print: string;
-    seenAt: number;
-  };
-  photo_matches: { jobId: string; fieldKey: string; mediaId: string; otherMediaId: string; otherJobId: string };
-  tallies: Tally & { count: number };
-  media_items: MediaRow;
-  upload_parts: { mediaId: string; offset: number; length: number; bytes: Uint8Array; receivedAt: number };
-  qc_decisions: DecisionRow;
-  audit_log: AuditRow;
-  audit_chains: { chain: string; length: number; hash: string };
-};
 
 export type Db = Kysely<Tables>;
