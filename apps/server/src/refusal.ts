@@ -5,11 +5,14 @@ import * as v from 'valibot';
 export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
+  /** Further fields of the error reply, for a program that acts on the refusal or words it in another language. */
+  readonly detail: Record<string, unknown>;
 
-  constructor(status: number, code: string, message: string) {
+  constructor(status: number, code: string, message: string, detail: Record<string, unknown> = {}) {
     super(message);
     this.status = status;
     this.code = code;
+    this.detail = detail;
   }
 }
 
