@@ -11,14 +11,16 @@ const CODES: Record<number, string> = {
 const SQLITE_FULL = 13;
 const POSTGRES_DISK_FULL = '53100';
 
-function isDiskFull({ code, errcode }: { code: string; errcode?: number }): boolean {
+export function isDiskFull(error: unknown): boolean {
+  const { code = '', errcode } = (error ?? {}) as { code?: string; errcode?: number };
   return errcode === SQLITE_FULL || ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL].includes(code);
 }
 
 /** Every failure leaves as `{error, message}`, and a fault of the server shows nothing of its insides. */
 export function answerErrors(app: FastifyInstance): void {
   app.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
-    if (error instanceof Refusal) return reply.status(error.status).send({ error: error.code, message: error.message });
+    if (error instanceof Refusal)
+      return reply.status(error.status).send({ ...error.detail, error: error.code, message: error.message });
     const status = error.statusCode ?? 500;
     if (status < 500) return reply.status(status).send({ error: CODES[status] ?? 'invalid', message: error.message });
     request.log.error({ err: error }, 'request failed');
