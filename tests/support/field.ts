@@ -1,15 +1,18 @@
-import { randomBytes } from 'node:crypto';
 import { addCapture, getJobView, setAnswer, submitJob } from '@field-service/client';
 import { isWaitingForQc } from '@field-service/domain';
 import { usePhone, useServer } from './phones.ts';
+import { sampleFile } from './sample-files.ts';
 
 export const photo = (size = 100_000) =>
   ({
     kind: 'photo',
     mime: 'image/jpeg',
-    bytes: new Uint8Array(randomBytes(size)),
+    bytes: new Uint8Array(sampleFile('image/jpeg', size)),
     place: { lat: 12.97, lng: 77.59 },
   }) as const;
+
+export const clip = (size = 100_000) =>
+  ({ ...photo(0), kind: 'voice', mime: 'audio/mpeg', bytes: new Uint8Array(sampleFile('audio/mpeg', size)) }) as const;
 
 /** A technician with some assigned jobs, and a phone that has synced once. `network.intercept` can stand in its way. */
 export async function useField({ jobs = 1, environment = {}, platform = {} } = {}) {

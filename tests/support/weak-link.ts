@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -16,6 +15,7 @@ import { nodePlatform } from '@field-service/client/node';
 import { isWaitingForQc, jobConversationId, MINUTE, SECOND } from '@field-service/domain';
 import { startTestServer } from '@field-service/server/testing';
 import { openLink } from './link.ts';
+import { sampleFile } from './sample-files.ts';
 
 const PHOTO_BYTES = 300_000;
 const PHOTOS = 10;
@@ -45,7 +45,7 @@ export async function sendOverWeakLink(speed: number) {
     await addCapture(phone, jobId, 'photo', {
       kind: 'photo',
       mime: 'image/jpeg',
-      bytes: randomBytes(PHOTO_BYTES),
+      bytes: sampleFile('image/jpeg', PHOTO_BYTES),
       place: null,
     });
   await setAnswer(phone, jobId, 'volts', 230);

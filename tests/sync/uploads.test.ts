@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { addCapture, getJobView, hasLostFiles, setAnswer, submitJob, systemClock } from '@field-service/client';
 import { expect, test } from 'vitest';
 import { photo, useField } from '../support/field.ts';
@@ -15,12 +14,7 @@ async function submittedWithPhoto(put) {
     fetch: (url, init) => (init.method === 'PUT' ? put(() => fetch(url, init), server) : fetch(url, init)),
   });
   await phone.sync.run();
-  await addCapture(phone, jobId, 'photo', {
-    kind: 'photo',
-    mime: 'image/jpeg',
-    bytes: new Uint8Array(randomBytes(60_000)),
-    place: null,
-  });
+  await addCapture(phone, jobId, 'photo', photo(60_000));
   await setAnswer(phone, jobId, 'volts', 230);
   await submitJob(phone, jobId);
   return {
@@ -72,7 +66,7 @@ test('small files go in one request, and a damaged one among them holds no other
 
   const [damaged] = await submit(jobIds[1], [photo(100)]);
   await submit(jobIds[2], [photo(100), photo(100)]);
-  await phone.platform.files.write(`${damaged.id}.jpg`, new Uint8Array(100));
+  await phone.platform.files.write(`${damaged.id}.jpg`, new Uint8Array(damaged.sizeBytes));
   await phone.sync.run();
   expect(await Promise.all(jobIds.map(isInQc))).toEqual([true, false, true]);
   expect(hasLostFiles(await getJobView(phone, jobIds[1]))).toBe(true);
