@@ -1,10 +1,8 @@
-import { checkTemplate, type JobType, ListedTemplate, type Step, Steps } from '@field-service/domain';
+import { checkTemplate, type JobType, type Step, Steps } from '@field-service/domain';
 import * as v from 'valibot';
 import { saveFile } from '../ui/save-file.ts';
 
 const FormFile = v.pipe(v.string(), v.parseJson(), v.object({ steps: v.unknown() }));
-
-export const PublishedForm = v.object({ ...ListedTemplate.entries, steps: Steps });
 
 export function saveForm(jobType: JobType, version: number | 'draft', steps: Step[]): void {
   saveFile(new File([JSON.stringify({ jobType, steps }, null, 2)], `${jobType}-${version}.json`));

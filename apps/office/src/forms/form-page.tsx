@@ -1,4 +1,4 @@
-import { JOB_TYPES, type JobType } from '@field-service/domain';
+import { JOB_TYPES, type JobType, PublishedForm } from '@field-service/domain';
 import { useParams } from 'react-router';
 import * as v from 'valibot';
 import { useApi, useTemplates } from '../api/queries.ts';
@@ -6,7 +6,6 @@ import { DeadEnd } from '../ui/dead-end.tsx';
 import { Loaded, Page } from '../ui/page.tsx';
 import { JOB_TYPE_NAMES } from '../ui/wording.ts';
 import { FormEditor } from './form-editor.tsx';
-import { PublishedForm } from './form-file.ts';
 
 function LatestForm({ jobType }: { jobType: JobType }) {
   const all = useTemplates();

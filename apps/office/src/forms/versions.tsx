@@ -1,11 +1,11 @@
-import type { ListedTemplate, Step } from '@field-service/domain';
+import { type ListedTemplate, PublishedForm, type Step } from '@field-service/domain';
 import { Box, Group } from '@mantine/core';
 import { call } from '../api/call.ts';
 import { ListTable, OpenRow } from '../lists/list-table.tsx';
 import { announceFailure } from '../ui/announce.ts';
 import { EmptyState } from '../ui/page.tsx';
 import { showTime } from '../ui/wording.ts';
-import { PublishedForm, saveForm } from './form-file.ts';
+import { saveForm } from './form-file.ts';
 
 const withSteps = (id: string, use: (steps: Step[]) => void) => () =>
   call(PublishedForm, `/api/templates/${id}`).then(({ steps }) => use(steps), announceFailure);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ById, checkTemplate, ListedTemplate, Steps, TemplateDraft } from '@field-service/domain';
+import { ById, checkTemplate, ListedTemplate, PublishedForm, Steps, TemplateDraft } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { route } from '../http/route.ts';
@@ -25,7 +25,7 @@ export function templateRoutes(app: FastifyInstance, { db, write }: Services): v
     summary: 'One version of a form',
     access: ['ops'],
     params: ById,
-    reply: v.object({ ...ListedTemplate.entries, steps: Steps }),
+    reply: PublishedForm,
     async handle({ params }) {
       const template = await versions.where('id', '=', params.id).executeTakeFirst();
       if (!template) throw new Refusal(404, 'not_found', 'There is no such form.');

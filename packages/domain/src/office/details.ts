@@ -1,14 +1,12 @@
-// What the back office's single pages show.
+// What the back office's single pages show. Like every reply, these state a shape and borrow no input's rules.
 import * as v from 'valibot';
 import { Message } from '../api/messages.ts';
 import type { Step } from '../forms/template.ts';
 import type { Answers } from '../forms/values.ts';
 import type { EffectSummary, UnitFacts } from '../lifecycle/effects.ts';
-import { Count, Id, JOB_TYPES, STATUSES, Time } from '../records/basics.ts';
-import { MaterialLine } from '../records/materials.ts';
+import { CalendarDate, Count, Id, JOB_TYPES, STATUSES, Time } from '../records/basics.ts';
 import type { QcDecision } from '../records/pulled.ts';
 import type { Flag } from '../work/flags.ts';
-import { ContractInput, DocumentInput } from './changes.ts';
 import { ListedJob } from './jobs.ts';
 import { ListedEquipment, ListedOutlet } from './records.ts';
 
@@ -17,7 +15,8 @@ const shaped = <Shape>() => v.any() as v.GenericSchema<unknown, Shape>;
 
 export const ListedDocument = v.object({
   id: Id,
-  ...DocumentInput.entries,
+  title: v.string(),
+  jobTypes: v.array(v.picklist(JOB_TYPES)),
   mime: v.string(),
   sizeBytes: Count,
   url: v.string(),
@@ -32,13 +31,15 @@ export const ListedMaterials = v.object({
   submitterName: v.string(),
   outletName: v.string(),
   jobId: v.nullable(Id),
-  lines: v.array(MaterialLine),
+  lines: v.array(v.object({ name: v.string(), qty: v.union([v.number(), v.string()]), unit: v.string() })),
   note: v.string(),
 });
 export type ListedMaterials = v.InferOutput<typeof ListedMaterials>;
 
 export const ListedTemplate = v.object({ id: Id, jobType: v.picklist(JOB_TYPES), version: Count, publishedAt: Time });
 export type ListedTemplate = v.InferOutput<typeof ListedTemplate>;
+
+export const PublishedForm = v.object({ ...ListedTemplate.entries, steps: shaped<Step[]>() });
 
 /** A stored file with a signed address, or one that is still on its way. */
 const Evidence = v.object({
@@ -94,10 +95,17 @@ const TimelineEntry = v.object({
 });
 export type TimelineEntry = v.InferOutput<typeof TimelineEntry>;
 
+const ContractTerms = v.object({
+  assigneeId: Id,
+  intervalDays: Count,
+  nextDue: CalendarDate,
+  endsOn: v.nullable(CalendarDate),
+});
+
 export const UnitRecord = v.object({
   ...ListedEquipment.entries,
   facts: shaped<UnitFacts>(),
-  contract: v.nullable(ContractInput),
+  contract: v.nullable(ContractTerms),
   timeline: v.array(TimelineEntry),
 });
 export type UnitRecord = v.InferOutput<typeof UnitRecord>;

@@ -1,3 +1,5 @@
+// An input holds the rules for what a person enters. A reply states only its shape and borrows none of those rules,
+// since records also come from imports, visits and earlier versions.
 import * as v from 'valibot';
 import { Profile } from '../api/auth.ts';
 import {
@@ -26,18 +28,16 @@ export const RegionInput = v.object({ name: RecordName });
 export const ListedRegion = v.object({ id: Id, name: v.string(), outlets: Count });
 export type ListedRegion = v.InferOutput<typeof ListedRegion>;
 
-const outletEntries = {
-  name: RecordName,
-  /** Left empty, it is made for a new outlet and kept for a known one. */
-  code: v.optional(v.pipe(text(64), v.trim()), ''),
-  regionId: ChosenId,
-  lat: orNull(v.message(Latitude, 'must be a number from -90 to 90')),
-  lng: orNull(v.message(Longitude, 'must be a number from -180 to 180')),
-  addressText: v.optional(v.pipe(text(1000), v.trim()), ''),
-};
-
 export const OutletInput = v.pipe(
-  v.object(outletEntries),
+  v.object({
+    name: RecordName,
+    /** Left empty, it is made for a new outlet and kept for a known one. */
+    code: v.optional(v.pipe(text(64), v.trim()), ''),
+    regionId: ChosenId,
+    lat: orNull(v.message(Latitude, 'must be a number from -90 to 90')),
+    lng: orNull(v.message(Longitude, 'must be a number from -180 to 180')),
+    addressText: v.optional(v.pipe(text(1000), v.trim()), ''),
+  }),
   v.forward(
     v.check(({ lat, lng }) => (lat === null) === (lng === null), 'needs both latitude and longitude, or neither'),
     ['lng'],
@@ -45,7 +45,16 @@ export const OutletInput = v.pipe(
 );
 export type OutletInput = v.InferOutput<typeof OutletInput>;
 
-export const ListedOutlet = v.object({ id: Id, ...outletEntries, regionName: v.string() });
+export const ListedOutlet = v.object({
+  id: Id,
+  name: v.string(),
+  code: v.string(),
+  regionId: Id,
+  regionName: v.string(),
+  lat: v.nullable(v.number()),
+  lng: v.nullable(v.number()),
+  addressText: v.string(),
+});
 export type ListedOutlet = v.InferOutput<typeof ListedOutlet>;
 
 export const UserInput = v.object({
@@ -67,24 +76,37 @@ export type ListedUser = v.InferOutput<typeof ListedUser>;
 export const ListedSession = v.object({ id: Id, deviceName: v.string(), createdAt: Time, lastSeenAt: Time });
 export type ListedSession = v.InferOutput<typeof ListedSession>;
 
-export const EquipmentInput = v.object({
-  serial: orNull(
-    v.pipe(
-      text(100),
-      v.trim(),
-      v.transform((serial) => serial || null),
+export const EquipmentInput = v.pipe(
+  v.object({
+    serial: orNull(
+      v.pipe(
+        text(100),
+        v.trim(),
+        v.transform((serial) => serial || null),
+      ),
     ),
+    model: v.pipe(text(200), v.trim()),
+    status: v.picklist(EQUIPMENT_STATUSES, 'must be chosen'),
+    outletId: orNull(Id),
+  }),
+  // A survey's placeholder has neither, and keeps it so when it is removed.
+  v.forward(
+    v.check(
+      ({ serial, model, status }) => Boolean(serial || model) || status === 'surveyed' || status === 'removed',
+      'must not be empty for a unit with no serial',
+    ),
+    ['model'],
   ),
-  model: RecordName,
-  status: v.picklist(EQUIPMENT_STATUSES, 'must be chosen'),
-  outletId: orNull(Id),
-});
+);
 export type EquipmentInput = v.InferOutput<typeof EquipmentInput>;
 
 export const ListedEquipment = v.object({
   id: Id,
-  ...EquipmentInput.entries,
   serial: v.nullable(v.string()),
+  /** Empty for a survey's placeholder, and for a unit that was imported without one. */
+  model: v.string(),
+  status: v.picklist(EQUIPMENT_STATUSES),
+  outletId: v.nullable(Id),
   outletName: v.nullable(v.string()),
   regionName: v.nullable(v.string()),
   /** The next visit of its AMC contract. */
