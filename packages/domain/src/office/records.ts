@@ -114,6 +114,14 @@ export const ListedEquipment = v.object({
 });
 export type ListedEquipment = v.InferOutput<typeof ListedEquipment>;
 
+/** The company's time zone, and where it comes from: `machine` is the server's own, which nobody has confirmed, and `setting` is TIME_ZONE. */
+export const CompanyZone = v.object({ name: v.string(), source: v.picklist(['machine', 'chosen', 'setting']) });
+export type CompanyZone = v.InferOutput<typeof CompanyZone>;
+
+/** What the office must know of the server: its time zone, and whether sign-in mails lack their link for want of PUBLIC_URL. */
+export const Installation = v.object({ timeZone: CompanyZone, needsPublicUrl: v.boolean() });
+export type Installation = v.InferOutput<typeof Installation>;
+
 /** Which steps from an empty install to the first job are done, and the date in the server's time zone. */
 export const Setup = v.object({
   today: CalendarDate,
