@@ -10,7 +10,7 @@ import {
 } from '@field-service/client';
 import { DAY, MINUTE, SOCKET_SIGNED_OUT } from '@field-service/domain';
 import { expect, test } from 'vitest';
-import { photo, useField } from '../support/field.ts';
+import { clip, photo, useField } from '../support/field.ts';
 import { useServer } from '../support/phones.ts';
 
 const SECRET = 'only-for-the-north';
@@ -96,9 +96,10 @@ async function useScene() {
   const { server, phone, outlet, jobId } = field;
   const to = { conversationId: `job.${jobId}`, title: '' };
   await setAnswer(phone, jobId, 'note', SECRET);
-  await field.submit(jobId, [{ ...photo(), bytes: Buffer.from('<html><script>alert(1)</script>') }]);
+  const bytes = Buffer.concat([photo(200).bytes, Buffer.from('<html><script>alert(1)</script>')]);
+  await field.submit(jobId, [{ ...photo(), bytes }]);
   await sendText(phone, to, SECRET);
-  await sendClip(phone, to, { ...photo(), kind: 'voice', mime: 'audio/mpeg' });
+  await sendClip(phone, to, clip());
   const sheetId = await startMaterials(phone, outlet.id, jobId);
   await saveMaterials(phone, sheetId, { lines: [{ name: 'Tube', qty: 1, unit: 'm' }], note: SECRET });
   await setMaterialsPhoto(phone, sheetId, photo());

@@ -2,6 +2,7 @@
 import { hash } from 'node:crypto';
 import * as client from '@field-service/client';
 import { generalConversationId, jobConversationId } from '@field-service/domain';
+import { sampleFile } from '../support/sample-files.ts';
 import type { Account } from './account.ts';
 import type { Step } from './plan.ts';
 import type { World } from './world.ts';
@@ -38,7 +39,8 @@ const onJob = (where: string, act: (hand: Hand, jobId: string) => Promise<unknow
 };
 
 /** Some are large enough to go in parts. */
-const bytesOf = ({ serial, how }: Hand): Uint8Array => new Uint8Array(how % 4 === 0 ? 30_000 : 200).fill(serial);
+const bytesOf = ({ action, serial, how }: Hand): Uint8Array =>
+  new Uint8Array(sampleFile(action === 'clip' ? 'audio/mpeg' : 'image/jpeg', how % 4 === 0 ? 30_000 : 200, serial));
 
 const photoOf = (hand: Hand) => ({ kind: 'photo', mime: 'image/jpeg', bytes: bytesOf(hand), place: null }) as const;
 
