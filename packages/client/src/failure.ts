@@ -5,11 +5,14 @@
 export class Failure extends Error {
   readonly code: string;
   readonly status: number | null;
+  /** What else the server said, or the values that its wording needs. */
+  readonly detail: Record<string, unknown>;
 
-  constructor(code: string, message: string, status: number | null = null) {
+  constructor(code: string, message: string, status: number | null = null, detail: Record<string, unknown> = {}) {
     super(message);
     this.code = code;
     this.status = status;
+    this.detail = detail;
   }
 }
 

@@ -3,8 +3,8 @@ import type { Connection } from './api/http.ts';
 import { createPace, type Pace } from './api/pace.ts';
 import { type Chat, createChat } from './chat/chat.ts';
 import { createServerTransport } from './chat/server-transport.ts';
+import { eraseStrayFiles } from './erasing/erase.ts';
 import type { Failure } from './failure.ts';
-import { removeStrayFiles } from './files/local-files.ts';
 import { createUploader } from './files/uploads.ts';
 import type { Platform } from './platform.ts';
 import { type Memory, openMemory } from './store/memory.ts';
@@ -48,7 +48,7 @@ const KB = 1024;
 
 export async function openPhone(platform: Platform, serverUrl: string, { token, user }: Session): Promise<Phone> {
   const store = await openStore(platform.sql);
-  const memory = await openMemory(store, platform.randomId);
+  const memory = await openMemory(store, platform);
   const device: Device = {
     platform,
     connection: { fetch: platform.fetch, clock: platform.clock, serverUrl, token },
@@ -74,7 +74,7 @@ export async function openPhone(platform: Platform, serverUrl: string, { token, 
     },
     now: () => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs)),
   };
-  await removeStrayFiles(device);
+  await eraseStrayFiles(device);
   const requestSync = (): void => sync.request();
   const chat = createChat(
     device,

@@ -21,16 +21,21 @@ export type FileStore = {
   read(name: string): Promise<Uint8Array | null>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
+  /** For a store whose `write` can end early without an error, as Android's does on a full disk. */
+  size?(name: string): Promise<number | null>;
 };
 
 export type Clock = {
   now(): number;
+  /** Milliseconds on a counter that nobody can set. It may stand still while the phone sleeps. */
+  elapsed?(): number;
   /** Calls back after `ms`, unless the returned function is called first. */
   after(ms: number, callback: () => void): () => void;
 };
 
 export const systemClock: Clock = {
   now: () => Date.now(),
+  elapsed: () => performance.now(),
   after(ms, callback) {
     const timer = setTimeout(callback, ms);
     return () => clearTimeout(timer);
@@ -58,6 +63,10 @@ export type Platform = Network & {
   monitor?(service: NonNullable<AppConfig['posthog']>, userId: string, events: MonitoredEvent[]): Promise<void>;
   sql: SqlConnection;
   files: FileStore;
+  /** Deletes the account's database, which has been closed, and its files. */
+  wipe(): Promise<void>;
+  /** A marker kept apart from the account's data, so that a copy of that data on another phone lacks it. */
+  installId?: string;
   randomId(): string;
   /** Lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;

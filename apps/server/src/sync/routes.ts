@@ -1,4 +1,5 @@
 import {
+  EpochReply,
   LIMITS,
   PullReply,
   PushReply,
@@ -32,6 +33,15 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
       ]);
       return { ...page, changes: Object.fromEntries(tables) };
     },
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/sync/epoch',
+    summary: 'The present epoch, which a phone asks for before it erases its own work',
+    access: ROLES,
+    reply: EpochReply,
+    handle: () => services.db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow(),
   });
 
   route(app, {

@@ -45,7 +45,10 @@ async function exchange<Body>(
 }
 
 function failureOf(status: number, body: unknown): Failure {
-  if (v.is(ApiError, body)) return new Failure(body.error, body.message, status);
+  if (v.is(ApiError, body)) {
+    const { error, message, ...detail } = body;
+    return new Failure(error, message, status, detail);
+  }
   // Only a proxy's limit on size is believed without the API's own words: the rest may be a Wi-Fi login page.
   return status === 413
     ? new Failure('too_large', 'The request was too large.', status)

@@ -2,6 +2,7 @@ import { describeIssues, MediaItem, mediaIdFor, mediaKey, type Point, type Pulle
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
+import type { FileStore } from '../platform.ts';
 import type { LocalFile } from '../store/schema.ts';
 import type { Edits, Store } from '../store/store.ts';
 
@@ -40,6 +41,13 @@ export function newLocalFile(
   };
 }
 
+/** Fails unless every byte is there, so that a cut file never gets a row. */
+export async function writeWhole(files: FileStore, name: string, bytes: Uint8Array): Promise<void> {
+  await files.write(name, bytes);
+  if (files.size && (await files.size(name)) !== bytes.length)
+    throw new Failure('storage_full', 'The phone had no room for the whole file.');
+}
+
 /** Puts a capture in permanent storage, and only then saves its rows, together with whatever `attach` edits. */
 export async function keepCapture(
   device: Device,
@@ -64,7 +72,7 @@ export async function keepCapture(
   const item = { ...parsed.output, ownerId: device.status.get().user.id, remoteKey: mediaKey(parsed.output) };
   const file = newLocalFile(item.id, item.remoteKey, item.sizeBytes, 'pending');
   try {
-    await platform.files.write(file.name, bytes);
+    await writeWhole(platform.files, file.name, bytes);
     await store.write(async (edits) => {
       await attach(edits, item);
       edits.put('media_items', item);
@@ -85,22 +93,4 @@ export async function unlistFile(store: Store, edits: Edits, id: string): Promis
       unlisted: 1,
       uploadState: file.uploadState === 'failed' ? 'pending' : file.uploadState,
     });
-}
-
-/** Removes the files that an SQL condition picks. */
-export async function removeFiles({ store, platform }: Device, where: string): Promise<void> {
-  const files = await store.write(async (edits) => {
-    const found = await store.select<LocalFile>(`select id, name from files where ${where}`);
-    for (const { id } of found) edits.remove('files', id);
-    return found;
-  });
-  for (const { name } of files) await platform.files.remove(name);
-}
-
-/** Files are written before their rows and removed after them, so a crash can leave one without a row. */
-export async function removeStrayFiles({ platform, store }: Device): Promise<void> {
-  const known = new Set((await store.select<{ name: string }>('select name from files')).map((file) => file.name));
-  for (const name of await platform.files.list()) {
-    if (!known.has(name)) await platform.files.remove(name);
-  }
 }

@@ -1,7 +1,7 @@
 // The client's platform on Node, for tests and benchmarks.
 import { hash, randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import { type FileStore, type Platform, type Socket, type SqlConnection, systemClock } from '../platform.ts';
@@ -48,6 +48,7 @@ function openNodeFiles(folder: string): FileStore {
       ),
     remove: (name) => rm(join(folder, name), { force: true }),
     list: () => readdir(folder),
+    size: async (name) => (await stat(join(folder, name))).size,
   };
 }
 
@@ -56,6 +57,7 @@ export function nodePlatform(folder: string): Platform {
   return {
     files: openNodeFiles(join(folder, 'files')),
     sql: openNodeSql(join(folder, 'phone.sqlite')),
+    wipe: () => rm(folder, { recursive: true, force: true }),
     // What Expo's fetch offers on Android. Over plain HTTP, Node's would offer only gzip.
     fetch: (url, init) => fetch(url, { ...init, headers: { 'accept-encoding': 'zstd, br, gzip', ...init.headers } }),
     openSocket: (url) => new WebSocket(url) as Socket,

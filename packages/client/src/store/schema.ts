@@ -1,6 +1,6 @@
 import type { Conversation, MaterialSubmission, Message, Records, ReferenceDocument } from '@field-service/domain';
 import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb/Schema/index.js';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
+import { addColumns, createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 
 /** 1 once the record has left the user's scope. It is purged when nothing of it waits to be sent. */
 type Hideable = { hidden: number };
@@ -47,6 +47,10 @@ export type Refusal = {
   unitId: string;
   subject: string;
   error: string;
+  /** The exact cause, by which the app words it. Null in a row that 0.1.0 stored. */
+  reason: string | null;
+  /** JSON: the values that its wording needs. */
+  detail: string | null;
   message: string;
   stored: number;
 };
@@ -64,10 +68,12 @@ export type Rows = Pick<Records, 'form_templates' | 'answers' | 'media_items' | 
   regions: Records['regions'] & Hideable;
   files: LocalFile;
   refusals: Refusal;
+  /** Words that are typed but not yet sent. `recordId` is the job, materials or conversation that they are for. */
+  typing: { id: string; recordId: string; text: string };
 };
 export type LocalTable = keyof Rows;
 
-export const PHONE_ONLY: ReadonlySet<string> = new Set<LocalTable>(['files', 'refusals', 'events']);
+export const PHONE_ONLY: ReadonlySet<string> = new Set<LocalTable>(['files', 'refusals', 'events', 'typing']);
 
 /** Their rows are never dirty. Messages go out one by one through the chat, which keeps their order. */
 export const NEVER_PUSHED: ReadonlySet<string> = new Set([...PHONE_ONLY, 'conversations', 'messages']);
@@ -208,7 +214,17 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     nextTryAt: number,
     problem: maybe(text),
   },
-  refusals: { unitTable: text, unitId: text, subject: text, error: text, message: text, stored: number },
+  refusals: {
+    unitTable: text,
+    unitId: text,
+    subject: text,
+    error: text,
+    reason: maybe(text),
+    detail: maybe(text),
+    message: text,
+    stored: number,
+  },
+  typing: { recordId: text, text },
 };
 
 export const TABLES = Object.keys(COLUMNS) as LocalTable[];
@@ -216,18 +232,26 @@ export const TABLES = Object.keys(COLUMNS) as LocalTable[];
 /** Tables whose rows a pulled deletion hides. The others live and die with their job. */
 export const HIDEABLE = TABLES.filter((table) => 'hidden' in COLUMNS[table]);
 
+const columnsOf = (table: LocalTable): ColumnSchema[] =>
+  Object.entries<Column>(COLUMNS[table]).map(([name, kind]) => ({ name, ...kind }));
+
 export const schema = appSchema({
-  version: 1,
-  tables: TABLES.map((name) =>
-    tableSchema({
-      name,
-      columns: Object.entries<Column>(COLUMNS[name]).map(([column, kind]) => ({ name: column, ...kind })),
-    }),
-  ),
+  version: 2,
+  tables: TABLES.map((name) => tableSchema({ name, columns: columnsOf(name) })),
 });
 
+const added = <Name extends LocalTable>(table: Name, ...names: (keyof Rows[Name])[]): ReturnType<typeof addColumns> =>
+  addColumns({ table, columns: columnsOf(table).filter(({ name }) => names.includes(name as keyof Rows[Name])) });
+
 /** A change to a released schema raises its version and adds its steps here. */
-export const migrations = schemaMigrations({ migrations: [] });
+export const migrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [createTable({ name: 'typing', columns: columnsOf('typing') }), added('refusals', 'reason', 'detail')],
+    },
+  ],
+});
 
 /** Work as it begins on this phone. */
 export const UNREVIEWED = {

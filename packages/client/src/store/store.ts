@@ -25,6 +25,9 @@ export type Store = {
   /** Runs alone, so what `work` reads stays true, and then saves all its edits or none. One edit for each row. */
   write<Result>(work: (edits: Edits) => Promise<Result> | Result): Promise<Result>;
   observe<Value>(tables: LocalTable[], read: () => Promise<Value>): Live<Value>;
+  /** Closes unless the query finds a row, with no write between the two. Resolves to whether it closed. */
+  closeUnless(sql: string): Promise<boolean>;
+  /** Closing twice is closing once. */
   close(): Promise<void>;
 };
 
@@ -87,6 +90,8 @@ export async function openStore(connection: SqlConnection): Promise<Store> {
   const adapter = createAdapter(connection, schema, migrations);
   const modelClasses = TABLES.map((table) => Object.assign(class extends Model {}, { table }));
   const database = new Database({ adapter, modelClasses });
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> => (closing ??= adapter.close());
 
   return {
     database,
@@ -136,6 +141,12 @@ export async function openStore(connection: SqlConnection): Promise<Store> {
         };
       },
     }),
-    close: () => database.write(() => adapter.close()),
+    closeUnless: (sql) =>
+      database.write(async () => {
+        if ((await adapter.select(sql, [])).length > 0) return false;
+        await close();
+        return true;
+      }),
+    close: () => database.write(close),
   };
 }

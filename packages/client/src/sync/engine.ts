@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '@field-service/domain';
 import type { Chat } from '../chat/chat.ts';
-import { asFailure } from '../failure.ts';
+import { erase } from '../erasing/erase.ts';
+import { asFailure, Failure } from '../failure.ts';
 import { prefetch } from '../files/prefetch.ts';
 import { reviveUploads, type Uploader } from '../files/uploads.ts';
 import { noteEvent, sendEvents } from '../monitoring.ts';
 import type { Device } from '../phone.ts';
 import { createPuller } from './pull.ts';
-import { purge } from './purge.ts';
 import { pushChanges } from './push.ts';
 
 const INTERVAL_MS = 5 * MINUTE;
@@ -75,10 +75,13 @@ export function createSyncEngine(device: Device, uploader: Uploader, chat: Chat)
     const chatFailure = await chat.flush().catch(asFailure);
     await uploadForAWhile();
     const complete = await puller.run(() => {
+      // Signing out must not wait for the rest of a long pull.
+      if (mode === 'stopped') throw new Failure('unreachable', 'The account was closed.');
       failedPasses = 0;
     });
     if (!complete) return pass();
-    await purge(device);
+    // The pull has just confirmed the epoch.
+    await erase(device, 'sync', memory.current.epoch);
     if (pushed.failure ?? chatFailure) throw pushed.failure ?? chatFailure;
     await memory.update({ lastSyncAt: clock.now() });
     await sendEvents(device);

@@ -1,11 +1,12 @@
-import type { PulledMedia } from '@field-service/domain';
+import { EpochReply, type PulledMedia } from '@field-service/domain';
+import { call } from '../api/http.ts';
 import { newLocalFile } from '../files/local-files.ts';
 import type { Device } from '../phone.ts';
 import type { LocalTable } from '../store/schema.ts';
 import { selectIds } from '../store/store.ts';
 
-/** Stands for "no scope yet" after a restore, so that the next pull starts from 0. */
-const STALE = 'stale';
+/** Stands for "no scope yet", so that the next pull starts from 0. */
+export const STALE = 'stale';
 
 const OWN_JOBS = 'from jobs where assigneeId = ?1';
 
@@ -51,6 +52,12 @@ async function markOwnWorkUnsent({ store, memory, status }: Device): Promise<voi
 
 /** For the path of a request that stores something, so that a restored server turns it away until the phone knows. */
 export const epochQuery = ({ memory: { current } }: Device): string => (current.epoch ? `?epoch=${current.epoch}` : '');
+
+/** The server's epoch at this moment, or null if it does not answer. */
+export async function askEpoch({ connection, status }: Device): Promise<string | null> {
+  if (!status.get().online) return null;
+  return (await call(connection, '/sync/epoch', EpochReply).catch(() => null))?.epoch ?? null;
+}
 
 /** Returns true if the server was restored since the phone last heard from it; the pass must then start over. */
 export async function noticeEpoch(device: Device, epoch: string): Promise<boolean> {

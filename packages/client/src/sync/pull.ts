@@ -5,7 +5,7 @@ import type { Device } from '../phone.ts';
 import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.ts';
 import { AMONG, selectIds } from '../store/store.ts';
 import { resolveConflict } from './conflicts.ts';
-import { noticeEpoch } from './epoch.ts';
+import { noticeEpoch, STALE } from './epoch.ts';
 import { fetchPage } from './fetch-page.ts';
 
 export type Puller = {
@@ -104,6 +104,8 @@ export function createPuller(device: Device): Puller {
             : memory.current.scope !== reply.scope
         ) {
           status.update({ user: await call(connection, '/auth/me', Profile) });
+          // Cut short, it must start again even if the scope has changed back by then.
+          await memory.update({ scope: STALE });
           refetch = { scope: reply.scope, epoch: reply.epoch, since: 0, began: reply.now, sent: new Set() };
           return nothing;
         }

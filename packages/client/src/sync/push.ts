@@ -109,6 +109,8 @@ async function noteRefusals({ store }: Device, batch: Unit[], rejected: Rejectio
           unitId: id,
           subject: outlet?.name ?? '',
           error: rejection.error,
+          reason: rejection.error,
+          detail: null,
           message: rejection.message,
           stored: Number(isStored(rejection)),
         });

@@ -2,7 +2,6 @@
 
 import type { JobType } from '@field-service/domain';
 import type { Device } from '../phone.ts';
-import type { Refusal } from '../store/schema.ts';
 import type { Live } from '../store/store.ts';
 
 export type SyncState = 'synced' | 'pending' | 'failed';
@@ -56,13 +55,4 @@ export function observeUnsent({ store }: Device): Live<UnsentItem[]> {
        order by syncState, title`,
     ),
   );
-}
-
-/** News of work that the server stored but did not apply, such as a decision that came second. */
-export function observeNotices({ store }: Device): Live<Refusal[]> {
-  return store.observe(['refusals'], () => store.select<Refusal>('select * from refusals where stored'));
-}
-
-export function dismissNotice({ store }: Device, id: string): Promise<void> {
-  return store.write((edits) => edits.remove('refusals', id));
 }

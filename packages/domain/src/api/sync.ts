@@ -38,6 +38,8 @@ export const INVALID_SUBMISSION = 'invalid_submission';
 /** Whether the server holds the row although it listed it, so that the phone need not send it again. */
 export const isStored = ({ error }: Rejection): boolean => error === SUPERSEDED || error === INVALID_SUBMISSION;
 
+export const EpochReply = v.object({ epoch: v.string() });
+
 export const PushReply = v.object({ epoch: v.string(), rejected: v.array(Rejection) });
 export type PushReply = v.InferOutput<typeof PushReply>;
 
