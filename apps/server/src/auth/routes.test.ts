@@ -38,13 +38,13 @@ test('five wrong tries end a code', async () => {
   const { code, verify } = await codeRequested();
   for (let tries = 0; tries < 5; tries++)
     expect((await verify(code === '000000' ? '111111' : '000000')).body.error).toBe('wrong_code');
-  expect((await verify(code)).body.error).toBe('link_expired');
+  expect((await verify(code)).body.error).toBe('too_many_tries');
 });
 
 test('a code lasts ten minutes, and an unused session 90 days', async () => {
   const { server, session, code, verify } = await codeRequested();
   server.clock.aheadMs = 11 * 60_000;
-  expect((await verify(code)).body.error).toBe('link_expired');
+  expect((await verify(code)).body.error).toBe('code_expired');
   server.clock.aheadMs = 91 * 86_400_000;
   expect((await server.call(session, '/sync/pull')).status).toBe(401);
 });

@@ -1,16 +1,36 @@
-import { CodeRequest, Done, Profile, ROLES, Session, VerifyRequest } from '@field-service/domain';
+import {
+  CodeRequest,
+  CodeSent,
+  Done,
+  Profile,
+  ROLES,
+  Session,
+  UnsentReport,
+  VerifyRequest,
+} from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { publicUrlOf } from '../http/public-url.ts';
 import { route } from '../http/route.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import { issueCode, redeemCode, redeemLink, withdrawCode } from './codes.ts';
-import { endSession, startSession } from './sessions.ts';
+import { describeLength, issueCode, redeemCode, redeemLink, withdrawCode } from './codes.ts';
+import { endSessions, startSession } from './sessions.ts';
+import { noteUnsent } from './unsent-reports.ts';
 
 const LINK_PAGES = { web: '/app/sign-in?', phone: '/app/sign-in?open=phone&', office: '/office/sign-in?' };
 
 /** Generous, since a whole team may share one address; the strict limit is per e-mail. */
 const PER_IP = 600;
+
+function writeMail(code: string, link: string): { subject: string; text: string } {
+  const isLong = describeLength(code.length).digits !== undefined;
+  const shown = isLong ? code.replace(/\d{4}(?!$)/g, '$& ') : code;
+  const why = isLong ? ' It is longer than usual, because many wrong codes were tried for your address.' : '';
+  return {
+    subject: `${shown} is your Field Service code`,
+    text: `Your sign-in code is ${shown}.${why}\n\nOr open this link:\n${link}\n\nBoth work once, for 10 minutes. If you did not ask for them, ignore this mail.\n`,
+  };
+}
 
 export function authRoutes(app: FastifyInstance, services: Services): void {
   route(app, {
@@ -20,13 +40,12 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
     access: 'public',
     perMinute: PER_IP,
     body: CodeRequest,
-    reply: Done,
+    reply: CodeSent,
     async handle({ body, request }) {
       const { code, linkToken } = await issueCode(services, body.email);
       const link = `${publicUrlOf(app, services.settings)}${LINK_PAGES[body.client]}linkToken=${linkToken}`;
-      const text = `Your sign-in code is ${code}.\n\nOr open this link:\n${link}\n\nBoth work once, for 10 minutes. If you did not ask for them, ignore this mail.\n`;
       try {
-        await services.mail.send({ to: body.email, subject: `${code} is your Field Service code`, text });
+        await services.mail.send({ to: body.email, ...writeMail(code, link) });
       } catch (error) {
         request.log.error({ err: error }, 'sign-in mail was not sent');
         await withdrawCode(services, linkToken);
@@ -36,7 +55,7 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
           'The server could not send the e-mail. Try again, or tell your operations team.',
         );
       }
-      return { ok: true as const };
+      return { ok: true as const, ...describeLength(code.length) };
     },
   });
 
@@ -72,7 +91,23 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
     access: ROLES,
     reply: Done,
     async handle({ sessionId }) {
-      await endSession(services, sessionId);
+      await services.write((tx) => endSessions(tx, { id: sessionId }, 'user'));
+      return { ok: true as const };
+    },
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/auth/unsent',
+    summary: "Report how much unsent work a device holds. Takes the device's token, even if its session has ended",
+    access: 'public',
+    perMinute: PER_IP,
+    bodyLimit: 1024,
+    body: UnsentReport,
+    reply: Done,
+    async handle({ body, request }) {
+      const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+      await noteUnsent(services, token, body.count);
       return { ok: true as const };
     },
   });

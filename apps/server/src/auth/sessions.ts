@@ -3,13 +3,18 @@ import { DAY, MINUTE, type User } from '@field-service/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { prepared } from '../database/prepared.ts';
+import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { toUser } from '../users/users.ts';
 
-const IDLE_LIMIT_MS = 90 * DAY;
+export const IDLE_LIMIT_MS = 90 * DAY;
 const RENEW_AFTER_MS = 5 * MINUTE;
+
+const SESSION_ENDED = 'This session has ended. Sign in again.';
+export const ACCOUNT_OFF =
+  'This account is switched off. Unsent work stays safe on its phone. Ask your operations team to switch it on.';
 
 export type Device = { deviceId?: string; deviceName?: string };
 export type SignedIn = { user: User; sessionId: string };
@@ -23,27 +28,34 @@ export async function startSession(
   const id = randomUUID();
   await write(async ({ db, now, notify }) => {
     notify(`user:${userId}`, 'access');
-    if (deviceId)
-      await db.deleteFrom('sessions').where('userId', '=', userId).where('deviceId', '=', deviceId).execute();
+    // The device still holds whatever it reported under the session that this one replaces.
+    const [replaced] = deviceId
+      ? await db
+          .deleteFrom('sessions')
+          .where('userId', '=', userId)
+          .where('deviceId', '=', deviceId)
+          .returning(['unsent', 'unsentAt'])
+          .execute()
+      : [];
     await db
       .insertInto('sessions')
-      .values({ id, userId, deviceId, deviceName, createdAt: now, lastSeenAt: now })
+      .values({ id, userId, deviceId, deviceName, createdAt: now, lastSeenAt: now, ...replaced })
       .execute();
   });
   return new SignJWT().setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setJti(id).sign(install.secret);
 }
 
-export async function endSession({ write }: Services, sessionId: string): Promise<void> {
-  await write((tx) => deleteSession(tx, sessionId));
-}
-
-export async function deleteSession(
-  { db, notify }: Tx,
-  sessionId: string,
+/** Ends one session, or all of a user's, and returns those that had not ended yet. */
+export async function endSessions(
+  { db, now, notify }: Tx,
+  which: { id: string } | { userId: string },
+  endedBy: 'user' | 'operations',
 ): Promise<{ userId: string; deviceName: string }[]> {
   const ended = await db
-    .deleteFrom('sessions')
-    .where('id', '=', sessionId)
+    .updateTable('sessions')
+    .set({ endedBy, endedAt: now })
+    .where((row) => row.and(which))
+    .where('endedBy', 'is', null)
     .returning(['userId', 'deviceName'])
     .execute();
   for (const { userId } of ended) notify(`user:${userId}`, 'access');
@@ -55,7 +67,7 @@ const selectSession = prepared((db, id: string) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select('lastSeenAt')
+    .select(['lastSeenAt', 'endedBy'])
     .where('sessions.id', '=', id),
 );
 
@@ -70,6 +82,18 @@ export function createTokenReader(secret: Uint8Array): (token: string) => Promis
   };
 }
 
+/**
+ * Only a session that someone ended on purpose is told the epoch. With it the device erases what the server has
+ * confirmed, which it must not do merely because its session expired or was lost in a restore.
+ */
+async function explainEnd(db: Db, { active, endedBy }: { active: 0 | 1; endedBy: string | null }): Promise<Refusal> {
+  const detail = await db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow();
+  if (!active) return new Refusal(401, 'account_off', ACCOUNT_OFF, detail);
+  return endedBy === 'operations'
+    ? new Refusal(401, 'device_signed_out', 'Operations signed this device out. Sign in again.', detail)
+    : new Refusal(401, 'session_ended', SESSION_ENDED, detail);
+}
+
 /** Role and regions are read afresh each time, so a change holds from the next request. */
 export async function authenticate(
   { db, write, readToken, now }: Services,
@@ -78,8 +102,8 @@ export async function authenticate(
   if (!token) throw new Refusal(401, 'not_signed_in', 'Sign in first, and send the token as a Bearer header.');
   const sessionId = await readToken(token);
   const [row] = (await selectSession(db, sessionId)).rows;
-  if (!row?.active || now() - row.lastSeenAt > IDLE_LIMIT_MS)
-    throw new Refusal(401, 'session_ended', 'This session has ended. Sign in again.');
+  if (row && (row.endedBy || !row.active)) throw await explainEnd(db, row);
+  if (!row || now() - row.lastSeenAt > IDLE_LIMIT_MS) throw new Refusal(401, 'session_ended', SESSION_ENDED);
   if (now() - row.lastSeenAt > RENEW_AFTER_MS) {
     // A renewal that fails, on a full disk say, is tried by the next request and must not fail this one.
     write((tx) =>

@@ -1,7 +1,7 @@
 import { generalConversationId, type UserInput } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
-import { deleteSession } from '../auth/sessions.ts';
+import { endSessions } from '../auth/sessions.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
 
@@ -24,7 +24,7 @@ export async function updateUsers(
       throw new Refusal(409, 'email_taken', `${given.email} already has an account.`);
     await tx.db.updateTable('users').set(columns).where('id', '=', id).execute();
     // Otherwise a lost phone would be signed in again as soon as its user was reactivated.
-    if (!active) await tx.db.deleteFrom('sessions').where('userId', '=', id).execute();
+    if (!active) await endSessions(tx, { userId: id }, 'operations');
     if (!active || given.email !== before.email)
       await tx.db.deleteFrom('sign_in_codes').where('userId', '=', id).execute();
     touchedOps ||= before.role === 'ops';
@@ -43,7 +43,7 @@ export async function updateUsers(
 }
 
 export async function revokeSession(tx: Tx, actorId: string, sessionId: string): Promise<void> {
-  const ended = await deleteSession(tx, sessionId);
+  const ended = await endSessions(tx, { id: sessionId }, 'operations');
   await audit(
     tx,
     ended.map(({ userId, deviceName }) => ({

@@ -12,6 +12,7 @@ export function queryUsers(db: Db, { search, role, regionId, active, sort, order
       selectFrom('sessions')
         .select(({ fn }) => fn.max('sessions.lastSeenAt').as('latest'))
         .whereRef('userId', '=', 'users.id')
+        .where('endedBy', 'is', null)
         .as('lastSeenAt'),
     );
   if (search) query = query.where(anyContains(['name', 'email'], search));

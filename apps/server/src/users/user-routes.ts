@@ -5,11 +5,13 @@ import {
   ListedUser,
   listPageOf,
   Profile,
+  UnsentHolder,
   UserFilter,
   UserInput,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { listUnsentHolders } from '../auth/unsent-reports.ts';
 import { readPage } from '../database/lists.ts';
 import { route } from '../http/route.ts';
 import { requireRegions } from '../outlets/regions.ts';
@@ -18,7 +20,7 @@ import { revokeSession, updateUsers } from './user-changes.ts';
 import { queryUsers, toListedUser } from './user-list.ts';
 import { addUser, findTechnicians } from './users.ts';
 
-export function userRoutes(app: FastifyInstance, { db, write }: Services): void {
+export function userRoutes(app: FastifyInstance, { db, write, now }: Services): void {
   route(app, {
     method: 'GET',
     url: '/api/users',
@@ -83,8 +85,18 @@ export function userRoutes(app: FastifyInstance, { db, write }: Services): void 
         .selectFrom('sessions')
         .select(['id', 'deviceName', 'createdAt', 'lastSeenAt'])
         .where('userId', '=', params.id)
+        .where('endedBy', 'is', null)
         .orderBy('lastSeenAt', 'desc')
         .execute(),
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/api/unsent-work',
+    summary: 'The devices that last reported unsent work',
+    access: ['ops'],
+    reply: v.array(UnsentHolder),
+    handle: () => listUnsentHolders(db, now()),
   });
 
   route(app, {
