@@ -2,7 +2,8 @@ import { asFailure } from '@field-service/client';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from '../../locales/i18n';
 import { useAppSession } from '../../session';
 import { leaveUnopenedAccount, resumeSession } from '../../session/session';
@@ -31,10 +32,11 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
   return (
     <I18nextProvider i18n={i18n}>
       <ColorsContext value={colors}>
-        <View style={{ flex: 1, backgroundColor: colors.desk }}>
+        {/* On the web the router's own provider measures nothing, and reports no insets. */}
+        <SafeAreaProvider style={{ backgroundColor: colors.desk }}>
           <StatusBar barStyle="light-content" />
           {children}
-        </View>
+        </SafeAreaProvider>
       </ColorsContext>
     </I18nextProvider>
   );
