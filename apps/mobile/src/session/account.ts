@@ -30,16 +30,16 @@ export async function openAccount(serverUrl: string, session: Session): Promise<
   );
   const files = openAccountFiles(name);
   const sql = await openAccountDatabase(name);
+  async function wipe(): Promise<void> {
+    await wipeAccountDatabase(name);
+    await files.wipe();
+  }
   try {
     const phone = await openPhone(
-      { ...network, ...services, sql, files, sha256, randomId: randomUUID },
+      { ...network, ...services, sql, files, wipe, sha256, randomId: randomUUID },
       serverUrl,
       session,
     );
-    async function wipe(): Promise<void> {
-      await wipeAccountDatabase(name);
-      await files.wipe();
-    }
     return { serverId: session.serverId, phone, files, wipe };
   } catch (error) {
     const tables = await sql.query('select name from sqlite_schema', []).catch(() => null);
