@@ -8,7 +8,7 @@ import {
   sendText,
 } from '@field-service/client';
 import { expect, test } from 'vitest';
-import { cut, photo, useField } from '../support/field.ts';
+import { clip, cut, useField } from '../support/field.ts';
 import { createManualClock } from '../support/manual-clock.ts';
 import { current } from '../support/phones.ts';
 
@@ -20,7 +20,7 @@ test('three queued messages arrive once each and in order, though the reply to t
   const { phone, phoneOf, network, jobId } = await useField();
   phone.sync.setOnline(false);
   await sendText(phone, about(jobId), 'one');
-  await sendClip(phone, about(jobId), { ...photo(), kind: 'voice', mime: 'audio/mpeg', durationS: 3 });
+  await sendClip(phone, about(jobId), clip());
   await sendText(phone, about(jobId), 'three');
   expect(await threadOf(phone, jobId)).toEqual(['one queued', 'clip queued', 'three queued']);
 

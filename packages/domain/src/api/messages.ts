@@ -20,7 +20,12 @@ export const OutgoingMessage = v.pipe(
 export type OutgoingMessage = v.InferOutput<typeof OutgoingMessage>;
 
 export const Message = v.object({
-  ...OutgoingMessage.entries,
+  id: Id,
+  conversationId: ConversationId,
+  text: v.nullable(v.string()),
+  voiceMediaKey: v.nullable(v.string()),
+  durationS: v.nullable(v.number()),
+  sentAt: Time,
   authorId: Id,
   authorName: v.string(),
   /** The clip's media id and size, which a download needs. */
