@@ -2,7 +2,6 @@ import { MINUTE, SECOND } from '@field-service/domain';
 import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
-import { selectIds } from '../store/store.ts';
 import { getTickets, sendParts, sendTogether, type Ticket } from './transfer.ts';
 
 /** The waits after a first, second and third failure. After the fourth, the file is marked failed. */
@@ -116,7 +115,7 @@ export function createUploader(device: Device): Uploader {
   };
 }
 
-/** Makes every unsent file due now. `afresh` starts the backoff over, and tries refused messages again; without it a failed file gets one try. */
+/** Makes every unsent file due now. `afresh` starts the backoff over; without it a failed file gets one try. */
 export function reviveUploads({ store }: Device, afresh: boolean): Promise<void> {
   return store.write(async (edits) => {
     for (const { id, failures } of await store.select<LocalFile>(
@@ -124,9 +123,5 @@ export function reviveUploads({ store }: Device, afresh: boolean): Promise<void>
     )) {
       edits.patch('files', id, { uploadState: 'pending', nextTryAt: 0, failures: afresh ? 0 : failures });
     }
-    for (const id of afresh
-      ? await selectIds(store, 'select id from messages where position is null and problem is not null')
-      : [])
-      edits.patch('messages', id, { problem: null });
   });
 }
