@@ -1,5 +1,6 @@
 import { DAY } from '@field-service/domain';
 import { expect, test } from 'vitest';
+import { cut, photo, useField } from '../support/field.ts';
 import { review, submit, useOffice } from './office.ts';
 
 test('the dashboard agrees with the jobs table after every kind of change', async () => {
@@ -68,4 +69,19 @@ test('a job queued by a server whose clock is ahead still counts in the backlog'
   await submit(server, technician, await server.addJob(technician, await server.addOutlet()));
   server.clock.aheadMs = -60_000;
   expect((await call('/dashboard')).body.backlog[0]).toEqual({ days: 0, count: 1 });
+});
+
+test('a job whose files are on their way is submitted, but is not waiting for QC', async () => {
+  const { server, phone, network, jobIds, submit: handIn } = await useField({ jobs: 2 });
+  network.intercept = ({ method }) => method === 'PUT' && cut();
+  await handIn(jobIds[0]);
+  await handIn(jobIds[1], [photo()]);
+  await phone.sync.run();
+  const ops = await server.addUser('ops');
+  const listed = async (status) =>
+    (await server.call(ops, `/api/jobs?status=${status}`)).body.rows?.map(({ id }) => id);
+  expect(await listed('submitted')).toHaveLength(2);
+  expect(await listed('waiting')).toEqual([jobIds[0]]);
+  expect(await listed('uploading')).toEqual([jobIds[1]]);
+  expect((await server.call(ops, '/api/dashboard')).body.backlog[0].count).toBe(1);
 });

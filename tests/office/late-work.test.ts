@@ -1,7 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import { addCapture, getJobView, getQcQueue, setAnswer, submitJob } from '@field-service/client';
 import { expect, test } from 'vitest';
 import { usePhone } from '../support/phones.ts';
+import { sampleFile } from '../support/sample-files.ts';
 import { review, submit, useOffice } from './office.ts';
 
 /** Asha does the job offline while operations change it. */
@@ -18,7 +18,7 @@ async function useLateWork(action, { complete = true } = {}) {
   await setAnswer(phone, jobId, 'note', 'Sent in time');
   await phone.sync.run();
   await call('/jobs/changes', { action, assigneeId: vik.user.id, jobs: { ids: [jobId] } });
-  const bytes = new Uint8Array(randomBytes(2000));
+  const bytes = new Uint8Array(sampleFile('image/jpeg', 2000));
   await addCapture(phone, jobId, 'photo', {
     kind: 'photo',
     mime: 'image/jpeg',

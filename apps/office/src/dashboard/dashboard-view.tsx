@@ -22,7 +22,7 @@ function Headlines({ data, period }: { data: Dashboard; period: Narrowing }) {
   const figures: [label: string, meaning: string, count: number, filter: Narrowing][] = [
     ['Approved', `Of ${countOf(all, 'job')}`, approved, { ...period, status: 'approved' }],
     ['Overdue', 'Not handed in by their date', sumOf(data.overdue), { ...period, status: 'overdue' }],
-    ['Waiting for QC', 'With the supervisors', sumOf(data.backlog), { status: 'submitted' }],
+    ['Waiting for QC', 'With the supervisors', sumOf(data.backlog), { status: 'waiting' }],
     ['With late work', 'On jobs reassigned or cancelled', data.lateWork, { status: 'late' }],
     ['Equipment changes held', 'Approved, but at odds with the records', data.heldEffects, { status: 'held' }],
   ];

@@ -21,7 +21,7 @@ export function Backlog({ backlog }: Pick<Dashboard, 'backlog'>) {
   }));
   return (
     <section aria-label={title}>
-      <Caption aside={<TextLink to={jobsPath({ status: 'submitted' })}>See these jobs</TextLink>}>{title}</Caption>
+      <Caption aside={<TextLink to={jobsPath({ status: 'waiting' })}>See these jobs</TextLink>}>{title}</Caption>
       <Bars rows={rows} series={[{ name: 'count', label: 'Jobs', color: 'var(--ink)' }]} />
       <ListTable
         rows={rows.filter(({ count }) => count > 0)}

@@ -53,6 +53,8 @@ export function JobsPage() {
             options: optionsOf({
               overdue: 'Overdue',
               ...STATUS_NAMES,
+              waiting: 'Waiting for QC',
+              uploading: 'Files on their way',
               late: 'Has late work',
               held: 'Equipment change held',
             }),

@@ -1,6 +1,15 @@
 // Counts come from tallies that each write keeps up, so this costs the same however many jobs there are.
 
-import { DAY, Dashboard, DashboardQuery, type JobType, STATUSES, type Status, UserFilter } from '@field-service/domain';
+import {
+  DAY,
+  Dashboard,
+  DashboardQuery,
+  JobFilter,
+  type JobType,
+  STATUSES,
+  type Status,
+  UserFilter,
+} from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
@@ -8,7 +17,7 @@ import { todayOf } from '../calendar.ts';
 import type { Db } from '../database/tables.ts';
 import { ALL_TIME } from '../database/tallies.ts';
 import { route } from '../http/route.ts';
-import { NOT_HANDED_IN } from '../jobs/job-list.ts';
+import { NOT_HANDED_IN, queryJobs } from '../jobs/job-list.ts';
 import type { Services } from '../services.ts';
 import { queryUsers } from '../users/user-list.ts';
 
@@ -26,11 +35,10 @@ async function getMonths(db: Db): Promise<string[]> {
 }
 
 async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> {
-  const waiting = await db
-    .selectFrom('jobs')
+  const waiting = await queryJobs(db, v.parse(JobFilter, { status: 'waiting' }), '')
+    .clearSelect()
+    .clearOrderBy()
     .select('queuedAt')
-    .where('status', '=', 'submitted')
-    .whereRef('frozenRound', '=', 'round')
     .execute();
   const byDays = Map.groupBy(waiting, ({ queuedAt }) =>
     Math.min(OLDEST_DAYS, Math.floor(Math.max(0, now() - (queuedAt ?? 0)) / DAY)),

@@ -67,6 +67,10 @@ export function queryJobs(db: Db, filter: JobFilter, today: string, searchedIds?
     query = query.where(column('outletId'), 'in', searchedIds ? ['', ...searchedIds] : outletsMatching(db, search));
   if (status === 'overdue')
     query = query.where(column('status'), 'in', NOT_HANDED_IN).where('scheduledDate', '<', today);
+  else if (status === 'waiting' || status === 'uploading')
+    query = query
+      .where(column('status'), '=', 'submitted')
+      .whereRef('frozenRound', status === 'waiting' ? '>=' : '<', 'round');
   else if (status === 'late')
     query = query.where('id', 'in', db.selectFrom('late_work').select('jobId').where('state', '=', 'open'));
   else if (status === 'held')

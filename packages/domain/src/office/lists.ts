@@ -61,7 +61,8 @@ export type EquipmentFilter = v.InferOutput<typeof EquipmentFilter>;
 
 export const JobFilter = listFilter(
   {
-    status: v.optional(v.picklist([...STATUSES, 'overdue', 'late', 'held'])),
+    /** A submitted job is either `waiting` in the QC Queue, or still `uploading` its files. */
+    status: v.optional(v.picklist([...STATUSES, 'overdue', 'waiting', 'uploading', 'late', 'held'])),
     jobType: v.optional(v.picklist(JOB_TYPES)),
     regionId: v.optional(Id),
     assigneeId: v.optional(Id),

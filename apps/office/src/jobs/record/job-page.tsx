@@ -16,19 +16,21 @@ import { Conversation } from './conversation.tsx';
 import { EffectSection } from './effect-section.tsx';
 import { FlagList } from './flag-list.tsx';
 import { LateWork } from './late-work.tsx';
+import { roundNumber, roundsBefore } from './round-numbers.ts';
 import { Rounds } from './rounds.tsx';
+
+function JobStamp({ job: { status, effect, round, rounds } }: { job: JobRecord }) {
+  if (effect?.state === 'reversed') return <StatusStamp status="returned" label="Approval reversed" />;
+  const awaitsFiles = status === 'submitted' && !rounds.some((queued) => queued.round === round);
+  return <StatusStamp status={status} label={awaitsFiles ? 'Submitted, files on their way' : undefined} />;
+}
 
 function JobFacts({ job }: { job: JobRecord }) {
   return (
     <Section title="Job">
       <Facts
         of={{
-          Status:
-            job.effect?.state === 'reversed' ? (
-              <StatusStamp status="returned" label="Approval reversed" />
-            ) : (
-              <StatusStamp status={job.status} />
-            ),
+          Status: <JobStamp job={job} />,
           Outlet: (
             <>
               <OutletLink {...job} /> <span className="code">{job.outletCode}</span>
@@ -40,7 +42,7 @@ function JobFacts({ job }: { job: JobRecord }) {
           Date: <JobDate {...job} />,
           Approved: job.approvedOn && showDate(job.approvedOn),
           Form: `${JOB_TYPE_NAMES[job.jobType]}, version ${job.templateVersion}`,
-          Round: job.round,
+          Round: roundNumber(job, job.round),
         }}
       />
     </Section>
@@ -82,15 +84,7 @@ export function JobPage() {
               <LateWork job={job} />
               <FlagList job={job} />
               <Section title="Answers">
-                <AnswerList
-                  job={job}
-                  answers={job.answers}
-                  earlier={
-                    job.rounds.find(
-                      ({ round, authorName }) => round === job.round - 1 && authorName === job.assigneeName,
-                    )?.answers
-                  }
-                />
+                <AnswerList job={job} answers={job.answers} earlier={roundsBefore(job, job.round).at(-1)?.answers} />
               </Section>
               <Rounds job={job} />
             </div>

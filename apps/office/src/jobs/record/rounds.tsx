@@ -4,6 +4,7 @@ import { Row, Section } from '../../ui/section.tsx';
 import { StatusStamp } from '../../ui/status-stamp.tsx';
 import { showTime } from '../../ui/wording.ts';
 import { AnswerList, fieldOf } from './answer-list.tsx';
+import { roundNumber } from './round-numbers.ts';
 
 function Decision({ job, decision }: { job: JobRecord; decision: JobRecord['decisions'][number] }) {
   const notes: FieldNotes = JSON.parse(decision.fieldNotes);
@@ -32,7 +33,7 @@ export function Rounds({ job }: { job: JobRecord }) {
           <Row key={round}>
             <Stack gap={8}>
               <div>
-                <b>Round {round}</b>, submitted by {authorName}, {showTime(queuedAt)}
+                <b>Round {roundNumber(job, round)}</b>, submitted by {authorName}, {showTime(queuedAt)}
               </div>
               {decision ? (
                 <Decision job={job} decision={decision} />
@@ -43,7 +44,7 @@ export function Rounds({ job }: { job: JobRecord }) {
               )}
               {round !== job.round && (
                 <details>
-                  <summary>Answers of round {round}</summary>
+                  <summary>Answers of this round</summary>
                   <AnswerList job={job} answers={answers} />
                 </details>
               )}
