@@ -157,3 +157,40 @@ test('at a desk, photos, answers and the queue are gone through by keyboard', as
   await expect(supervisor.text('Returned: Market Juice Bar')).toBeVisible();
   await expect(supervisor.text('2 of 5')).toBeVisible();
 });
+
+/** Presses a key in the instant in which a heading enters the page, as the fastest reviewer might. */
+function pressOnSight({ key, heading }: { key: string; heading: string }): void {
+  new MutationObserver((_changes, observer) => {
+    if (![...document.querySelectorAll('[role="heading"]')].some(({ textContent }) => textContent === heading)) return;
+    observer.disconnect();
+    document.body.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+  }).observe(document.body, { childList: true, subtree: true });
+}
+
+/** Presses keys with no time between them for the page to change. */
+function pressAtOnce(keys: string[]): void {
+  for (const key of keys) document.body.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+}
+
+test('a key acts on work from the instant that it appears, and not once the reviewer has moved on', async ({
+  signIn,
+}) => {
+  const supervisor = await signIn('supervisor', DESK);
+  const { page } = supervisor;
+  await page
+    .getByRole('button', { name: /Lakeview Stores/ })
+    .first()
+    .click();
+  await expect(supervisor.text('Installation · 1 of 6')).toBeVisible();
+  await page.evaluate(pressOnSight, { key: 'r', heading: 'Market Juice Bar' });
+  await page.keyboard.press('n');
+  await expect(page.getByRole('textbox', { name: 'Remark' })).toBeFocused();
+  await supervisor.tap('Cancel');
+
+  // Until then an approval would be taken for a key that was pressed twice.
+  await page.waitForTimeout(700);
+  await page.evaluate(pressAtOnce, ['p', 'a']);
+  await expect(supervisor.text(/^Installation · 1 of/)).toBeVisible();
+  await supervisor.tap('Back');
+  await expect(page.getByRole('tab', { name: /Waiting/ })).toContainText('6');
+});

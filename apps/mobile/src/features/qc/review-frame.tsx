@@ -4,7 +4,7 @@ import { router, useIsFocused, usePreventRemove } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
@@ -67,7 +67,9 @@ export function ReviewFrame({
   const wide = useIsWide();
   const work = useReviewed(synced);
   const waiting = useLive(observeQcQueue);
-  const [shownAt] = useState(Date.now);
+  const shownAt = useRef(0);
+  /** The work stays in sight for a moment after it is decided or passed over, and must take no key or click then. */
+  const leaving = useRef(false);
   const [asking, setAsking] = useState<'remark' | 'approve' | { leave(): void } | null>(null);
   const [remark, setRemark] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -90,10 +92,23 @@ export function ReviewFrame({
     else goBack();
   }
 
-  async function settle(decision: Verdict['decision']): Promise<void> {
-    if (wide && !asking && Date.now() - shownAt < SETTLE_MS) return;
-    const said = decision === 'returned' ? { remark, fieldNotes: extras?.fieldNotes } : { remark: '' };
+  async function leaveBy(action: () => unknown): Promise<void> {
+    if (leaving.current) return;
+    leaving.current = true;
     try {
+      await action();
+    } catch (failure) {
+      leaving.current = false;
+      setError(describeFailure(failure));
+    }
+  }
+
+  const skip = (step: 1 | -1): Promise<void> => leaveBy(() => moveOn(step));
+
+  async function settle(decision: Verdict['decision']): Promise<void> {
+    if (wide && !asking && performance.now() - shownAt.current < SETTLE_MS) return;
+    const said = decision === 'returned' ? { remark, fieldNotes: extras?.fieldNotes } : { remark: '' };
+    await leaveBy(async () => {
       await decide(phone, {
         targetType,
         targetId: work.id,
@@ -106,9 +121,7 @@ export function ReviewFrame({
       allowLeaving();
       lastDecision.update({ words: `${t(`common:status.${decision}`)}: ${title}` });
       await (wide ? moveOn(1) : goBack());
-    } catch (failure) {
-      setError(describeFailure(failure));
-    }
+    });
   }
 
   function askForRemark(): void {
@@ -122,19 +135,23 @@ export function ReviewFrame({
   }
 
   function stopAsking(): void {
+    leaving.current = false;
     setAsking(null);
     setError(null);
   }
 
   const approve = (): unknown => (notes > 0 ? setAsking('approve') : settle('approved'));
   const onKey = useEffectEvent((key: string) => {
+    if (leaving.current) return;
     if (key === 'a' && open) approve();
     if (key === 'r' && open) askForRemark();
-    if (key === 'n' || key === 'p') void moveOn(key === 'n' ? 1 : -1);
+    if (key === 'n' || key === 'p') void skip(key === 'n' ? 1 : -1);
   });
   const focused = useIsFocused();
-  useEffect(() => (wide && focused ? listenForKeys(onKey, 'screen') : undefined), [wide, focused]);
-  useEffect(() => {
+  // These run before the work is painted. A plain effect runs some time after, and a key pressed meanwhile is lost.
+  useLayoutEffect(() => (wide && focused ? listenForKeys(onKey, 'screen') : undefined), [wide, focused]);
+  useLayoutEffect(() => {
+    shownAt.current = performance.now();
     // Space and the arrows scroll only what has the focus.
     if (HAS_KEYS) reveal?.content.current?.focus();
   }, [reveal]);
@@ -152,8 +169,8 @@ export function ReviewFrame({
   );
   const arrows = wide && place > 0 && listed.length > 1 && (
     <>
-      <IconButton label={t('previousWork')} icon={ChevronLeft} color="onBand" onPress={() => moveOn(-1)} />
-      <IconButton label={t('nextWork')} icon={ChevronRight} color="onBand" onPress={() => moveOn(1)} />
+      <IconButton label={t('previousWork')} icon={ChevronLeft} color="onBand" onPress={() => skip(-1)} />
+      <IconButton label={t('nextWork')} icon={ChevronRight} color="onBand" onPress={() => skip(1)} />
     </>
   );
   const first = (
@@ -185,8 +202,12 @@ export function ReviewFrame({
     >
       {error && asking !== 'remark' ? <Banner tone="bad" message={error} /> : null}
       <View style={styles.columns}>
-        {wide && <ScrollView style={styles.side}>{first}</ScrollView>}
-        <ScrollView ref={reveal?.scroller} style={layout.fill}>
+        {wide && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
+            {first}
+          </ScrollView>
+        )}
+        <ScrollView ref={reveal?.scroller} keyboardShouldPersistTaps="handled" style={layout.fill}>
           <View ref={reveal?.content} collapsable={false} tabIndex={-1} style={styles.answers}>
             {!wide && first}
             {children}
