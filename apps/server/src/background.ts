@@ -38,7 +38,7 @@ export function startBackground(services: Services, onError: (error: unknown) =>
 
   let arrivals: number[] = [];
   const checkPhotos = inTurn(async () => {
-    while (!stopped && (await checkNextPhotos(services))) {
+    while (!stopped && (await checkNextPhotos(services, onError))) {
       if (performance.now() - (arrivals.at(-RUSH_JOBS) ?? -Infinity) < RUSH_PAUSE_MS) await sleep(RUSH_PAUSE_MS);
     }
   });

@@ -5,6 +5,9 @@ export const DAY = 24 * HOUR;
 
 export const LIMITS = {
   photoLongestSidePx: 1920,
+  /** Any picture that the server takes. A progressive one needs up to 8 bytes of memory for each pixel. */
+  picturePixels: 25_000_000,
+  pictureSidePx: 16_384,
   photosPerField: 20,
   voiceSeconds: 120,
   gpsAccuracyM: 100,
@@ -24,6 +27,15 @@ export const LIMITS = {
   pushBytes: 4 * 1024 * 1024,
   idsPerRequest: 200,
 } as const;
+
+/** For naming a limit in English. Phones may lack the locale data for `toLocaleString`. */
+export const showCount = (count: number): string =>
+  Number.isInteger(count) ? String(count).replace(/\B(?=(\d{3})+$)/g, ',') : String(count);
+
+export const showBytes = (bytes: number): string => `${showCount(bytes / 1024 / 1024)} MB`;
+
+/** How long the server keeps a file that nothing names. */
+export const KEEP_UNNAMED_FILES_MS = 90 * DAY;
 
 /** How long decided work stays on a phone. */
 export const KEEP_DECIDED_MS = { technician: 30 * DAY, supervisor: 7 * DAY, ops: 0 } as const;

@@ -4,7 +4,7 @@ import { audit } from '../audit/audit-log.ts';
 import { anyContains } from '../database/lists.ts';
 import type { Db, DocumentRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { DOCUMENT_EXTENSIONS, mimeOfBytes } from '../files/file-kinds.ts';
+import { DOCUMENT_EXTENSIONS, documentMimeOf, findContentFault } from '../files/file-kinds.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { recordDeparture } from '../sync/departures.ts';
@@ -19,8 +19,10 @@ export async function addDocument(
   { title, jobTypes }: DocumentInput,
   bytes: Buffer,
 ): Promise<string> {
-  const mime = mimeOfBytes(bytes);
+  const mime = documentMimeOf(bytes);
   if (!mime) throw new Refusal(415, 'unsupported_type', 'A document must be a PDF, JPEG or PNG file.');
+  const fault = await findContentFault(bytes, mime);
+  if (fault) throw fault;
   const id = randomUUID();
   const remoteKey = `docs/${id}.${DOCUMENT_EXTENSIONS[mime]}`;
   const detail = {

@@ -1,18 +1,13 @@
 import { idOfKey, type User } from '@field-service/domain';
-import sharp from 'sharp';
 import type { Db, MediaRow } from '../database/tables.ts';
 import { findJob } from '../jobs/job-rows.ts';
 import { findMaterials } from '../materials/material-rows.ts';
 import { canSeeConversation, findConversation } from '../messages/conversations.ts';
 import type { Services } from '../services.ts';
 import { canSeeWork } from '../sync/scope.ts';
-import { mimeOfBytes } from './file-kinds.ts';
-import { type FileStore, readWhole } from './file-store.ts';
 import { findMedia } from './media-rows.ts';
 
-type StoredFile = { mime: string; sizeBytes: number };
-
-const THUMBNAIL_SIDE_PX = 400;
+type StoredFile = { remoteKey: string; mime: string; sizeBytes: number };
 
 async function findStoredMedia(db: Db, key: string): Promise<MediaRow | undefined> {
   const [item] = await findMedia(db, [idOfKey(key)]);
@@ -23,7 +18,7 @@ export function findStoredFile(db: Db, key: string): Promise<StoredFile | undefi
   if (!key.startsWith('docs/')) return findStoredMedia(db, key);
   return db
     .selectFrom('documents')
-    .select(['mime', 'sizeBytes'])
+    .select(['remoteKey', 'mime', 'sizeBytes'])
     .where('id', '=', idOfKey(key))
     .where('remoteKey', '=', key)
     .executeTakeFirst();
@@ -57,18 +52,4 @@ export async function canDownload(services: Services, user: User, key: string): 
   if (!job) return false;
   if (job.assigneeId === item.ownerId && canSeeWork(user, job, job.assigneeId, now())) return true;
   return user.role === 'supervisor' && isShownAsMatch(services, user, item, job.regionId);
-}
-
-/** A small upright JPEG of a stored picture; null if the file is missing or is no picture. */
-export async function readScaled(files: FileStore, key: string, side = THUMBNAIL_SIDE_PX): Promise<Buffer | null> {
-  const bytes = await readWhole(files, key);
-  // The declared type is the phone's word only, and the decoder would also take SVG and other formats.
-  if (!bytes || !mimeOfBytes(bytes)?.startsWith('image/')) return null;
-  return sharp(bytes)
-    .autoOrient()
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 70 })
-    .toBuffer()
-    .catch(() => null);
 }

@@ -1,9 +1,10 @@
-import { type MediaItem, mediaKey, type PulledMedia, type User } from '@field-service/domain';
+import { KEEP_UNNAMED_FILES_MS, type MediaItem, mediaKey, type PulledMedia, type User } from '@field-service/domain';
 import { chunksOf } from '../database/chunks.ts';
 import { prepared } from '../database/prepared.ts';
 import type { Db, MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { Refusal } from '../refusal.ts';
+import { requireQuota } from './quota.ts';
 
 const selectMedia = prepared((db, ids: string[]) => db.selectFrom('media_items').selectAll().where('id', 'in', ids));
 const insertNewMedia = prepared((db, rows: MediaRow[]) =>
@@ -19,22 +20,24 @@ export async function findMedia(db: Db, ids: readonly string[]): Promise<MediaRo
   return rows;
 }
 
-export const toPulledMedia = ({ storedAt, ...item }: MediaRow): PulledMedia => item;
+export const toPulledMedia = ({ storedAt, declaredAt, lookAgainAt, clearing, ...item }: MediaRow): PulledMedia => item;
 
 /**
- * Notes files that their owner will upload, and returns their rows as they stand. A declaration never changes, so a
- * repeat must agree with it.
+ * Notes files of one job, material submission or conversation that their owner will upload, and returns their rows as they
+ * stand. A declaration never changes, so a repeat must agree with it.
  */
 export async function declareMedia(tx: Tx, owner: User, items: readonly MediaItem[]): Promise<MediaRow[]> {
+  const unsent = { storedAt: null, declaredAt: tx.now, lookAgainAt: tx.now + KEEP_UNNAMED_FILES_MS, clearing: null };
   const declared = new Map(
     items.map((item): [string, MediaRow] => [
       item.id,
-      { ownerId: owner.id, remoteKey: mediaKey(item), storedAt: null, ...item },
+      { ownerId: owner.id, remoteKey: mediaKey(item), ...unsent, ...item },
     ]),
   );
   const rows = [...declared.values()];
   let added = 0;
   for (const chunk of chunksOf(rows, 100)) added += Number((await insertNewMedia(tx.db, chunk)).numAffectedRows);
+  if (added > 0) await requireQuota(tx, rows[0] as MediaRow);
   if (added === rows.length) return rows;
   const standing = await findMedia(tx.db, [...declared.keys()]);
   for (const known of standing) {

@@ -14,8 +14,9 @@ import * as v from 'valibot';
 import { rawBodyOf, route, takeRawBodies } from '../http/route.ts';
 import { parseOrRefuse, Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
-import { canDownload, findStoredFile, readScaled } from './downloads.ts';
+import { canDownload, findStoredFile } from './downloads.ts';
 import { findMedia } from './media-rows.ts';
+import { readScaled } from './pictures.ts';
 import { checkSignedUrl, Signed, signedUrl } from './signed-urls.ts';
 import { getReceivedBytes, receiveTogether, receiveUpload } from './uploads.ts';
 
@@ -129,7 +130,7 @@ function transferRoutes(app: FastifyInstance, services: Services): void {
       // Whatever the bytes are, a browser must never run them as a page of this site.
       reply.headers({ 'cache-control': 'private, no-store', 'content-security-policy': "sandbox; default-src 'none'" });
       if (query.thumbnail !== undefined) {
-        const thumbnail = await readScaled(services.files, params['*']);
+        const thumbnail = file.mime.startsWith('image/') && (await readScaled(services.files, file));
         if (!thumbnail) throw new Refusal(422, 'not_a_picture', 'This file cannot be shown as a picture.');
         return reply.type('image/jpeg').send(thumbnail);
       }

@@ -7,6 +7,7 @@ import { onMaterialsPhotoStored } from '../materials/material-push.ts';
 import { onClipStored } from '../messages/posting.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { findContentFault } from './file-kinds.ts';
 import { findMedia } from './media-rows.ts';
 
 const sumParts = prepared((db, mediaIds: string[]) =>
@@ -54,22 +55,29 @@ async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
   for (const jobId of new Set(items.flatMap((item) => item.jobId ?? []))) await onJobFileStored(tx, jobId);
 }
 
-/** Stores whole files, if each is the one that was declared. */
-async function storeFiles({ write, files }: Services, uploads: { item: MediaRow; bytes: Uint8Array }[]): Promise<void> {
-  // This kind of digest is made off the main thread.
-  const digests = await Promise.all(
-    uploads.map(({ bytes }) => crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)),
+type Upload = { item: MediaRow; bytes: Buffer };
+
+async function findFault({ item, bytes }: Upload): Promise<Refusal | null> {
+  const [digest, contentFault] = await Promise.all([
+    // This kind of digest is made off the main thread.
+    crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>),
+    findContentFault(bytes, item.mime),
+  ]);
+  if (Buffer.from(digest).toString('hex') === item.sha256) return contentFault;
+  return new Refusal(
+    422,
+    'hash_mismatch',
+    'The file that arrived differs from the one that was declared. Send it again from the start.',
   );
-  const damaged = uploads.find(
-    ({ item }, index) => Buffer.from(digests[index] as ArrayBuffer).toString('hex') !== item.sha256,
-  );
-  if (damaged) {
-    await write((tx) => dropParts(tx.db, damaged.item.id));
-    throw new Refusal(
-      422,
-      'hash_mismatch',
-      'The file that arrived differs from the one that was declared. Send it again from the start.',
-    );
+}
+
+/** Stores whole files, if each is the one that was declared, and of its declared kind. */
+async function storeFiles({ write, files }: Services, uploads: Upload[]): Promise<void> {
+  const faults = await Promise.all(uploads.map(findFault));
+  for (const [index, { item }] of uploads.entries()) {
+    if (!faults[index]) continue;
+    await write((tx) => dropParts(tx.db, item.id));
+    throw faults[index];
   }
   await Promise.all(uploads.map(({ item, bytes }) => files.put(item.remoteKey, bytes)));
   await write((tx) =>
@@ -101,7 +109,7 @@ export async function receiveUpload(
   services: Services,
   item: MediaRow,
   offset: number,
-  bytes: Uint8Array,
+  bytes: Buffer,
 ): Promise<UploadProgress> {
   const { db, write } = services;
   const done = { offset: item.sizeBytes, stored: true };

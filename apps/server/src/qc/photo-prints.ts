@@ -1,20 +1,22 @@
 // Tells whether two files show the very same photo, though one was resized or compressed again.
-import sharp from 'sharp';
+import type { FileStore } from '../files/file-store.ts';
+import { decodePicture, type StoredPicture } from '../files/pictures.ts';
 
 const PRINT_SIDE = 16;
 const CLOSE_LOOK_SIDE = 96;
 /** Below this spread of brightness, a frame is dark or blank, and like every other such frame. */
 const LEAST_CONTRAST = 10;
 
-/** The decoder's fast shrinking shifts a picture by a fraction of a pixel, which would hide a copy of another size. */
-function toGrey(bytes: Uint8Array): Promise<Buffer> {
-  return sharp(bytes)
-    .autoOrient()
-    .resize(CLOSE_LOOK_SIDE, CLOSE_LOOK_SIDE, { fit: 'fill', fastShrinkOnLoad: false })
-    .removeAlpha()
-    .greyscale()
-    .raw()
-    .toBuffer();
+/** A small grey copy, which is all that a comparison needs; null if the photo cannot be decoded. */
+export function readCloseLook(files: FileStore, photo: StoredPicture): Promise<Buffer | null> {
+  return decodePicture(files, photo, (picture) =>
+    picture
+      // The decoder's fast shrinking shifts a picture by a fraction of a pixel, which would hide a copy of another size.
+      .resize(CLOSE_LOOK_SIDE, CLOSE_LOOK_SIDE, { fit: 'fill', fastShrinkOnLoad: false })
+      .removeAlpha()
+      .greyscale()
+      .raw(),
+  );
 }
 
 function shrinkToPrint(grey: Buffer): Buffer {
@@ -39,9 +41,9 @@ function differsLittle(one: Uint8Array, other: Uint8Array, onAverage: number, at
 }
 
 /** A tiny grey copy for finding candidates; null if the frame shows nothing, and empty if it cannot be decoded. */
-export async function printOf(bytes: Uint8Array): Promise<Buffer | null> {
-  const print = await toGrey(bytes).then(shrinkToPrint, () => null);
-  if (!print) return Buffer.alloc(0);
+export function printOf(closeLook: Buffer | null): Buffer | null {
+  if (!closeLook) return Buffer.alloc(0);
+  const print = shrinkToPrint(closeLook);
   const mean = print.reduce((sum, grey) => sum + grey, 0) / print.length;
   const spread = Math.sqrt(print.reduce((sum, grey) => sum + (grey - mean) ** 2, 0) / print.length);
   return spread < LEAST_CONTRAST ? null : print;
@@ -51,6 +53,4 @@ export const printsAgree = (one: Buffer, other: Buffer): boolean =>
   one.length > 0 && one.length === other.length && differsLittle(one, other, 2.5, 12);
 
 /** Two shots of one scene can share a print, but a hand never holds a camera to within a pixel of this size. */
-export async function isSamePhoto(one: Uint8Array, other: Uint8Array): Promise<boolean> {
-  return differsLittle(await toGrey(one), await toGrey(other), 2, 35);
-}
+export const isSamePhoto = (one: Buffer, other: Buffer): boolean => differsLittle(one, other, 2, 35);

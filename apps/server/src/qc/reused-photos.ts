@@ -1,25 +1,39 @@
 // Decoding photos takes far longer than storing them, so this check follows a job into the QC Queue.
 
-import { type Flag, listedMediaIds } from '@field-service/domain';
+import { type Flag, listedMediaIds, MINUTE } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
+import { chunksOf } from '../database/chunks.ts';
 import type { Db, JobRow, MediaRow, Tables } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { readWhole } from '../files/file-store.ts';
 import { findMedia } from '../files/media-rows.ts';
 import { findJob, getForm, saveJob } from '../jobs/job-rows.ts';
 import type { Services } from '../services.ts';
-import { isSamePhoto, printOf, printsAgree } from './photo-prints.ts';
+import { isSamePhoto, printOf, printsAgree, readCloseLook } from './photo-prints.ts';
 
 /** About four months of one technician's work. An outlet's photos, and identical files, are compared without limit. */
 const RECENT_PHOTOS = 5000;
 
+/** Each wait is twice the one before, so the tries outlast a fault of two days. */
+const FIRST_WAIT_MS = 10 * MINUTE;
+const MOST_TRIES = 10;
+
 type Print = Tables['photo_prints'];
+type Check = Tables['photo_checks'];
+type Findings = {
+  job: JobRow;
+  prints: Print[];
+  matches: Tables['photo_matches'][];
+  /** The keys of files that could not be compared, and what the store said if it was the cause. */
+  unreadable: string[];
+  storeError: unknown;
+};
 
 export async function queuePhotoCheck(tx: Tx, jobId: string): Promise<void> {
+  const fresh = { queuedAt: tx.now, failures: 0, nextTryAt: 0 };
   await tx.db
     .insertInto('photo_checks')
-    .values({ jobId, queuedAt: tx.now })
-    .onConflict((conflict) => conflict.column('jobId').doUpdateSet({ queuedAt: tx.now }))
+    .values({ jobId, ...fresh })
+    .onConflict((conflict) => conflict.column('jobId').doUpdateSet(fresh))
     .execute();
   tx.notify('ops', 'photos');
 }
@@ -61,7 +75,7 @@ const earlierPrints = (db: Db, job: JobRow, before: number) =>
     .where('jobId', '!=', job.id)
     .where('seenAt', '<=', before);
 
-async function checkJob({ db, files, write }: Services, jobId: string, queuedAt: number): Promise<void> {
+async function comparePhotos({ db, files }: Services, { jobId, queuedAt }: Check): Promise<Findings> {
   const job = (await findJob(db, jobId)) as JobRow;
   const form = await getForm(db, job);
   const photos = (await findMedia(db, listedMediaIds(form.fields, form.answers))).filter(
@@ -78,9 +92,22 @@ async function checkJob({ db, files, write }: Services, jobId: string, queuedAt:
     .map((other) => ({ ...other, print: Buffer.from(other.print, 'base64') }))
     .sort((one, other) => one.seenAt - other.seenAt);
 
+  const unreadable = new Set<string>();
+  let storeError: unknown;
+
+  /** Null if the photo is missing or damaged, and undefined if the store failed. */
+  async function lookAt(photo: MediaRow): Promise<Buffer | null | undefined> {
+    const closeLook = await readCloseLook(files, photo).catch((error: unknown) => {
+      storeError = error;
+      return undefined;
+    });
+    if (!closeLook) unreadable.add(photo.remoteKey);
+    return closeLook;
+  }
+
   async function findEarlierUse(
     photo: MediaRow,
-    bytes: Buffer,
+    closeLook: Buffer | null,
     print: Buffer,
     before: number,
   ): Promise<Pick<Print, 'mediaId' | 'jobId'> | undefined> {
@@ -94,23 +121,24 @@ async function checkJob({ db, files, write }: Services, jobId: string, queuedAt:
       .filter((candidate) => candidate.seenAt <= before && printsAgree(print, candidate.print))
       .slice(0, 20)) {
       const [item] = await findMedia(db, [other.mediaId]);
-      const otherBytes = item && (await readWhole(files, item.remoteKey));
-      if (otherBytes && (await isSamePhoto(bytes, otherBytes))) return other;
+      const otherLook = item && (await lookAt(item));
+      if (closeLook && otherLook && isSamePhoto(closeLook, otherLook)) return other;
     }
   }
 
   const prints: Print[] = [];
   const matches: Tables['photo_matches'][] = [];
   for (const photo of photos) {
-    const bytes = await readWhole(files, photo.remoteKey);
-    const print = bytes && (await printOf(bytes));
+    const closeLook = await lookAt(photo);
+    if (closeLook === undefined) continue;
+    const print = printOf(closeLook);
     if (!print) continue;
     const known = await db
       .selectFrom('photo_prints')
       .select('seenAt')
       .where('mediaId', '=', photo.id)
       .executeTakeFirst();
-    const other = await findEarlierUse(photo, bytes, print, known?.seenAt ?? queuedAt);
+    const other = await findEarlierUse(photo, closeLook, print, known?.seenAt ?? queuedAt);
     if (other)
       matches.push({
         jobId,
@@ -131,39 +159,76 @@ async function checkJob({ db, files, write }: Services, jobId: string, queuedAt:
       });
   }
 
-  await write(async (tx) => {
-    // Another process may have finished first, or a later round may wait in this one's place.
-    const taken = await tx.db
-      .deleteFrom('photo_checks')
-      .where('jobId', '=', jobId)
-      .where('queuedAt', '=', queuedAt)
-      .returning('jobId')
-      .execute();
-    if (taken.length === 0) return;
-    if (prints.length > 0)
-      await tx.db
-        .insertInto('photo_prints')
-        .values(prints)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    await tx.db.deleteFrom('photo_matches').where('jobId', '=', jobId).execute();
-    if (matches.length === 0) return;
-    await tx.db.insertInto('photo_matches').values(matches).execute();
-    await audit(tx, [
-      { outletId: job.outletId, actorId: null, action: 'job.photos_reused', targetId: jobId, detail: { matches } },
-    ]);
-    const current = (await findJob(tx.db, jobId)) as JobRow;
-    if (current.round !== job.round) return;
-    await saveJob(tx, current, {
-      ...current,
-      flags: JSON.stringify(withReuseFlags(current, await getReuseFlags(tx.db, jobId, current.regionId))),
-    });
-  });
+  return { job, prints, matches, unreadable: [...unreadable], storeError };
 }
 
-/** Checks the job that has waited longest, and resolves to whether there was one. */
-export async function checkNextPhotos(services: Services): Promise<boolean> {
-  const next = await services.db.selectFrom('photo_checks').selectAll().orderBy('queuedAt').limit(1).executeTakeFirst();
-  if (next) await checkJob(services, next.jobId, next.queuedAt);
-  return next !== undefined;
+/** Ends a check, or sets its next try. False if another process finished first, or a later round waits in its place. */
+async function claimCheck({ db, now }: Tx, check: Check, tryAgain: boolean): Promise<boolean> {
+  const later = { failures: check.failures + 1, nextTryAt: now + FIRST_WAIT_MS * 2 ** check.failures };
+  const { jobId, queuedAt, failures } = check;
+  const taken = await db
+    .deleteFrom('photo_checks')
+    .where(({ and }) => and({ jobId, queuedAt, failures }))
+    .returning('jobId')
+    .executeTakeFirst();
+  if (taken && tryAgain)
+    await db
+      .insertInto('photo_checks')
+      .values({ ...check, ...later })
+      .execute();
+  return taken !== undefined;
+}
+
+async function saveFindings(tx: Tx, check: Check, { job, prints, matches }: Findings): Promise<void> {
+  for (const chunk of chunksOf(prints))
+    await tx.db
+      .insertInto('photo_prints')
+      .values(chunk)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  const before = await tx.db.deleteFrom('photo_matches').where('jobId', '=', job.id).returning('mediaId').execute();
+  if (matches.length === 0) return;
+  for (const chunk of chunksOf(matches)) await tx.db.insertInto('photo_matches').values(chunk).execute();
+  const current = (await findJob(tx.db, job.id)) as JobRow;
+  const flags = JSON.stringify(withReuseFlags(current, await getReuseFlags(tx.db, job.id, current.regionId)));
+  const isRepeat = check.failures > 0 && before.length === matches.length && flags === current.flags;
+  if (isRepeat) return;
+  await audit(tx, [
+    { outletId: job.outletId, actorId: null, action: 'job.photos_reused', targetId: job.id, detail: { matches } },
+  ]);
+  if (current.round === job.round) await saveJob(tx, current, { ...current, flags });
+}
+
+/**
+ * Checks the job that has waited longest, and resolves to whether there was one. A photo that cannot be read is left
+ * out and named in the job's audit trail. If the store failed, which may pass, the job is first checked again later.
+ */
+export async function checkNextPhotos(services: Services, onError: (error: unknown) => void): Promise<boolean> {
+  const check = await services.db
+    .selectFrom('photo_checks')
+    .selectAll()
+    .where('nextTryAt', '<=', services.now())
+    .orderBy('queuedAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!check) return false;
+  const hasTriesLeft = check.failures + 1 < MOST_TRIES;
+  try {
+    const findings = await comparePhotos(services, check);
+    const { job, unreadable, storeError } = findings;
+    const tryAgain = storeError !== undefined && hasTriesLeft;
+    await services.write(async (tx) => {
+      if (!(await claimCheck(tx, check, tryAgain))) return;
+      await saveFindings(tx, check, findings);
+      if (tryAgain || unreadable.length === 0) return;
+      const entry = { outletId: job.outletId, actorId: null, targetId: job.id, detail: { unreadable } };
+      await audit(tx, [{ ...entry, action: 'job.photos_not_compared' }]);
+    });
+    if (unreadable.length > 0)
+      onError(new Error(`The check for reused photos could not read ${unreadable.join(', ')}.`, { cause: storeError }));
+  } catch (cause) {
+    onError(new Error(`The photos of job ${check.jobId} could not be checked for reuse.`, { cause }));
+    await services.write((tx) => claimCheck(tx, check, hasTriesLeft));
+  }
+  return true;
 }

@@ -19,8 +19,8 @@ import {
   type VisibleForm,
 } from '@field-service/domain';
 import type { JobRow, MediaRow, OutletRow } from '../database/tables.ts';
-import { readScaled } from '../files/downloads.ts';
 import { findMedia } from '../files/media-rows.ts';
+import { readScaled } from '../files/pictures.ts';
 import { findDecisions, getOutletNames } from '../jobs/job-record.ts';
 import { getForm } from '../jobs/job-rows.ts';
 import { visitTimeOf } from '../lifecycle/planning.ts';
@@ -115,7 +115,7 @@ export async function makeReport({ db, files, settings }: Services, job: JobRow,
       ]
         .filter(Boolean)
         .join('\n');
-      const picture = item.kind === 'voice' ? null : await readScaled(files, item.remoteKey, PHOTO_SIDE_PX);
+      const picture = item.kind === 'voice' ? null : await readScaled(files, item, PHOTO_SIDE_PX);
       if (picture) {
         const file = `${pictures.size}.jpg`;
         pictures.set(file, picture);

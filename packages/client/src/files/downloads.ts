@@ -4,7 +4,7 @@ import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
 import { selectIds } from '../store/store.ts';
-import { newLocalFile } from './local-files.ts';
+import { newLocalFile, writeWhole } from './local-files.ts';
 
 export type RemoteFile = { id: string; remoteKey: string; sizeBytes: number };
 export type OnProgress = (receivedBytes: number) => void;
@@ -73,7 +73,7 @@ function keepCopy(
       for (const listener of listeners) listener(received);
     });
     if (status.get().closed) throw closed();
-    await platform.files.write(copy.name, bytes);
+    await writeWhole(platform.files, copy.name, bytes);
     await store.write((edits) => edits.put('files', { ...copy, sizeBytes: bytes.length }));
     return copy.name;
   }

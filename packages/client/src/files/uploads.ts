@@ -10,8 +10,13 @@ const BACKOFF_MS = [30 * SECOND, 2 * MINUTE, 10 * MINUTE] as const;
 /** Few, so that a voice clip or a submitted job soon gets ahead of a long backlog. */
 const FILES_PER_TURN = 8;
 
-/** Trying again cannot mend these. */
-const FINAL = new Set(['file_missing', 'hash_mismatch']);
+/** Trying again cannot mend these. The app makes only files that the server takes, so a refused one is damaged. */
+const FINAL_PROBLEMS = new Map([
+  ['file_missing', 'file_missing'],
+  ['hash_mismatch', 'hash_mismatch'],
+  ['wrong_content', 'hash_mismatch'],
+  ['too_many_pixels', 'hash_mismatch'],
+]);
 
 export type Uploader = {
   /** Uploads until nothing is due; resolves with whether any file was finished. */
@@ -47,13 +52,13 @@ export function createUploader(device: Device): Uploader {
     await store.write(async (edits) => {
       const current = await store.get('files', file.id);
       if (!current) return;
-      const final = FINAL.has(failure.code);
+      const final = FINAL_PROBLEMS.get(failure.code);
       if (final && current.unlisted) return edits.remove('files', file.id);
       const wait = final ? undefined : progressed ? 0 : BACKOFF_MS[current.failures];
       const failures = progressed ? 0 : current.failures + 1;
       edits.patch('files', file.id, {
         failures,
-        problem: failure.code,
+        problem: final ?? failure.code,
         uploadState: wait === undefined ? 'failed' : 'pending',
         nextTryAt: clock.now() + (wait ?? 0),
       });

@@ -53,6 +53,13 @@ export function maxPhotos(field: FieldDef): number {
   return Math.min(field.max ?? LIMITS.photosPerField, LIMITS.photosPerField);
 }
 
+/** The most files that a valid answer can list. */
+export function fileSlotsOf(field: FieldDef): number {
+  if (field.kind === 'photo') return maxPhotos(field);
+  if (field.kind === 'before_after') return 2;
+  return field.kind === 'signature' || field.kind === 'voice' ? 1 : 0;
+}
+
 function checkText(field: FieldDef, typed: string, answers: Answers): Fault | null {
   const value = typed.trim();
   if (field.input === 'digits' && !/^\d+$/.test(toAsciiDigits(value))) return { code: 'digits_only' };

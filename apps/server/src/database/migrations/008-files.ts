@@ -1,3 +1,25 @@
 import type { Db } from '../tables.ts';
+import { addIndex } from './columns.ts';
 
-export async function prepareFiles(_db: Db): Promise<void> {}
+const NINETY_DAYS_MS = 90 * 24 * 60 * 60 * 1000;
+
+export async function prepareFiles(db: Db): Promise<void> {
+  await db.schema.alterTable('media_items').addColumn('declaredAt', 'bigint').execute();
+  await db.schema.alterTable('media_items').addColumn('lookAgainAt', 'bigint').execute();
+  await db.schema.alterTable('media_items').addColumn('clearing', 'text').execute();
+  // When these were declared is not known, so none is cleared within 90 days of the upgrade.
+  await db
+    .updateTable('media_items')
+    .set({ lookAgainAt: Date.now() + NINETY_DAYS_MS })
+    .execute();
+  await addIndex(db, 'media_items', ['lookAgainAt'], 'lookAgainAt');
+  await addIndex(db, 'media_items', ['submissionId'], 'submissionId');
+  await addIndex(db, 'media_items', ['conversationId', 'declaredAt'], 'conversationId');
+  await addIndex(db, 'messages', ['voiceId'], 'voiceId');
+
+  for (const column of ['failures', 'nextTryAt'])
+    await db.schema
+      .alterTable('photo_checks')
+      .addColumn(column, 'bigint', (added) => added.notNull().defaultTo(0))
+      .execute();
+}
