@@ -1,9 +1,10 @@
-import { FieldKey } from '@field-service/domain';
-import { ActionIcon, Button, Group, NumberInput, TextInput, type TextInputProps } from '@mantine/core';
+import { FieldKey, type Wording } from '@field-service/domain';
+import { ActionIcon, Button, Group, TextInput, type TextInputProps } from '@mantine/core';
 import { ArrowDown, ArrowUp, type LucideIcon, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { capitalised } from '../ui/wording.ts';
+import { needsChecking } from './rewording.ts';
 
 export function IconButton({
   icon: Icon,
@@ -95,30 +96,17 @@ export function KeyInput({ value, taken, onRename, ...props }: KeyProps) {
   );
 }
 
-type LimitProps = {
-  label: string;
-  value: number | undefined;
-  whole?: boolean;
-  onChange(value: number | undefined): void;
-};
+type WordingProps = { label: string; placeholder?: string; wording: Wording | undefined; onChange(en: string): void };
 
-/** Keeps what is typed, such as a lone minus sign, until it is a number. */
-export function LimitInput({ label, value, whole, onChange }: LimitProps) {
-  const [typed, setTyped] = useState<string | number | null>(null);
+/** The English of a text. Its note goes below, so that the field does not move while it is typed in. */
+export function WordingInput({ wording, onChange, ...props }: WordingProps) {
   return (
-    <NumberInput
-      label={label}
-      placeholder="None"
-      hideControls
-      allowDecimal={!whole}
-      allowNegative={!whole}
-      value={typed ?? value ?? ''}
-      onChange={(next) => {
-        setTyped(next);
-        const number = Number.parseFloat(String(next));
-        onChange(Number.isFinite(number) ? number : undefined);
-      }}
-      onBlur={() => setTyped(null)}
+    <TextInput
+      {...props}
+      description={needsChecking(wording) && 'Its translations are kept, and marked for checking.'}
+      inputWrapperOrder={['label', 'input', 'description']}
+      value={wording?.en ?? ''}
+      onChange={({ target }) => onChange(target.value)}
     />
   );
 }

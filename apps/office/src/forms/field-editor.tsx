@@ -9,14 +9,15 @@ import {
   ROLE_KINDS,
   type Step,
 } from '@field-service/domain';
-import { Checkbox, NativeSelect, Stack, TextInput } from '@mantine/core';
+import { Checkbox, NativeSelect, Stack } from '@mantine/core';
 import { FieldRow } from '../ui/field-row.tsx';
 import { Section } from '../ui/section.tsx';
 import { optionsOf } from '../ui/wording.ts';
-import { Arrange, KeyInput } from './editor-controls.tsx';
+import { Arrange, KeyInput, WordingInput } from './editor-controls.tsx';
 import { FieldLimits } from './field-limits.tsx';
 import { KIND_NAMES, ROLE_WORDS } from './field-words.ts';
 import { OptionsEditor } from './options-editor.tsx';
+import { reword, rewordHint } from './rewording.ts';
 import { RuleEditor } from './rule-editor.tsx';
 import { type Edit, fieldsBefore, fieldsOf, moveItem, type Place, renameField, withKind } from './template-edits.ts';
 
@@ -61,7 +62,6 @@ export function FieldEditor({ jobType, steps, field, place, edit, goTo }: Props)
     edit((draft) => change(siblingsIn(draft)[place.field] as FieldDef, draft));
   const set = (changes: Partial<FieldDef>): void => editField((own) => Object.assign(own, changes));
   const earlier = fieldsBefore(steps, place);
-  const isTranslated = Object.keys(field.label).length > 1;
 
   function move(to: number): void {
     edit((draft) => moveItem(siblingsIn(draft), place.field, to));
@@ -94,17 +94,12 @@ export function FieldEditor({ jobType, steps, field, place, edit, goTo }: Props)
       }
     >
       <Stack p={24}>
-        <TextInput
-          label="Label"
-          description={isTranslated && 'If its meaning changes, change its translations too.'}
-          value={field.label.en}
-          onChange={({ target }) => set({ label: { ...field.label, en: target.value } })}
-        />
-        <TextInput
+        <WordingInput label="Label" wording={field.label} onChange={(en) => set({ label: reword(field.label, en) })} />
+        <WordingInput
           label="Hint"
           placeholder="None"
-          value={field.hint?.en ?? ''}
-          onChange={({ target }) => set({ hint: target.value ? { ...field.hint, en: target.value } : undefined })}
+          wording={field.hint}
+          onChange={(en) => set({ hint: rewordHint(field.hint, en) })}
         />
         <FieldRow>
           <NativeSelect

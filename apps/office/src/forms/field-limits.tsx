@@ -1,9 +1,10 @@
 import type { Band, FieldDef, FieldKind } from '@field-service/domain';
-import { Button, Checkbox, Fieldset, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { Box, Button, Checkbox, Fieldset, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
 import { FieldRow } from '../ui/field-row.tsx';
 import { optionsOf } from '../ui/wording.ts';
-import { Arrange, LimitInput } from './editor-controls.tsx';
+import { Arrange } from './editor-controls.tsx';
 import { INPUT_NAMES } from './field-words.ts';
+import { LimitInput } from './limit-input.tsx';
 import { RuleEditor, withMissing } from './rule-editor.tsx';
 import { moveItem } from './template-edits.ts';
 
@@ -32,16 +33,18 @@ function HealthyRanges({ field: { healthy = [] }, earlier, set }: Props) {
           const change = (changes: Band): void => store(healthy.with(index, { ...band, ...changes }));
           return (
             <Stack key={index} gap={8} className="rule-group">
-              <Group align="flex-end" wrap="nowrap" gap={8}>
+              <Group align="flex-start" wrap="nowrap" gap={8}>
                 <LimitInput label="Healthy from" value={band.min} onChange={(min) => change({ min })} />
                 <LimitInput label="Healthy to" value={band.max} onChange={(max) => change({ max })} />
-                <Arrange
-                  name="range"
-                  index={index}
-                  count={healthy.length}
-                  onMove={(to) => move(index, to)}
-                  onRemove={() => store(healthy.toSpliced(index, 1))}
-                />
+                <Box mt={25}>
+                  <Arrange
+                    name="range"
+                    index={index}
+                    count={healthy.length}
+                    onMove={(to) => move(index, to)}
+                    onRemove={() => store(healthy.toSpliced(index, 1))}
+                  />
+                </Box>
               </Group>
               <RuleEditor
                 legend="Applies when"

@@ -1,10 +1,11 @@
-import { checkTemplate, type JobType, type ListedTemplate, type Step } from '@field-service/domain';
+import { checkTemplate, type JobType, type ListedTemplate, type Step, withoutBlankHints } from '@field-service/domain';
 import { Button, FileButton, Group, Tabs, Text } from '@mantine/core';
 import { useRef, useState } from 'react';
 import { announceFailure } from '../ui/announce.ts';
 import { ON_BAND, Page, PageAction } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
-import { countOf } from '../ui/wording.ts';
+import { countOf, showTime } from '../ui/wording.ts';
+import { DraftNotices } from './draft-notices.tsx';
 import { FieldEditor } from './field-editor.tsx';
 import { readForm, saveForm } from './form-file.ts';
 import { FormOutline } from './form-outline.tsx';
@@ -19,13 +20,15 @@ import { Versions } from './versions.tsx';
 type Props = { title: string; jobType: JobType; versions: ListedTemplate[]; published: Draft };
 
 export function FormEditor({ title, jobType, versions, published }: Props) {
-  const [draft, setDraft] = useDraft(jobType);
+  const drafting = useDraft(jobType);
+  const { draft, saved } = drafting;
   const [tab, setTab] = useState<string | null>('fields');
   const [place, setPlace] = useState<Place>({ step: 0 });
   const [publishing, setPublishing] = useState(false);
   const resetChooser = useRef<() => void>(null);
   const { basedOn, steps } = draft ?? published;
-  const faults = checkTemplate(jobType, steps);
+  const finished = withoutBlankHints(steps);
+  const faults = checkTemplate(jobType, finished);
   const step = steps[place.step];
   const field = step?.fields[place.field ?? -1];
 
@@ -33,7 +36,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
     // Through JSON, so that no two places share an object and a cleared property is gone.
     const copy: Step[] = JSON.parse(JSON.stringify(steps));
     change(copy);
-    setDraft({ basedOn, steps: copy });
+    drafting.change({ basedOn, steps: copy });
   };
 
   function goTo(next: Place): void {
@@ -42,11 +45,17 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
     setPublishing(false);
   }
 
-  /** Null goes back to the published version. */
-  function replaceDraft(next: Step[] | null): void {
-    if (draft && !confirm('Discard your unpublished changes?')) return;
-    setDraft(next && { basedOn: published.basedOn, steps: next });
+  const mayLoseDraft = (): boolean =>
+    !draft || confirm(`Discard this draft${saved ? `, last changed by ${saved.editorName}` : ''}?`);
+
+  function replaceDraft(next: Step[]): void {
+    if (!mayLoseDraft()) return;
+    drafting.change({ basedOn: published.basedOn, steps: next });
     goTo({ step: 0 });
+  }
+
+  function discardDraft(): void {
+    if (mayLoseDraft()) drafting.discard().then(() => goTo({ step: 0 }), announceFailure);
   }
 
   function importFile(file: File | null): void {
@@ -59,7 +68,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
       title={title}
       actions={
         <>
-          <Button {...ON_BAND} onClick={() => saveForm(jobType, draft ? 'draft' : basedOn, steps)}>
+          <Button {...ON_BAND} onClick={() => saveForm(jobType, draft ? 'draft' : basedOn, finished)}>
             Export JSON
           </Button>
           <FileButton accept=".json" resetRef={resetChooser} onChange={importFile}>
@@ -70,7 +79,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
             )}
           </FileButton>
           {draft && (
-            <Button {...ON_BAND} onClick={() => replaceDraft(null)}>
+            <Button {...ON_BAND} onClick={discardDraft}>
               Discard draft
             </Button>
           )}
@@ -78,6 +87,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
         </>
       }
     >
+      <DraftNotices drafting={drafting} published={published} />
       <Tabs value={tab} onChange={setTab} keepMounted={false}>
         <Group px={8} pt={8} pr={24} justify="space-between">
           <Tabs.List>
@@ -88,7 +98,12 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
           <Group gap={12} pl={8} fz="sm" role="status">
             {draft ? (
               <>
-                <StatusStamp status="draft" /> Kept in this browser until you publish
+                <StatusStamp status="draft" />{' '}
+                {saved
+                  ? `Saved by ${saved.editorName}, ${showTime(saved.updatedAt)}`
+                  : drafting.failure
+                    ? 'Not saved'
+                    : 'Saving…'}
               </>
             ) : basedOn > 0 ? (
               `Version ${basedOn} is published`
@@ -118,7 +133,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
               step && <StepEditor {...{ steps, step, place, edit, goTo }} />
             )}
           </div>
-          <FormPreview steps={steps} stepIndex={place.step} />
+          <FormPreview steps={finished} stepIndex={place.step} />
         </Tabs.Panel>
         <Tabs.Panel value="translations">
           <Translations steps={steps} edit={edit} />
@@ -129,8 +144,8 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
       </Tabs>
       {publishing && draft && (
         <PublishDialog
-          {...{ jobType, draft, faults, goTo }}
-          onPublished={() => setDraft(null)}
+          {...{ jobType, draft, drafting, faults, goTo }}
+          latestVersion={published.basedOn}
           onClose={() => setPublishing(false)}
         />
       )}

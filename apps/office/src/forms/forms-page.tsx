@@ -1,36 +1,52 @@
-import { JOB_TYPES } from '@field-service/domain';
+import { type FormDraft, JOB_TYPES } from '@field-service/domain';
 import { useTemplates } from '../api/queries.ts';
 import { ListTable } from '../lists/list-table.tsx';
 import { TextLink } from '../ui/links.tsx';
 import { Loaded, Page } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
-import { JOB_TYPE_NAMES, showTime } from '../ui/wording.ts';
-import { readDraft } from './use-draft.ts';
+import { countOf, JOB_TYPE_NAMES, showTime } from '../ui/wording.ts';
+import { useStoredDrafts } from './stored-drafts.ts';
+
+function Drafts({ drafts }: { drafts: FormDraft[] }) {
+  const [last] = drafts;
+  if (!last) return 'None';
+  return (
+    <>
+      <StatusStamp status="draft" label={countOf(drafts.length, 'draft')} /> {last.editorName},{' '}
+      {showTime(last.updatedAt)}
+    </>
+  );
+}
 
 export function FormsPage() {
+  const stored = useStoredDrafts();
   return (
     <Page title="Forms">
       <Loaded query={useTemplates()}>
         {(versions) => (
-          <ListTable
-            rows={JOB_TYPES.map((id) => ({ id, latest: versions.find(({ jobType }) => jobType === id) }))}
-            columns={[
-              {
-                title: 'Job type',
-                cell: ({ id }) => (
-                  <TextLink strong to={`/forms/${id}`}>
-                    {JOB_TYPE_NAMES[id]}
-                  </TextLink>
-                ),
-              },
-              { title: 'Version', cell: ({ latest }) => latest?.version ?? 'None' },
-              { title: 'Published', cell: ({ latest }) => latest && showTime(latest.publishedAt) },
-              {
-                title: 'Your changes',
-                cell: ({ id }) => (readDraft(id) ? <StatusStamp status="draft" label="Unpublished draft" /> : 'None'),
-              },
-            ]}
-          />
+          <Loaded query={stored}>
+            {(drafts) => (
+              <ListTable
+                rows={JOB_TYPES.map((id) => ({ id, latest: versions.find(({ jobType }) => jobType === id) }))}
+                columns={[
+                  {
+                    title: 'Job type',
+                    cell: ({ id }) => (
+                      <TextLink strong to={`/forms/${id}`}>
+                        {JOB_TYPE_NAMES[id]}
+                      </TextLink>
+                    ),
+                  },
+                  { title: 'Version', cell: ({ latest }) => latest?.version ?? 'None' },
+                  { title: 'Published', cell: ({ latest }) => latest && showTime(latest.publishedAt) },
+                  {
+                    title: 'Unpublished',
+                    cell: ({ id }) => <Drafts drafts={drafts.filter(({ jobType }) => jobType === id)} />,
+                  },
+                ]}
+              />
+            )}
+          </Loaded>
         )}
       </Loaded>
     </Page>

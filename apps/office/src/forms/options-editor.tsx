@@ -1,6 +1,7 @@
 import { type FieldDef, optionLabel, type Step } from '@field-service/domain';
 import { Fieldset, Group, MultiSelect, Stack, TextInput } from '@mantine/core';
 import { AddByName, Arrange, KeyInput } from './editor-controls.tsx';
+import { reword } from './rewording.ts';
 import { optionChoices } from './rule-editor.tsx';
 import { addOption, moveItem, replaceOption } from './template-edits.ts';
 
@@ -8,9 +9,9 @@ type Props = { field: FieldDef; editField(change: (own: FieldDef, draft: Step[])
 
 export function OptionsEditor({ field, editField }: Props) {
   const { options = [] } = field;
-  const reword = (option: string, en: string): void =>
+  const rename = (option: string, en: string): void =>
     editField((own) => {
-      own.optionLabels = { ...own.optionLabels, [option]: { ...own.optionLabels?.[option], en } };
+      own.optionLabels = { ...own.optionLabels, [option]: reword(own.optionLabels?.[option], en) };
     });
   const replace = (option: string, key: string | null): void =>
     editField((own, draft) => replaceOption(draft, own, option, key));
@@ -23,7 +24,7 @@ export function OptionsEditor({ field, editField }: Props) {
               flex={1}
               aria-label={`Option ${index + 1}`}
               value={optionLabel(field, option, 'en')}
-              onChange={({ target }) => reword(option, target.value)}
+              onChange={({ target }) => rename(option, target.value)}
             />
             <KeyInput
               flex={1}

@@ -1,4 +1,4 @@
-import { ById, type JobType, LANGUAGES, type TemplateFault } from '@field-service/domain';
+import { ById, type JobType, LANGUAGES, type TemplateFault, withoutBlankHints } from '@field-service/domain';
 import { Modal, Stack, Text } from '@mantine/core';
 import { call } from '../api/call.ts';
 import { useChange } from '../api/queries.ts';
@@ -7,23 +7,27 @@ import { announce } from '../ui/announce.ts';
 import { FormDialog } from '../ui/form-dialog.tsx';
 import { countOf } from '../ui/wording.ts';
 import type { Place } from './template-edits.ts';
-import { countUntranslated } from './translations.tsx';
-import type { Draft } from './use-draft.ts';
+import { countUnchecked, countUntranslated } from './translations.tsx';
+import type { Draft, Drafting } from './use-draft.ts';
 
 type Props = {
   jobType: JobType;
   draft: Draft;
+  drafting: Drafting;
+  latestVersion: number;
   faults: TemplateFault[];
   goTo(place: Place): void;
-  onPublished(): void;
   onClose(): void;
 };
 
-export function PublishDialog({ jobType, draft, faults, goTo, onPublished, onClose }: Props) {
+export function PublishDialog({ jobType, draft, drafting, latestVersion, faults, goTo, onClose }: Props) {
   const publish = useChange(async () => {
-    await call(ById, '/api/templates', { body: { jobType, ...draft } });
+    const saved = await drafting.save();
+    await call(ById, '/api/templates', {
+      body: { jobType, basedOn: latestVersion, steps: withoutBlankHints(draft.steps) },
+    });
     announce('Published');
-    onPublished();
+    if (saved) await drafting.close(saved.id);
     onClose();
   });
   if (faults.length > 0) {
@@ -40,21 +44,33 @@ export function PublishDialog({ jobType, draft, faults, goTo, onPublished, onClo
       </Modal>
     );
   }
-  const gaps = Object.entries(LANGUAGES).flatMap(([language, name]) => {
-    const count = countUntranslated(draft.steps, language);
-    return count > 0 ? `${countOf(count, 'text')} in ${name}` : [];
-  });
+  const byLanguage = (countIn: typeof countUnchecked): string =>
+    Object.entries(LANGUAGES)
+      .flatMap(([language, name]) => {
+        const count = countIn(draft.steps, language);
+        return count > 0 ? `${countOf(count, 'text')} in ${name}` : [];
+      })
+      .join(', ');
+  const [gaps, unchecked] = [byLanguage(countUntranslated), byLanguage(countUnchecked)];
+  const isBehind = draft.basedOn < latestVersion;
   return (
     <FormDialog
-      title={`Publish version ${draft.basedOn + 1}`}
-      action="Publish"
+      title={`Publish version ${latestVersion + 1}`}
+      action={isBehind ? `Publish over version ${latestVersion}` : 'Publish'}
       dirty={false}
       state={publish}
       onSubmit={() => publish.mutate(undefined)}
       onClose={onClose}
     >
       <Text>The form has no faults. New jobs will use it; jobs that exist keep their version.</Text>
-      {gaps.length > 0 && <Text>Not translated, and so shown in English: {gaps.join(', ')}.</Text>}
+      {isBehind && (
+        <Text className="warning">
+          Version {latestVersion} was published after this draft began. Its changes are not in the draft, so new jobs
+          will no longer have them.
+        </Text>
+      )}
+      {gaps && <Text>Not translated, and so shown in English: {gaps}.</Text>}
+      {unchecked && <Text>Not checked since their English changed, and shown as they are: {unchecked}.</Text>}
     </FormDialog>
   );
 }

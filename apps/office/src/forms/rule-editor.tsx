@@ -2,7 +2,8 @@ import { type Condition, type FieldDef, hasOptions, optionLabel } from '@field-s
 import { Box, Button, Fieldset, Group, MultiSelect, NativeSelect, Stack, Text } from '@mantine/core';
 import { Trash2 } from 'lucide-react';
 import { type Option, optionsOf } from '../ui/wording.ts';
-import { IconButton, LimitInput } from './editor-controls.tsx';
+import { IconButton } from './editor-controls.tsx';
+import { LimitInput } from './limit-input.tsx';
 import type { Comparison } from './template-edits.ts';
 
 export const optionChoices = (field: FieldDef | undefined): Option[] =>

@@ -1,8 +1,9 @@
 import type { Step } from '@field-service/domain';
-import { Stack, TextInput } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { Section } from '../ui/section.tsx';
 import { countOf } from '../ui/wording.ts';
-import { Arrange } from './editor-controls.tsx';
+import { Arrange, WordingInput } from './editor-controls.tsx';
+import { reword } from './rewording.ts';
 import { RuleEditor } from './rule-editor.tsx';
 import { type Edit, fieldsBefore, moveItem, type Place } from './template-edits.ts';
 
@@ -28,11 +29,7 @@ export function StepEditor({ steps, step, place: { step: index }, edit, goTo }: 
       aside={<Arrange name="step" index={index} count={steps.length} onMove={move} onRemove={remove} />}
     >
       <Stack p={24}>
-        <TextInput
-          label="Title"
-          value={step.title.en}
-          onChange={({ target }) => set({ title: { ...step.title, en: target.value } })}
-        />
+        <WordingInput label="Title" wording={step.title} onChange={(en) => set({ title: reword(step.title, en) })} />
         <RuleEditor
           legend="Shown when"
           rule={step.showIf}

@@ -101,10 +101,32 @@ export function wordingsOf(step: Step): { id: string; part: string; wording: Wor
     { id: '', part: 'Step title', wording: step.title },
     ...step.fields.flatMap(({ key, label, hint, options = [], optionLabels }) => [
       { id: key, part: 'Label', wording: label },
-      ...(hint ? [{ id: `${key}:hint`, part: 'Hint', wording: hint }] : []),
+      ...(hint?.en ? [{ id: `${key}:hint`, part: 'Hint', wording: hint }] : []),
       ...options.flatMap((option) =>
         optionLabels?.[option] ? { id: `${key}.${option}`, part: 'Option', wording: optionLabels[option] } : [],
       ),
     ]),
   ];
+}
+
+/** Key order is left out, since the server stores a draft's properties in an order of its own. */
+const plainJson = (value: unknown): string =>
+  JSON.stringify(value, (_key, part) =>
+    part?.constructor === Object
+      ? Object.fromEntries(Object.entries(part).sort(([one], [other]) => one.localeCompare(other)))
+      : part,
+  );
+
+/** The English names of the steps and fields that only one of two forms has, or that they have differently. */
+export function differencesBetween(one: Step[], other: Step[]): string[] {
+  const partsOf = (steps: Step[]) =>
+    steps.flatMap(({ fields, ...step }) => [
+      { id: `step ${step.id}`, name: step.title.en, json: plainJson(step) },
+      ...fields.map((field) => ({ id: field.key, name: field.label.en, json: plainJson([step.id, field]) })),
+    ]);
+  const [own, others] = [partsOf(one), partsOf(other)];
+  return [
+    ...own.filter((part) => !others.some(({ json }) => json === part.json)),
+    ...others.filter((part) => !own.some(({ id }) => id === part.id)),
+  ].map(({ name }) => name);
 }

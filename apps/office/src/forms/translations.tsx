@@ -1,8 +1,9 @@
 import { LANGUAGES, type Step } from '@field-service/domain';
-import { Group, NativeSelect, Text, TextInput } from '@mantine/core';
+import { Button, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { ListTable } from '../lists/list-table.tsx';
 import { countOf, optionsOf } from '../ui/wording.ts';
+import { translate, translatedFrom } from './rewording.ts';
 import { type Edit, wordingsOf } from './template-edits.ts';
 
 const { en, ...OTHER_LANGUAGES } = LANGUAGES;
@@ -10,24 +11,27 @@ const { en, ...OTHER_LANGUAGES } = LANGUAGES;
 export const countUntranslated = (steps: Step[], language: string): number =>
   steps.flatMap(wordingsOf).filter(({ wording }) => !wording[language]).length;
 
+export const countUnchecked = (steps: Step[], language: string): number =>
+  steps.flatMap(wordingsOf).filter(({ wording }) => translatedFrom(wording, language)).length;
+
 export function Translations({ steps, edit }: { steps: Step[]; edit: Edit }) {
   const [language, setLanguage] = useState(Object.keys(OTHER_LANGUAGES)[0] as string);
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex];
 
-  const translate = (id: string, text: string): void =>
+  const store = (id: string, text: string): void =>
     edit((draft) => {
       const found = wordingsOf(draft[stepIndex] as Step).find((other) => other.id === id);
-      if (found && text) found.wording[language] = text;
-      else delete found?.wording[language];
+      if (found) translate(found.wording, language, text);
     });
 
   const stepOptions = steps.map((other, index) => {
     const missing = countUntranslated([other], language);
-    return {
-      value: String(index),
-      label: `${index + 1}. ${other.title.en}${missing > 0 ? ` (${missing} missing)` : ''}`,
-    };
+    const unchecked = countUnchecked([other], language);
+    const work = [missing > 0 && `${missing} missing`, unchecked > 0 && `${unchecked} to check`]
+      .filter(Boolean)
+      .join(', ');
+    return { value: String(index), label: `${index + 1}. ${other.title.en}${work && ` (${work})`}` };
   });
   return (
     <>
@@ -47,7 +51,8 @@ export function Translations({ steps, edit }: { steps: Step[]; edit: Edit }) {
           onChange={({ target }) => setStepIndex(Number(target.value))}
         />
         <Text size="sm" c="dimmed" pb={8}>
-          Still in {en} in this form: {countOf(countUntranslated(steps, language), 'text')}
+          Still in {en} in this form: {countOf(countUntranslated(steps, language), 'text')}. To check:{' '}
+          {countOf(countUnchecked(steps, language), 'text')}.
         </Text>
       </Group>
       {step && (
@@ -66,15 +71,28 @@ export function Translations({ steps, edit }: { steps: Step[]; edit: Edit }) {
             {
               title: 'Translation',
               cell: ({ id, wording }) => (
-                <TextInput
-                  aria-label={`Translation of ${wording.en}`}
-                  placeholder="Not translated"
-                  lang={language}
-                  miw={360}
-                  maxLength={500}
-                  value={wording[language] ?? ''}
-                  onChange={({ target }) => translate(id, target.value)}
-                />
+                <>
+                  {' '}
+                  <TextInput
+                    aria-label={`Translation of ${wording.en}`}
+                    placeholder="Not translated"
+                    lang={language}
+                    miw={360}
+                    maxLength={500}
+                    value={wording[language] ?? ''}
+                    onChange={({ target }) => store(id, target.value)}
+                  />
+                  {translatedFrom(wording, language) && (
+                    <Group gap={12} mt={4} wrap="nowrap" justify="space-between">
+                      <Text size="sm" maw={400} className="warning">
+                        Check this. The English was: {translatedFrom(wording, language)}
+                      </Text>
+                      <Button variant="default" flex="none" onClick={() => store(id, wording[language] ?? '')}>
+                        Still right
+                      </Button>
+                    </Group>
+                  )}
+                </>
               ),
             },
           ]}

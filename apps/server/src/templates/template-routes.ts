@@ -1,10 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ById, checkTemplate, ListedTemplate, PublishedForm, Steps, TemplateDraft } from '@field-service/domain';
+import {
+  ById,
+  checkTemplate,
+  Done,
+  DraftEdit,
+  FormDraft,
+  ListedTemplate,
+  PublishedForm,
+  Steps,
+  TemplateDraft,
+} from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { route } from '../http/route.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { clearPublishedDrafts, discardDraft, listDrafts, saveDraft } from './drafts.ts';
 import { getLatestTemplate, getSteps, publishTemplate } from './templates.ts';
 
 export function templateRoutes(app: FastifyInstance, { db, write }: Services): void {
@@ -45,16 +56,51 @@ export function templateRoutes(app: FastifyInstance, { db, write }: Services): v
       if (fault) throw new Refusal(400, 'invalid', `${fault.where}. ${fault.message}`);
       const checked = v.parse(Steps, steps);
       return write(async (tx) => {
+        await clearPublishedDrafts(tx, jobType, checked);
         const latest = await getLatestTemplate(tx.db, jobType);
         if (latest && isDeepStrictEqual(await getSteps(tx.db, latest.id), checked)) return { id: latest.id };
         if (latest && latest.version !== basedOn)
           throw new Refusal(
             409,
             'newer_version',
-            `Version ${latest.version} was published while you were editing. Export your draft, discard it, and make your changes to that version.`,
+            `Version ${latest.version} was published while you were editing. Look at its changes before you publish over it.`,
           );
         return { id: (await publishTemplate(tx, user.id, jobType, checked)).id };
       });
+    },
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/api/form-drafts',
+    summary: 'The unpublished drafts of every form, the one changed last first',
+    access: ['ops'],
+    reply: v.array(FormDraft),
+    handle: () => listDrafts(db),
+  });
+
+  route(app, {
+    method: 'PUT',
+    url: '/api/form-drafts/:id',
+    summary: 'Save a draft; if it has changed since `seenRev`, both are kept and the reply has another id',
+    access: ['ops'],
+    params: ById,
+    body: DraftEdit,
+    reply: FormDraft,
+    handle: ({ user, params, body }) => write((tx) => saveDraft(tx, user.id, params.id, body)),
+  });
+
+  route(app, {
+    method: 'DELETE',
+    url: '/api/form-drafts/:id',
+    summary: 'Discard a draft, unless it has changed since `rev`',
+    access: ['ops'],
+    params: ById,
+    query: v.object({ rev: v.pipe(v.string(), v.digits('must be a whole number')) }),
+    reply: Done,
+    async handle({ params, query }) {
+      await write((tx) => discardDraft(tx, params.id, Number(query.rev)));
+      return { ok: true } as const;
     },
   });
 }

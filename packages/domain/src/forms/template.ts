@@ -100,7 +100,45 @@ export const Step = v.object({
 });
 export type Step = v.InferOutput<typeof Step>;
 
-export const Steps = v.pipe(v.array(Step), v.minLength(1, 'needs a step'), v.maxLength(30));
+/** Far deeper than the rules of any real form, and far short of what would overflow the stack while it is read. */
+const MOST_LEVELS = 64;
+
+const isShallow = (value: unknown, levels = MOST_LEVELS): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (levels > 0 && Object.values(value).every((part) => isShallow(part, levels - 1)));
+
+const Shallow = v.custom<unknown>((value) => isShallow(value), 'has rules that are nested too deeply');
+
+export const Steps = v.pipe(Shallow, v.array(Step), v.minLength(1, 'needs a step'), v.maxLength(30));
+
+const DraftWording = v.objectWithRest({ en: v.string() }, v.string());
+
+/** A form that is being edited has the shape of `Steps`, but its texts and steps may still be empty or too long. */
+export const DraftSteps = v.pipe(
+  Shallow,
+  v.array(
+    v.object({
+      ...Step.entries,
+      title: DraftWording,
+      fields: v.array(
+        v.object({
+          ...FieldDef.entries,
+          label: DraftWording,
+          hint: v.optional(DraftWording),
+          optionLabels: v.optional(v.record(FieldKey, DraftWording)),
+        }),
+      ),
+    }),
+  ),
+);
+
+/** A draft keeps the translations of a hint whose English was cleared. The form itself has no such hint. */
+export const withoutBlankHints = (steps: Step[]): Step[] =>
+  steps.map((step) => ({
+    ...step,
+    fields: step.fields.map(({ hint, ...field }) => (hint?.en ? { ...field, hint } : field)),
+  }));
 
 export function optionLabel(field: FieldDef, option: string, locale: string): string {
   const wording = field.optionLabels?.[option];

@@ -41,6 +41,17 @@ export type ListedTemplate = v.InferOutput<typeof ListedTemplate>;
 
 export const PublishedForm = v.object({ ...ListedTemplate.entries, steps: shaped<Step[]>() });
 
+export const FormDraft = v.object({
+  id: Id,
+  jobType: v.picklist(JOB_TYPES),
+  basedOn: Count,
+  steps: shaped<Step[]>(),
+  rev: Count,
+  editorName: v.string(),
+  updatedAt: Time,
+});
+export type FormDraft = v.InferOutput<typeof FormDraft>;
+
 /** A stored file with a signed address, or one that is still on its way. */
 const Evidence = v.object({
   url: v.nullable(v.string()),

@@ -2,12 +2,14 @@
 // since records also come from imports, visits and earlier versions.
 import * as v from 'valibot';
 import { Profile } from '../api/auth.ts';
+import { DraftSteps } from '../forms/template.ts';
 import {
   CalendarDate,
   Count,
   Email,
   EQUIPMENT_STATUSES,
   Id,
+  JOB_TYPES,
   Latitude,
   Longitude,
   orNull,
@@ -113,6 +115,26 @@ export const ListedEquipment = v.object({
   nextDue: v.nullable(CalendarDate),
 });
 export type ListedEquipment = v.InferOutput<typeof ListedEquipment>;
+
+/** A form's draft as one tab has changed it. */
+export const DraftEdit = v.pipe(
+  v.object({
+    jobType: v.picklist(JOB_TYPES),
+    /** The published version that the draft began from. */
+    basedOn: Count,
+    steps: DraftSteps,
+    /** The draft's `rev` when this run of edits began; 0 for a new draft. */
+    seenRev: Count,
+    /** Made by the caller for each run of edits, which may be saved several times, each with a higher `rev`. */
+    editId: Id,
+    rev: Count,
+  }),
+  v.forward(
+    v.check(({ rev, seenRev }) => rev > seenRev, 'must be above seenRev'),
+    ['rev'],
+  ),
+);
+export type DraftEdit = v.InferOutput<typeof DraftEdit>;
 
 /** The company's time zone, and where it comes from: `machine` is the server's own, which nobody has confirmed, and `setting` is TIME_ZONE. */
 export const CompanyZone = v.object({ name: v.string(), source: v.picklist(['machine', 'chosen', 'setting']) });
