@@ -13,6 +13,7 @@ export const LIMITS = {
   gpsAccuracyM: 100,
   offSiteM: 500,
   textLength: 4000,
+  signerNameLength: 200,
   answerLength: 30_000,
   materialLines: 100,
   materialQuantity: 1_000_000,
@@ -24,6 +25,8 @@ export const LIMITS = {
   reportsPerZip: 1000,
   mediaBytes: 10 * 1024 * 1024,
   documentBytes: 100 * 1024 * 1024,
+  /** A body that anyone may send. */
+  signInBytes: 64 * 1024,
   pushBytes: 4 * 1024 * 1024,
   idsPerRequest: 200,
 } as const;
@@ -32,7 +35,8 @@ export const LIMITS = {
 export const showCount = (count: number): string =>
   Number.isInteger(count) ? String(count).replace(/\B(?=(\d{3})+$)/g, ',') : String(count);
 
-export const showBytes = (bytes: number): string => `${showCount(bytes / 1024 / 1024)} MB`;
+export const showBytes = (bytes: number): string =>
+  bytes < 2 ** 20 ? `${showCount(bytes / 1024)} KB` : `${showCount(bytes / 2 ** 20)} MB`;
 
 /** How long the server keeps a file that nothing names. */
 export const KEEP_UNNAMED_FILES_MS = 90 * DAY;

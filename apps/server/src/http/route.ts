@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
-import { MINUTE, type Role } from '@field-service/domain';
+import { LIMITS, MINUTE, type Role, showCount } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import type { SignedIn } from '../auth/sessions.ts';
-import { parseOrRefuse } from '../refusal.ts';
+import { parseOrRefuse, Refusal } from '../refusal.ts';
 
 /** Who may call a route: anyone, whoever holds a signed URL (which the route checks), or these roles. */
 export type Access = 'public' | 'signed-url' | readonly Role[];
@@ -26,6 +26,8 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     signedIn: SignedIn | null;
+    /** The route's own work, which goes on even if the caller hangs up. */
+    work?: Promise<unknown>;
   }
 }
 
@@ -80,6 +82,13 @@ export function sendAttachment(reply: FastifyReply, name: string, mime: string, 
 /** Far above a phone's or a person's need; it stops only a program that has run away. */
 const SESSION_PER_MINUTE = 30_000;
 
+const tooOften = (max: number): Refusal =>
+  new Refusal(
+    429,
+    'too_many_requests',
+    `This can be asked for ${showCount(max)} times a minute. Wait a minute, then try again.`,
+  );
+
 /** Declares a route once: its access rule and schemas guard it, type its handler and describe it in OpenAPI. */
 export function route<
   Who extends Access,
@@ -95,16 +104,21 @@ export function route<
   app.route({
     method,
     url,
-    bodyLimit,
-    config: { described, rateLimit: max ? { max, timeWindow: MINUTE } : undefined },
-    handler: async (request, reply) =>
-      handle({
+    bodyLimit: bodyLimit ?? (described.access === 'public' ? LIMITS.signInBytes : undefined),
+    config: {
+      described,
+      rateLimit: max ? { max, timeWindow: MINUTE, errorResponseBuilder: () => tooOften(max) } : undefined,
+    },
+    async handler(request, reply) {
+      request.work = handle({
         ...request.signedIn,
         body: described.body && parseOrRefuse(described.body, request.body),
         query: described.query && parseOrRefuse(described.query, request.query),
         params: described.params && parseOrRefuse(described.params, request.params),
         request,
         reply,
-      } as Parameters<typeof handle>[0]),
+      } as Parameters<typeof handle>[0]);
+      return request.work;
+    },
   });
 }

@@ -1,11 +1,14 @@
 import { ImportKind, ImportOptions, ImportOutcome, jsonText, LIMITS } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import * as v from 'valibot';
 import { rawBodyOf, route, takeRawBodies } from '../http/route.ts';
 import type { Services } from '../services.ts';
 import { runImport } from './run-import.ts';
 
 export function importRoutes(app: FastifyInstance, services: Services): void {
+  // Even a small workbook can unpack to a great many rows.
+  const imports = new PQueue({ concurrency: 1 });
   takeRawBodies(app);
   route(app, {
     method: 'POST',
@@ -19,6 +22,6 @@ export function importRoutes(app: FastifyInstance, services: Services): void {
     query: v.strictObject({ options: v.optional(jsonText(v.strictObject(ImportOptions.entries), 5000), '{}') }),
     reply: ImportOutcome,
     handle: ({ user, params, query, request }) =>
-      runImport(services, user.id, params.kind, rawBodyOf(request), query.options),
+      imports.add(() => runImport(services, user.id, params.kind, rawBodyOf(request), query.options)),
   });
 }

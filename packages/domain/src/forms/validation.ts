@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits.ts';
+import { LIMITS, showCount } from '../limits.ts';
 import type { Band, FieldDef } from './template.ts';
 import { readTypedNumber, toAsciiDigits } from './typed-number.ts';
 import { type Answers, normalSerial, readValue } from './values.ts';
@@ -60,6 +60,13 @@ export function fileSlotsOf(field: FieldDef): number {
   return field.kind === 'signature' || field.kind === 'voice' ? 1 : 0;
 }
 
+/** For text that is too long to be read as an answer at all. The field may have a lower limit of its own. */
+function tooLong(given: unknown, most: number, ownLimit = most): Fault | null {
+  return typeof given === 'string' && given.length > most
+    ? { code: 'too_long', limit: Math.min(most, ownLimit) }
+    : null;
+}
+
 function checkText(field: FieldDef, typed: string, answers: Answers): Fault | null {
   const value = typed.trim();
   if (field.input === 'digits' && !/^\d+$/.test(toAsciiDigits(value))) return { code: 'digits_only' };
@@ -85,11 +92,13 @@ export function checkField(field: FieldDef, answers: Answers): Fault | null {
   switch (field.kind) {
     case 'text': {
       const value = readValue('text', given);
-      return value === null ? wrongShape : checkText(field, value, answers);
+      if (value !== null) return checkText(field, value, answers);
+      return tooLong(given, LIMITS.textLength, field.max) ?? wrongShape;
     }
     case 'number': {
       const value = readValue('number', given);
-      return value === null ? wrongShape : checkNumber(field, value);
+      if (value !== null) return checkNumber(field, value);
+      return typeof given === 'string' ? { code: 'not_a_number' } : wrongShape;
     }
     case 'choice':
     case 'multi_choice': {
@@ -111,7 +120,8 @@ export function checkField(field: FieldDef, answers: Answers): Fault | null {
     }
     case 'signature': {
       const signature = readValue('signature', given);
-      if (!signature) return wrongShape;
+      if (!signature)
+        return tooLong((given as { signerName?: unknown }).signerName, LIMITS.signerNameLength) ?? wrongShape;
       if (signature.signerName.trim() === '') return { code: 'missing_signer' };
       return signature.mediaId && signature.strokes > 0 ? null : { code: 'missing_signature' };
     }
@@ -133,7 +143,7 @@ export function checkForm(form: VisibleForm): FieldFault[] {
 }
 
 export function describeFault(fault: FieldFault): string {
-  return `"${fault.field.label.en}" ${FAULT_TEXT[fault.code].replace('{limit}', String(fault.limit))}.`;
+  return `"${fault.field.label.en}" ${FAULT_TEXT[fault.code].replace('{limit}', showCount(fault.limit ?? 0))}.`;
 }
 
 export function healthyBand(field: FieldDef, answers: Answers): Band | undefined {

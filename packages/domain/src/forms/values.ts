@@ -21,7 +21,7 @@ const VALUE_SCHEMAS = {
   checkbox: v.boolean(),
   photo: v.array(Id),
   before_after: v.object({ before: v.nullish(Id, null), after: v.nullish(Id, null) }),
-  signature: v.object({ signerName: text(200), strokes: Count, mediaId: v.nullish(Id, null) }),
+  signature: v.object({ signerName: text(LIMITS.signerNameLength), strokes: Count, mediaId: v.nullish(Id, null) }),
   voice: v.pipe(v.array(Id), v.maxLength(1)),
   gps: GeoTag,
   outlet: Id,
@@ -44,7 +44,7 @@ export function mediaIdsOf(field: FieldDef, value: unknown): string[] {
   switch (field.kind) {
     case 'photo':
     case 'voice':
-      return readValue(field.kind, value) ?? [];
+      return [...new Set(readValue(field.kind, value))];
     case 'before_after': {
       const pair = readValue('before_after', value);
       return [pair?.before, pair?.after].filter((id) => typeof id === 'string');

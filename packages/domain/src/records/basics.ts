@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 import { DAY } from '../limits.ts';
 
+// Every schema is built on this file, so none can be used before its faults have plain words.
+export { describeIssues } from './plain-words.ts';
+
 /** Ids become parts of file keys and of other ids, so they hold no dot or slash. */
 export const Id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits, - or _'));
 export const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -24,9 +27,18 @@ export const CalendarDate = v.pipe(
   v.check((date) => new Date(date).toJSON()?.startsWith(date) === true, 'is not a day of the calendar'),
 );
 
-/** Free text. PostgreSQL cannot store NUL, so no database is given one. */
+/** Half of a surrogate pair becomes the replacement character, as it would in either database. */
+const withWholeCharacters = (typed: string): string =>
+  typed.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (found) => (found.length === 2 ? found : '\ufffd'));
+
+/** Free text, which reads back as the audit chain saw it. PostgreSQL cannot store NUL, so no database is given one. */
 export const text = (maxLength: number) =>
-  v.pipe(v.string(), v.maxLength(maxLength), v.excludes('\0', 'must not hold a NUL character'));
+  v.pipe(
+    v.string(),
+    v.maxLength(maxLength),
+    v.excludes('\0', 'must not hold a NUL character'),
+    v.transform(withWholeCharacters),
+  );
 
 /** A column that may be left out or null, and is null once parsed. */
 export const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
@@ -55,13 +67,6 @@ export type Status = (typeof STATUSES)[number];
 
 export const EQUIPMENT_STATUSES = ['surveyed', 'installed', 'in_service', 'removed'] as const;
 export type EquipmentStatus = (typeof EQUIPMENT_STATUSES)[number];
-
-/** The first problem that a schema found, with the place where it found it. */
-export function describeIssues(issues: readonly [v.BaseIssue<unknown>, ...v.BaseIssue<unknown>[]]): string {
-  const path = v.getDotPath(issues[0]);
-  const message = issues[0].message.slice(0, 200);
-  return path ? `${path}: ${message}` : message;
-}
 
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);

@@ -1,0 +1,103 @@
+// Takes in request bodies so that no number of them can use up the server's memory, and a slow one holds up no other.
+import { randomUUID } from 'node:crypto';
+import { type FileHandle, open, unlink } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { LIMITS, showBytes } from '@field-service/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { type Budget, createBudget } from '../budget.ts';
+import { Refusal } from '../refusal.ts';
+
+/** A body up to this size costs little more than its connection does, and never waits. */
+const SMALL_BYTES = LIMITS.signInBytes;
+/** Bodies that are arriving or waiting share this much memory, and the rest lie on disk. */
+const WAITING_BYTES = 64 * 1024 * 1024;
+
+const tooLarge = (limit: number): Refusal =>
+  new Refusal(413, 'too_large', `This request takes at most ${showBytes(limit)}.`);
+
+/** It has no name once it is open, so that not even a crash leaves it behind. */
+async function openScratchFile(folder: string): Promise<FileHandle> {
+  const path = join(folder, `body-${randomUUID()}.tmp`);
+  const file = await open(path, 'ax+', 0o600);
+  await unlink(path);
+  return file;
+}
+
+/** Resolves once the reply has gone or the connection has closed, and the route's work has ended too. */
+async function whenOver(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const { socket } = request.raw;
+  await new Promise<void>((resolve) => {
+    const over = (): void => {
+      socket.off('close', over);
+      resolve();
+    };
+    if (socket.destroyed) return resolve();
+    socket.once('close', over);
+    reply.raw.once('close', over);
+  });
+  await request.work?.catch(() => {});
+}
+
+/** A large body is first received whole, at the sender's pace. Only then does it wait for its turn to be worked on. */
+export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): void {
+  let waitingBytes = 0;
+  // Parsed JSON can take 30 times the size of its text. A document or an import takes long, so it queues by itself.
+  const turns = {
+    json: createBudget(LIMITS.pushBytes + 1024 * 1024),
+    media: createBudget(4 * LIMITS.mediaBytes),
+    office: createBudget(LIMITS.importBytes),
+  };
+  const turnFor = (limit: number): Budget =>
+    limit > LIMITS.mediaBytes ? turns.office : limit === LIMITS.mediaBytes ? turns.media : turns.json;
+
+  /** Whatever it adds to `held` must stay until the request is over. */
+  async function receive(payload: Readable, limit: number, held: AsyncDisposableStack): Promise<Readable> {
+    const chunks: Buffer[] = [];
+    let file: FileHandle | undefined;
+    let [size, inMemory] = [0, 0];
+    try {
+      for await (const chunk of payload.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+        size += chunk.length;
+        if (size > limit) throw tooLarge(limit);
+        if (file || waitingBytes + chunk.length > WAITING_BYTES) {
+          file ??= held.use(await openScratchFile(scratchFolder));
+          await file.appendFile(chunk);
+        } else {
+          chunks.push(chunk);
+          inMemory += chunk.length;
+          waitingBytes += chunk.length;
+        }
+      }
+      held.use(await turnFor(limit).take(size));
+    } finally {
+      waitingBytes -= inMemory;
+    }
+    async function* replay(): AsyncGenerator<Buffer> {
+      yield* chunks.splice(0);
+      if (file) yield* file.createReadStream({ start: 0, highWaterMark: 1024 * 1024 });
+    }
+    return Readable.from(replay(), { objectMode: false });
+  }
+
+  app.addHook('preParsing', async (request, reply, payload) => {
+    const { 'content-length': length = 0, 'transfer-encoding': encoding } = request.headers;
+    const limit = request.routeOptions.bodyLimit as number;
+    if (Number(length) > limit) throw tooLarge(limit);
+    if (request.is404 || (!encoding && Number(length) <= SMALL_BYTES)) return payload;
+
+    await using held = new AsyncDisposableStack();
+    const cutOff = (): Refusal => new Refusal(400, 'invalid', 'The request was cut off.');
+    const body = await receive(payload, limit, held).catch((error: unknown) => {
+      // The rest is thrown away, so that the sender gets to read the reply.
+      payload.resume();
+      throw request.raw.readableAborted ? cutOff() : error;
+    });
+    if (request.raw.socket.destroyed) throw cutOff();
+    const kept = held.move();
+    whenOver(request, reply)
+      .then(() => kept.disposeAsync())
+      .catch((err: unknown) => request.log.error({ err }, 'a request body could not be let go'));
+    return body;
+  });
+}
