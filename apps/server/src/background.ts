@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, MINUTE } from '@field-service/domain';
+import { MINUTE } from '@field-service/domain';
+import { clearOldSessions } from './auth/old-sessions.ts';
+import { clearStalledUploads, clearUnnamedFiles } from './files/clearing.ts';
 import { createDueJobs } from './lifecycle/contracts.ts';
+import { clearOldMail } from './mail/old-mail.ts';
 import { checkNextPhotos } from './qc/reused-photos.ts';
 import type { Services } from './services.ts';
-
-/** An upload that has not moved for this long starts again from its first byte. */
-const KEEP_PARTS_MS = 30 * DAY;
 
 /** Storing work comes first, so while jobs pour into the QC Queue only one is checked in each such pause. */
 const RUSH_PAUSE_MS = 500;
@@ -43,23 +43,16 @@ export function startBackground(services: Services, onError: (error: unknown) =>
     }
   });
   const keepHouse = inTurn(async () => {
-    await createDueJobs(services);
-    await services.write(({ db, now }) =>
-      db
-        .deleteFrom('upload_parts')
-        .where(
-          'mediaId',
-          'in',
-          db
-            .selectFrom('upload_parts')
-            .select('mediaId')
-            .groupBy('mediaId')
-            .having(({ fn }) => fn.max('receivedAt'), '<', now - KEEP_PARTS_MS),
-        )
-        .execute(),
-    );
+    // One that fails must not keep the others from their turn.
+    await createDueJobs(services).catch(onError);
+    await services.write(clearOldSessions).catch(onError);
+    await services.write(clearStalledUploads).catch(onError);
+    await clearOldMail(services).catch(onError);
   });
-  const run = async (): Promise<void> => void (await Promise.all([checkPhotos(), keepHouse()]));
+  const clearFiles = inTurn(async () => {
+    while (!stopped && (await clearUnnamedFiles(services)));
+  });
+  const run = async (): Promise<void> => void (await Promise.all([checkPhotos(), keepHouse(), clearFiles()]));
 
   const unsubscribe = services.bus.subscribe((notices) => {
     if (!notices.some(({ topic }) => topic === 'photos')) return;

@@ -19,8 +19,15 @@ const sumParts = prepared((db, mediaIds: string[]) =>
 );
 const dropParts = prepared((db, mediaId: string) => db.deleteFrom('upload_parts').where('mediaId', '=', mediaId));
 const setStored = prepared((db, { id, storedAt }: Pick<MediaRow, 'id' | 'storedAt'>) =>
-  db.updateTable('media_items').set({ storedAt }).where('id', '=', id).where('storedAt', 'is', null),
+  db
+    .updateTable('media_items')
+    .set(({ fn, val }) => ({ storedAt: fn.coalesce('storedAt', val(storedAt)), clearing: null }))
+    .where('id', '=', id)
+    .where((row) => row('clearing', 'is', null).or('clearing', '=', 'set_aside')),
 );
+
+const wasCleared = (): Refusal =>
+  new Refusal(409, 'not_declared', 'Nothing named this file for 90 days, so it was cleared. Declare it again.');
 
 export async function getReceivedBytes(db: Db, mediaIds: string[]): Promise<Map<string, number>> {
   if (mediaIds.length === 0) return new Map();
@@ -30,12 +37,9 @@ export async function getReceivedBytes(db: Db, mediaIds: string[]): Promise<Map<
 
 /** A part that does not continue what is held is dropped; the reply says where to go on from. */
 async function keepPart(tx: Tx, item: MediaRow, offset: number, bytes: Uint8Array): Promise<UploadProgress> {
-  const { storedAt } = await tx.db
-    .selectFrom('media_items')
-    .select('storedAt')
-    .where('id', '=', item.id)
-    .executeTakeFirstOrThrow();
-  if (storedAt !== null) return { offset: item.sizeBytes, stored: true };
+  const row = await tx.db.selectFrom('media_items').select('storedAt').where('id', '=', item.id).executeTakeFirst();
+  if (!row) throw wasCleared();
+  if (row.storedAt !== null) return { offset: item.sizeBytes, stored: true };
   const received = (await getReceivedBytes(tx.db, [item.id])).get(item.id) ?? 0;
   if (offset !== received || bytes.length === 0) return { offset: received, stored: false };
   await tx.db
@@ -45,9 +49,11 @@ async function keepPart(tx: Tx, item: MediaRow, offset: number, bytes: Uint8Arra
   return { offset: offset + bytes.length, stored: false };
 }
 
-async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
+/** Records that these files' bytes are in the store, and lets their work go on. */
+export async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
   for (const item of items) {
-    await setStored(tx.db, { id: item.id, storedAt: tx.now });
+    const { numAffectedRows } = await setStored(tx.db, { id: item.id, storedAt: tx.now });
+    if (!numAffectedRows) throw wasCleared();
     await dropParts(tx.db, item.id);
     if (item.submissionId) await onMaterialsPhotoStored(tx, item.submissionId);
     if (item.conversationId) await onClipStored(tx, item.conversationId);

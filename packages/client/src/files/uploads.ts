@@ -46,6 +46,16 @@ export function createUploader(device: Device): Uploader {
       clock.now() + BACKOFF_MS[2],
     );
 
+  /** After a restore, a phone offers every file that it has a row for, also those that another device discarded. */
+  async function isListed(id: string): Promise<boolean> {
+    const found = await store.select(
+      `select 1 from answers where instr(value, ?1) union all select 1 from material_submissions where photoId = ?1
+       union all select 1 from messages where voiceId = ?1`,
+      id,
+    );
+    return found.length > 0;
+  }
+
   async function noteFailure(file: LocalFile, failure: Failure, progressed: boolean): Promise<void> {
     // Time offline or signed out is not the file's fault.
     if (!canGoOn() || failure.status === 401) return;
@@ -53,7 +63,10 @@ export function createUploader(device: Device): Uploader {
       const current = await store.get('files', file.id);
       if (!current) return;
       const final = FINAL_PROBLEMS.get(failure.code);
-      if (final && current.unlisted) return edits.remove('files', file.id);
+      if (final && (current.unlisted || (current.absent && !(await isListed(file.id)))))
+        return edits.remove('files', file.id);
+      // The server clears a file that nothing has named for months. The next push declares it again.
+      if (failure.code === 'not_declared') edits.patch('media_items', file.id, {});
       const wait = final ? undefined : progressed ? 0 : BACKOFF_MS[current.failures];
       const failures = progressed ? 0 : current.failures + 1;
       edits.patch('files', file.id, {
@@ -127,6 +140,15 @@ export function reviveUploads({ store }: Device, afresh: boolean): Promise<void>
       "select * from files where uploadState in ('pending', 'failed') and (failures > 0 or problem is not null)",
     )) {
       edits.patch('files', id, { uploadState: 'pending', nextTryAt: 0, failures: afresh ? 0 : failures });
+    }
+    // The server cleared these clips while their messages waited for months, so they go again.
+    for (const { id, voiceId } of await store.select<{ id: string; voiceId: string }>(
+      `select messages.id, voiceId from messages join files on files.id = voiceId
+       where position is null and messages.problem = 'unknown_clip' and uploadState = 'uploaded'`,
+    )) {
+      edits.patch('media_items', voiceId, {});
+      edits.patch('files', voiceId, { uploadState: 'pending' });
+      edits.patch('messages', id, { problem: null });
     }
   });
 }
