@@ -18,6 +18,7 @@ export async function listDrafts(db: Db, id?: string): Promise<FormDraft[]> {
     .select(['form_drafts.id', 'jobType', 'basedOn', 'steps', 'rev', 'form_drafts.updatedAt', 'name as editorName'])
     .$if(id !== undefined, (query) => query.where('form_drafts.id', '=', id as string))
     .orderBy('form_drafts.updatedAt', 'desc')
+    .orderBy('basedOn', 'desc')
     .orderBy('form_drafts.id')
     .execute();
   return rows.map((row) => ({ ...row, steps: JSON.parse(row.steps) }));
