@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable } from 'react-native';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
@@ -9,7 +10,7 @@ type Props<Key> = { tabs: { key: Key; label: string; count: number }[]; chosen: 
 export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<Key>): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+    <Scroller horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {tabs.map(({ key, label, count }) => (
         <Pressable
           key={key}
@@ -26,7 +27,7 @@ export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<K
           </Text>
         </Pressable>
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -73,16 +73,28 @@ type IconButtonProps = {
   onPress: Action;
   color?: Ink;
   disabled?: boolean;
+  /** Its row goes when it is tapped, and the next row's button slides under the finger. */
+  removes?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-/** Takes every tap, so it also suits paging and zooming. */
+/** Shared by all buttons that remove, since the two halves of a double tap land on different ones. */
+let lastRemoval = Number.NEGATIVE_INFINITY;
+
+function removeOnce(action: Action): void {
+  if (performance.now() - lastRemoval < DOUBLE_TAP_MS) return;
+  lastRemoval = performance.now();
+  action();
+}
+
+/** Takes every tap unless it `removes`, so it also suits paging and zooming. */
 export function IconButton({
   label,
   icon,
   onPress,
   color = 'ink',
   disabled = false,
+  removes = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -91,7 +103,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => (removes ? removeOnce(onPress) : onPress())}
       style={({ pressed }) => [
         styles.iconButton,
         style,

@@ -9,6 +9,7 @@ export * from './progress';
 export * from './reveal';
 export * from './rows';
 export * from './screen';
+export * from './scroller';
 export * from './stamps';
 export * from './states';
 export * from './text';

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Layer } from '../platform/layer';
 import { Button } from './button';
 import { useIsWide } from './layout';
 import { Screen, ScreenNotices, type ScreenProps } from './screen';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
@@ -41,8 +42,10 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + size.touch }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <ScrollView keyboardShouldPersistTaps="handled">
+        <View
+          style={[styles.panel, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+        >
+          <Scroller>
             <View style={styles.block}>
               <Text role="heading" variant="heading">
                 {title}
@@ -51,7 +54,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
             </View>
             {children}
             {actions ? <View style={[styles.block, !children && styles.joined]}>{actions}</View> : null}
-          </ScrollView>
+          </Scroller>
         </View>
       </KeyboardAvoidingView>
     </Layer>

@@ -4,9 +4,10 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { Scroller } from './scroller';
 import { Empty, type Loadable, Loaded } from './states';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
@@ -88,13 +89,12 @@ export function Screen({
       </View>
       <View style={column}>{use(ScreenNotices)}</View>
       {scroll ? (
-        <ScrollView
+        <Scroller
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.scrolled, { paddingBottom: space.xl + (footer ? 0 : bottom) }]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[column, styles.fill, { paddingBottom: footer ? 0 : bottom }]}>{children}</View>
       )}

@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
 import { type Fix, takeFix } from '../../platform/location';
 import { isLocationBlurred } from '../../platform/permissions';
-import { Banner, Button, Empty, layout, Row, useColors } from '../../ui';
+import { Banner, Button, Empty, layout, Row, Scroller, useColors } from '../../ui';
 import { PlaceMap } from '../maps/place-map';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
 import { FixReading, isPoor } from './fix-reading';
@@ -51,7 +51,7 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
         )
       }
     >
-      <ScrollView contentContainerStyle={layout.grow}>
+      <Scroller contentContainerStyle={layout.grow}>
         {blurred && (
           <Banner
             tone="bad"
@@ -79,7 +79,7 @@ export function GpsSheet({ title, pin, onCapture, onClose }: SheetProps<Fix> & {
             <PlaceMap pin={pin} fix={fix} />
           </Row>
         )}
-      </ScrollView>
+      </Scroller>
     </CaptureSheet>
   );
 }

@@ -4,9 +4,9 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
-import { Banner, Button, Empty, layout } from '../../ui';
+import { Banner, Button, Empty, layout, Scroller } from '../../ui';
 
 const ICONS = { camera: CameraOff, microphone: MicOff, location: MapPinOff };
 
@@ -14,7 +14,7 @@ export function PermissionDenied({ of, onRetry }: { of: keyof typeof ICONS; onRe
   const { t } = useTranslation('capture');
   const [byHand, setByHand] = useState(false);
   return (
-    <ScrollView contentContainerStyle={layout.grow}>
+    <Scroller contentContainerStyle={layout.grow}>
       <Empty icon={ICONS[of]} title={t(`denied.${of}.title`)} message={t(`denied.${of}.reason`)} />
       <View style={layout.padded}>
         <Button
@@ -25,6 +25,6 @@ export function PermissionDenied({ of, onRetry }: { of: keyof typeof ICONS; onRe
         {byHand && <Banner tone="info" message={t('denied.byHand')} />}
         <Button kind="secondary" label={t('tryAgain')} onPress={onRetry} />
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -3,9 +3,9 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { type ScrollViewInstance, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePinchGesture } from 'react-native-gesture-handler';
-import { IconButton, layout } from '../../ui';
+import { IconButton, layout, Scroller } from '../../ui';
 import { Photo } from './photo';
 
 const MAX_ZOOM = 8;
@@ -63,8 +63,8 @@ export function ZoomedPhoto({ file, label, zoom, onError }: Props): ReactElement
 
   return (
     <GestureHandlerRootView>
-      <ScrollView ref={down} style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        <ScrollView horizontal ref={across}>
+      <Scroller ref={down} style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        <Scroller horizontal ref={across}>
           <GestureDetector gesture={pinch} touchAction={SCROLL_BOTH_WAYS}>
             <View collapsable={false}>
               <Photo
@@ -76,8 +76,8 @@ export function ZoomedPhoto({ file, label, zoom, onError }: Props): ReactElement
               />
             </View>
           </GestureDetector>
-        </ScrollView>
-      </ScrollView>
+        </Scroller>
+      </Scroller>
     </GestureHandlerRootView>
   );
 }

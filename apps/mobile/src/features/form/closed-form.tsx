@@ -4,8 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Banner, Button, layout, Screen } from '../../ui';
+import { View } from 'react-native';
+import { Banner, Button, layout, Screen, Scroller } from '../../ui';
 import { SaveFailure } from '../capture/save-failure';
 import { AnswerSummary } from './answer-summary';
 import { useForm, useFormState } from './form-context';
@@ -37,7 +37,7 @@ export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(
         )
       }
     >
-      <ScrollView>
+      <Scroller>
         <View>
           {reopens && lost ? (
             <Banner tone="bad" icon={CircleAlert} message={t('lost.job')} />
@@ -47,7 +47,7 @@ export function ClosedForm({ reason, onLeave }: { reason: ClosedReason; onLeave(
           {error !== null && <SaveFailure error={error} />}
         </View>
         <AnswerSummary />
-      </ScrollView>
+      </Scroller>
     </Screen>
   );
 }

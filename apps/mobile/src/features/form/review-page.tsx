@@ -4,9 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormats } from '../../locales/formats';
-import { Banner, LinkRow } from '../../ui';
+import { Banner, LinkRow, Scroller } from '../../ui';
 import { AnswerSummary } from './answer-summary';
 import { useFaultText } from './fault-text';
 import { useFormState } from './form-context';
@@ -23,7 +23,7 @@ export function ReviewPage({ onGo }: { onGo(place: FormPlace): void }): ReactNod
     ...faults.map((fault) => ({ ...fault, why: faultText(fault.field, fault) })),
   ];
   return (
-    <ScrollView>
+    <Scroller>
       <Remarks onGo={onGo} />
       <View>
         {missing.length > 0 ? (
@@ -42,6 +42,6 @@ export function ReviewPage({ onGo }: { onGo(place: FormPlace): void }): ReactNod
         />
       ))}
       <AnswerSummary onChange={(stepIndex) => onGo({ stepIndex })} />
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -5,9 +5,9 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';
-import { LinkRow, layout, Sheet, StepBoxes, space, Text } from '../../ui';
+import { LinkRow, layout, Scroller, Sheet, StepBoxes, space, Text } from '../../ui';
 import { useFormState } from './form-context';
 
 export type StepSummary = { index: number; title: Wording; state: 'done' | 'open' | 'ahead' };
@@ -45,7 +45,7 @@ export function StepList({ steps, onStep, onReview, onClose }: Props): ReactNode
   const word = useFormats().words;
   return (
     <Sheet scroll={false} title={t('steps.title')} onClose={onClose}>
-      <ScrollView>
+      <Scroller>
         {steps.map(({ index, title, state }) => (
           <LinkRow
             key={index}
@@ -56,7 +56,7 @@ export function StepList({ steps, onStep, onReview, onClose }: Props): ReactNode
           />
         ))}
         <LinkRow icon={ClipboardCheck} title={t('review.title')} onPress={onReview} />
-      </ScrollView>
+      </Scroller>
     </Sheet>
   );
 }

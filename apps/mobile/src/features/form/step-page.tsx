@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewInstance } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 import { describeProblem } from '../../locales/failures';
 import { useFormats } from '../../locales/formats';
-import { Banner, LinkRow, useReveal } from '../../ui';
+import { Banner, LinkRow, Scroller, useReveal } from '../../ui';
 import { FieldRow } from './field-row';
 import { useFormState } from './form-context';
 
@@ -51,7 +51,7 @@ export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
     [place, show],
   );
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <Scroller ref={scroller}>
       <View ref={content} collapsable={false}>
         <Remarks onGo={onGo} />
         {(isWhole ? fields : fields.slice(0, FIRST_FIELDS)).map((field) => (
@@ -63,6 +63,6 @@ export function StepPage({ place, showsFaults, onGo }: Props): ReactNode {
           />
         ))}
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }

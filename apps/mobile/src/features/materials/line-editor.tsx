@@ -43,7 +43,7 @@ export function LineEditor({ line, number, known, showsFaults, onChange, onRemov
     <View testID={`line-${number}`}>
       <Section
         title={t('line', { number })}
-        end={<IconButton label={t('removeLine', { number })} icon={Trash} onPress={onRemove} />}
+        end={<IconButton removes label={t('removeLine', { number })} icon={Trash} onPress={onRemove} />}
       >
         <Row>
           <TextField

@@ -16,6 +16,8 @@ import { MaterialsStanding } from './materials-standing';
 import type { MaterialsWithPhoto } from './materials-summary';
 
 type Typed = { lines: TypedLine[]; note: string };
+/** What could not be written. Only `typing` leaves something on screen that the phone does not hold. */
+type Failed = { action: 'typing' | 'submit' | 'removePhoto'; error: unknown };
 
 const blankLine = (key: number): TypedLine => ({ key, name: '', qty: '', unit: '' });
 const isFilled = ({ name, qty, unit }: TypedLine): boolean => `${name}${qty}${unit}`.trim() !== '';
@@ -40,7 +42,7 @@ export function MaterialsEditor({
   const [typed, setTyped] = useState(() => typedOf(sheet));
   const [tried, setTried] = useState(false);
   const [taking, setTaking] = useState(false);
-  const [error, setError] = useState<unknown>(null);
+  const [failed, setFailed] = useState<Failed | null>(null);
   const { lines } = typed;
 
   function save(next = typed): Promise<boolean> {
@@ -50,11 +52,11 @@ export function MaterialsEditor({
       lines: next.lines.filter(isFilled).map(toMaterialLine),
     }).then(
       () => {
-        setError(null);
+        setFailed(null);
         return true;
       },
-      (failure: unknown) => {
-        setError(failure);
+      (error: unknown) => {
+        setFailed({ action: 'typing', error });
         return false;
       },
     );
@@ -65,7 +67,14 @@ export function MaterialsEditor({
     setTried(true);
     const saved = await save({ ...typed, lines: filled.length > 0 ? filled : [blankLine(0)] });
     if (saved && areLinesComplete(filled.map(toMaterialLine)))
-      await submitMaterials(phone, sheet.id).then(goBack, setError);
+      await submitMaterials(phone, sheet.id).then(goBack, (error: unknown) => setFailed({ action: 'submit', error }));
+  }
+
+  async function removePhoto(): Promise<void> {
+    if (await save())
+      await setMaterialsPhoto(phone, sheet.id, null).catch((error: unknown) =>
+        setFailed({ action: 'removePhoto', error }),
+      );
   }
 
   const setLines = (next: TypedLine[]): void => void save({ ...typed, lines: next });
@@ -76,7 +85,9 @@ export function MaterialsEditor({
       onBack={goBack}
       footer={
         <View style={[layout.fill, layout.stack]}>
-          {error ? <SaveFailure error={error} onRetry={save} /> : null}
+          {failed && (
+            <SaveFailure error={failed.error} onRetry={{ typing: save, submit, removePhoto }[failed.action]} />
+          )}
           {incomplete && <FieldError message={t('incomplete')} />}
           <Button label={t('form:review.submit')} onPress={submit} />
         </View>
@@ -114,7 +125,7 @@ export function MaterialsEditor({
               style={layout.fill}
               onPress={() => setTaking(true)}
             />
-            {sheet.photo && <RemoveButton onRemove={() => setMaterialsPhoto(phone, sheet.id, null).catch(setError)} />}
+            {sheet.photo && <RemoveButton onRemove={removePhoto} />}
           </View>
         </Row>
         <Row>
@@ -134,7 +145,7 @@ export function MaterialsEditor({
           onClose={() => setTaking(false)}
         />
       )}
-      <UnsavedGuard unsaved={error !== null} />
+      <UnsavedGuard unsaved={failed?.action === 'typing'} />
     </Screen>
   );
 }
