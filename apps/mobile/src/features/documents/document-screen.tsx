@@ -1,72 +1,40 @@
-import { type DocumentItem, ensureFile, forgetCopy, observeDocument } from '@field-service/client';
-import { toAsciiDigits } from '@field-service/domain';
-import { fromByteArray } from 'base64-js';
+import { type DocumentItem, forgetCopy, observeDocument } from '@field-service/client';
 import { useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import FileX from 'lucide-react-native/icons/file-x';
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useAccount, useFileUri, useLive } from '../../session';
-import {
-  Button,
-  Empty,
-  Failed,
-  goBack,
-  IconButton,
-  Loading,
-  layout,
-  ProgressBar,
-  RecordScreen,
-  Screen,
-  Text,
-  TextField,
-} from '../../ui';
+import { useFileUri, useLive, usePhone, usePhoneStatus } from '../../session';
+import { Button, Empty, Failed, goBack, Loading, ProgressBar, RecordScreen, Screen } from '../../ui';
 import { useZoom, ZoomButtons, ZoomedPhoto } from '../evidence/zoom';
+import { isOffline } from '../sync/connection-banner';
+import { Pager } from './pager';
+import { PdfView } from './pdf-view';
 
-/** The PDF reader is large, so it loads when first wanted. */
-const PdfPage = lazy(() => import('./pdf-page'));
-
-function Pager({ page, pages, onChange }: { page: number; pages: number; onChange(page: number): void }): ReactElement {
+function Damaged({ item, onRetry }: { item: DocumentItem; onRetry(): void }): ReactElement {
   const { t } = useTranslation('documents');
-  const [typed, setTyped] = useState<string | null>(null);
-
-  function jump(text: string): void {
-    const wanted = Number(toAsciiDigits(text));
-    setTyped(text);
-    if (Number.isInteger(wanted) && wanted >= 1 && wanted <= pages) onChange(wanted);
-  }
-
-  function turn(by: number): void {
-    setTyped(null);
-    onChange(page + by);
-  }
-
+  const phone = usePhone();
+  // Downloading again starts by dropping the phone's copy, which may still open at the next try.
+  const offline = usePhoneStatus(isOffline);
   return (
-    <View style={[layout.row, styles.pager]}>
-      <IconButton label={t('previous')} icon={ChevronLeft} disabled={page === 1} onPress={() => turn(-1)} />
-      <View style={layout.fill}>
-        <TextField
-          hideLabel
-          selectTextOnFocus
-          label={t('page')}
-          inputMode="numeric"
-          value={typed ?? String(page)}
-          onChangeText={jump}
-          onBlur={() => setTyped(null)}
-          end={<Text color="quiet">{`/ ${pages} `}</Text>}
+    <Empty
+      icon={FileX}
+      title={t('damaged')}
+      message={t('damagedMessage')}
+      action={
+        <Button
+          kind="secondary"
+          label={t('again')}
+          disabled={offline}
+          onPress={() => forgetCopy(phone, item.id).then(onRetry)}
         />
-      </View>
-      <IconButton label={t('next')} icon={ChevronRight} disabled={page === pages} onPress={() => turn(1)} />
-    </View>
+      }
+    />
   );
 }
 
 function Viewer({ item, onRetry }: { item: DocumentItem; onRetry(): void }): ReactElement {
   const { t } = useTranslation('documents');
-  const { phone, files } = useAccount();
   const zoom = useZoom();
   const [received, setReceived] = useState(0);
   const [{ page, pages }, setPlace] = useState({ page: 1, pages: 0 });
@@ -74,12 +42,7 @@ function Viewer({ item, onRetry }: { item: DocumentItem; onRetry(): void }): Rea
   const uri = useFileUri(item, { onProgress: setReceived });
 
   function content(): ReactElement {
-    if (damaged) {
-      const again = (
-        <Button kind="secondary" label={t('again')} onPress={() => forgetCopy(phone, item.id).then(onRetry)} />
-      );
-      return <Empty icon={FileX} title={t('damaged')} message={t('damagedMessage')} action={again} />;
-    }
+    if (damaged) return <Damaged item={item} onRetry={onRetry} />;
     if (uri.state === 'failed') return <Failed error={uri.error} onRetry={uri.retry} />;
     if (uri.state === 'loading')
       return item.cached ? (
@@ -94,21 +57,14 @@ function Viewer({ item, onRetry }: { item: DocumentItem; onRetry(): void }): Rea
     if (item.mime !== 'application/pdf')
       return <ZoomedPhoto file={item} label={item.title} zoom={zoom} onError={() => setDamaged(true)} />;
     return (
-      <Suspense fallback={<Loading />}>
-        <PdfPage
-          sizeBytes={item.sizeBytes}
-          page={page}
-          zoom={zoom.level}
-          label={t('pageOf', { page, pages })}
-          readPart={async (start, end) =>
-            fromByteArray(await files.readPart(await ensureFile(phone, item), start, end))
-          }
-          onOpened={async (count) => setPlace({ page, pages: count })}
-          onPinch={async (factor) => zoom.by(factor)}
-          onDamaged={async () => setDamaged(true)}
-          dom={{ style: layout.fill, scrollEnabled: false }}
-        />
-      </Suspense>
+      <PdfView
+        item={item}
+        page={page}
+        pages={pages}
+        zoom={zoom}
+        onOpened={(count) => setPlace({ page, pages: count })}
+        onDamaged={() => setDamaged(true)}
+      />
     );
   }
 
@@ -151,5 +107,3 @@ export function DocumentScreen(): ReactElement {
     </RecordScreen>
   );
 }
-
-const styles = StyleSheet.create({ pager: { flex: 1, maxWidth: 280, marginHorizontal: 'auto' } });

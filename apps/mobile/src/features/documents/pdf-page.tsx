@@ -3,10 +3,12 @@
 import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { type ReactElement, type TouchEvent, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { openPdf, type ReadPart } from './pdf-reading';
+import { type Drawn, drawPage } from './pdf-drawing';
+import { canReadPdf, openPdf, type ReadPart } from './pdf-reading';
+import { LOADED_MARK } from './reader-start';
 
-/** A larger canvas comes out blank on an iPhone, and exhausts a cheap Android. */
-const MOST_PIXELS = 12_000_000;
+Object.assign(globalThis, { [LOADED_MARK]: true });
+
 const WIDEST_PAGE_PX = 900;
 /** While a pinch goes on, the page that is drawn is only stretched. */
 const REDRAW_AFTER_MS = 60;
@@ -18,8 +20,12 @@ type Props = {
   label: string;
   readPart: ReadPart;
   onOpened(pages: number): Promise<void>;
+  onDrawn(page: number, drawn: Drawn): Promise<void>;
   onPinch(factor: number): Promise<void>;
+  /** The file cannot be opened. */
   onDamaged(): Promise<void>;
+  /** No file can be opened here. */
+  onUnsupported(): Promise<void>;
   dom?: DOMProps;
 };
 
@@ -36,8 +42,10 @@ export default function PdfPage({
   label,
   readPart,
   onOpened,
+  onDrawn,
   onPinch,
   onDamaged,
+  onUnsupported,
 }: Props): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
   const frame = useRef<HTMLDivElement>(null);
@@ -46,8 +54,11 @@ export default function PdfPage({
   const read = useEffectEvent(readPart);
   const opened = useEffectEvent(onOpened);
   const damaged = useEffectEvent(onDamaged);
+  const unsupported = useEffectEvent(onUnsupported);
+  const report = useEffectEvent(onDrawn);
 
   useEffect(() => {
+    if (!canReadPdf()) return void unsupported();
     const task = openPdf(sizeBytes, read, damaged);
     task.promise
       .then(async (loaded) => {
@@ -63,26 +74,18 @@ export default function PdfPage({
   useEffect(() => {
     let wanted = true;
     async function draw(loaded: PDFDocumentProxy, holder: HTMLDivElement): Promise<void> {
-      const source = await loaded.getPage(page);
-      const { width, height } = source.getViewport({ scale: 1 });
-      const sharp = (Math.min(frame.current?.clientWidth ?? 0, WIDEST_PAGE_PX) * zoom * devicePixelRatio) / width;
-      const viewport = source.getViewport({ scale: Math.min(sharp, Math.sqrt(MOST_PIXELS / (width * height))) });
-      const canvas = Object.assign(document.createElement('canvas'), {
-        width: viewport.width,
-        height: viewport.height,
-      });
-      canvas.style.cssText = 'display: block; width: 100%';
-      await source.render({ canvas, viewport }).promise;
-      source.cleanup();
+      const widthPx = Math.min(frame.current?.clientWidth ?? 0, WIDEST_PAGE_PX) * zoom * devicePixelRatio;
+      const result = await loaded
+        .getPage(page)
+        .then((source) => drawPage(source, widthPx))
+        .catch(() => null);
       if (!wanted) return;
       if (holder.dataset.page !== String(page)) frame.current?.scrollTo({ top: 0 });
       holder.dataset.page = String(page);
-      holder.replaceChildren(canvas);
+      holder.replaceChildren(...(result ? [result.canvas] : []));
+      await report(page, result?.drawn ?? 'blank');
     }
-    const timer = setTimeout(
-      () => pdf && sheet.current && draw(pdf, sheet.current).catch(async () => (wanted ? damaged() : undefined)),
-      REDRAW_AFTER_MS,
-    );
+    const timer = setTimeout(() => pdf && sheet.current && draw(pdf, sheet.current), REDRAW_AFTER_MS);
     return () => {
       wanted = false;
       clearTimeout(timer);

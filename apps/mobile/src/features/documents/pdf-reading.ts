@@ -22,9 +22,13 @@ class BundledData {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
     const decoder = DECODERS[filename];
     if (!decoder) throw new Error(`${filename} is not part of the app.`);
-    return new Uint8Array(await fetchData(Asset.fromModule(decoder).uri, 'arraybuffer'));
+    // It knows no other name for binary data, and would answer with text.
+    return fetchData(Asset.fromModule(decoder).uri, 'bytes');
   }
 }
+
+/** Chrome before 119 and Safari before 17.4 lack this, the newest thing that the reader needs and does not bring. */
+export const canReadPdf = (): boolean => 'withResolvers' in Promise;
 
 /** Opens a PDF that is read a part at a time, as its pages are wanted. */
 export function openPdf(sizeBytes: number, readPart: ReadPart, onUnreadable: () => void): PDFDocumentLoadingTask {
