@@ -1,13 +1,16 @@
 // Faults that users of other field apps have reported, where they concern the screens or the device.
 import { renameSync } from 'node:fs';
+import { runInNewContext } from 'node:vm';
 import { getJobView, setAnswer } from '@field-service/client';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { appSession } from '../src/session/session';
-import { kill, launch, pause, phone, sees, setNetwork, signIn, tap } from './support/app';
-import { Directory, Paths } from './support/file-system';
+import { kill, launch, pause, phone, sees, setNetwork, signIn, tab, tap, viewsOf } from './support/app';
+import { Directory, File, Paths } from './support/file-system';
+
+jest.mock('expo-camera', () => require('./support/camera'));
 
 const usual = { ...device };
 const field = async (key) => within(await screen.findByTestId(`field-${key}`));
@@ -44,7 +47,15 @@ async function record() {
   await waitFor(() => expect(device.wakeLocks.size).toBe(0));
 }
 
+const runningClock = performance.now;
+/** Stops the clock that times taps and scans, a little after its present reading. */
+function stopClock(afterMs = 0) {
+  const time = performance.now() + afterMs;
+  performance.now = () => time;
+}
+
 afterEach(async () => {
+  performance.now = runningClock;
   await kill();
   Object.assign(device, usual);
 });
@@ -54,6 +65,7 @@ test('rows 3, 4, 6 and 22: photos are upright and small, and outlast a cancelled
   await takePhoto();
   device.shot = { width: 4000, height: 3000, orientation: 6 };
   await takePhoto();
+  expect(device.decodedWhole).toBe(false);
   const kept = await answers();
   const sizes = [];
   for (const id of kept.shopfront)
@@ -114,6 +126,9 @@ test('row 5: an empty or failed recording is refused at once, and the next is ke
 
   device.recordingSpoilt = false;
   await record();
+  await tap('Record again');
+  await sees('Drop this recording?');
+  await tap('Keep');
   await tap('Use recording');
   await waitFor(async () => expect(await files()).toContain(`${(await answers()).outcome_voice}.m4a`));
   expect(device.locationPermission).toBe('undetermined');
@@ -225,4 +240,110 @@ test('an answer that could not be saved is not left behind without a question', 
   await tap('Close');
   await screen.findByRole('button', { name: 'Sync now' });
   expect((await answers()).visit_outcome).toBe('shop_closed');
+});
+
+test('the scanner takes the code that is aimed at, as it is printed', async () => {
+  await signIn('tech');
+  /** Holds the camera for a second over codes in a view of 360 by 500. */
+  async function hold(...codes) {
+    for (let frame = 0; frame < 5; frame++) {
+      stopClock(200);
+      for (const code of codes) {
+        const [camera] = screen.container.queryAll(({ type }) => type === 'CameraView');
+        if (camera) await fireEvent(camera, 'sees', code);
+      }
+    }
+  }
+  async function openScanner() {
+    stopClock(1000);
+    await tap('Scan a unit');
+    const [camera] = await viewsOf('CameraView');
+    await fireEvent(camera.parent, 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
+  }
+  const isRead = (text) => waitFor(() => expect(screen.getByLabelText('Search outlets')).toHaveDisplayValue(text));
+
+  await openScanner();
+  await hold({ text: 'NEIGHBOUR', x: 180, y: 40 });
+  expect(screen.getByLabelText('Search outlets', { includeHiddenElements: true })).toHaveDisplayValue('');
+  await sees(/outside the box/);
+  await hold({ text: 'MODEL', x: 180, y: 170 }, { text: 'URLTO:VC-1', shown: 'VC-1', x: 175, y: 255 });
+  await isRead('URLTO:VC-1');
+
+  await openScanner();
+  await hold({ text: 'VC-39', type: 'code39', x: 180, y: 250 });
+  if (Platform.OS === 'ios') await tap('Use VC-39');
+  await isRead('VC-39');
+});
+
+test('a double tap on a bin takes one material line, and a failed action is tried again as itself', async () => {
+  await signIn('tech');
+  await tab('Materials');
+  await tap('Add materials');
+  await fireEvent.changeText(await screen.findByLabelText('Name, code or address'), 'Lotus');
+  await tap(/Lotus Bakery.*Installation/);
+  await setNetwork({ isConnected: false });
+  for (const [index, name] of ['Cable', 'Gasket', 'Relay'].entries()) {
+    if (index > 0) await tap('Add an item');
+    const line = within(await screen.findByTestId(`line-${index + 1}`));
+    for (const [label, text] of Object.entries({ Material: name, Quantity: '1', Unit: 'pcs' }))
+      await fireEvent.changeText(line.getByLabelText(label), text);
+  }
+  stopClock();
+  for (const _half of [1, 2]) await fireEvent.press(screen.getByRole('button', { name: 'Remove item 1' }));
+  performance.now = runningClock;
+  expect(screen.getAllByLabelText('Material').map(({ props }) => props.value)).toEqual(['Gasket', 'Relay']);
+
+  await pause(0);
+  const { store } = phone();
+  const write = store.write.bind(store);
+  const writes = jest.spyOn(store, 'write');
+  writes.mockImplementationOnce(write).mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('Submit');
+  await sees(/storage is full/);
+  await tap('Try again');
+  await waitFor(async () =>
+    expect(await store.select("select status from material_submissions where lines like '%Relay%'")).toEqual([
+      { status: 'submitted' },
+    ]),
+  );
+});
+
+test('a web view that is too old for the PDF reader says so, and another app can open the file', async () => {
+  await signIn('tech');
+  await tab('Documents');
+  await tap(/Cooler service guide/);
+  const { dom } = (await viewsOf('PdfPage'))[0].props;
+  // The web view runs this once its page has loaded, whether or not the page's own script did.
+  const window = { ReactNativeWebView: { postMessage: (data) => dom.onMessage({ nativeEvent: { data } }) } };
+  await act(async () => runInNewContext(dom.injectedJavaScript ?? '', { window }));
+  await sees('The PDF reader did not start');
+  await sees(Platform.OS === 'android' ? /Android System WebView/ : /Update iOS/);
+  await tap('Open in another app');
+  await waitFor(() => expect(device.shared.at(-1)).toMatch(/Cooler service guide.*\.pdf$/));
+});
+
+test('a document that will not open is not dropped while it cannot be downloaded again', async () => {
+  await signIn('tech');
+  await tab('Documents');
+  await tap(/Cooler service guide/);
+  const [page] = await viewsOf('PdfPage');
+  await setNetwork({ isConnected: false });
+  await act(() => page.props.onDamaged());
+  expect(await screen.findByRole('button', { name: 'Download again' })).toBeDisabled();
+});
+
+test('with the keyboard up, the first tap reaches a tab or a button', async () => {
+  // A scroll view takes the tap from everything that is rendered inside it, dialogs included.
+  function takers(control) {
+    const around = control.parent ? takers(control.parent) : [];
+    const takes = control.type === 'RCTScrollView' && control.props.keyboardShouldPersistTaps !== 'handled';
+    return takes ? [...around, control.type] : around;
+  }
+  await signIn('tech');
+  expect(takers(await screen.findByRole('tab', { name: /Drafts/ }))).toEqual([]);
+  await kill();
+  await signIn('supervisor');
+  await tap(/Market Juice Bar.*Demo Technician ·/);
+  await tap('Add a note: Shop front');
+  expect(takers(await screen.findByRole('button', { name: 'Keep note' }))).toEqual([]);
 });

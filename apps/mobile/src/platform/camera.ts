@@ -13,7 +13,8 @@ export type Exposure = { toJpeg(quality: number): Promise<Shot>; release(): void
 
 /** Applies the EXIF rotation, and shrinks while decoding: a whole 50-megapixel photo would exhaust a cheap phone. */
 export async function expose({ camera }: Lens): Promise<Exposure> {
-  const original = await camera.takePictureAsync({ quality: 0.92 });
+  // Android would first decode, turn and encode the whole photo. iOS cannot skip that, and uses `quality` for it.
+  const original = await camera.takePictureAsync({ skipProcessing: true, quality: 0.92 });
   const side = LIMITS.photoLongestSidePx;
   const context = ImageManipulator.manipulate(original.uri, { maxWidth: side, maxHeight: side });
   const image = await context.renderAsync().finally(() => {
@@ -29,6 +30,5 @@ export async function expose({ camera }: Lens): Promise<Exposure> {
   };
 }
 
-// A phone's camera starts at full size and brings its own barcode reader.
+/** A phone's camera starts at full size. */
 export async function raiseResolution(_lens: Lens): Promise<void> {}
-export async function prepareScanner(): Promise<void> {}

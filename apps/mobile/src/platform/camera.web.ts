@@ -1,11 +1,12 @@
-import { LIMITS } from '@field-service/domain';
-import { Asset } from 'expo-asset';
+import { LIMITS, SECOND } from '@field-service/domain';
 import type { Exposure, Lens } from './camera';
 import { encodeJpeg } from './jpeg-encoding';
 
 const PREVIEW_PX = 800;
+/** A camera that has not changed its size by then is used as it is. */
+const RESIZE_WAIT_MS = 5 * SECOND;
 
-const videoOf = ({ frame }: Lens): HTMLVideoElement =>
+export const videoOf = ({ frame }: Lens): HTMLVideoElement =>
   (frame as unknown as HTMLElement).querySelector('video') as HTMLVideoElement;
 
 /** Reads the video itself, since expo-camera would copy each photo through a 2D canvas. */
@@ -23,17 +24,27 @@ export async function expose(lens: Lens): Promise<Exposure> {
   };
 }
 
-/** expo-camera asks the browser for no size and gets 640 × 480, at which a rating plate cannot be read. */
-export async function raiseResolution(lens: Lens): Promise<void> {
-  const stream = videoOf(lens).srcObject;
-  if (!(stream instanceof MediaStream)) return;
-  const width = LIMITS.photoLongestSidePx;
-  await stream.getVideoTracks()[0]?.applyConstraints({ width: { ideal: width }, height: { ideal: width * 0.75 } });
+/** Whether the video has a frame of the size that its camera now gives. A phone held upright swaps the sides. */
+async function hasCaughtUp(video: HTMLVideoElement, track: MediaStreamTrack): Promise<boolean> {
+  const frame = await createImageBitmap(video).catch(() => null);
+  if (!frame) return false;
+  const { width = 0, height = 0 } = track.getSettings();
+  const isFull = frame.width * frame.height >= width * height;
+  frame.close();
+  return isFull;
 }
 
-/** Left alone, the barcode reader fetches its code from a public host, which also fails offline. */
-export async function prepareScanner(): Promise<void> {
-  const { setZXingModuleOverrides } = await import('barcode-detector');
-  const { uri } = Asset.fromModule(require('zxing-wasm/reader/zxing_reader.wasm'));
-  setZXingModuleOverrides({ locateFile: () => uri });
+/**
+ * expo-camera asks the browser for no size and gets 640 × 480, at which a rating plate cannot be read. The browser
+ * agrees to a new size before the camera has started again with it, so this waits for the first such frame.
+ */
+export async function raiseResolution(lens: Lens): Promise<void> {
+  const video = videoOf(lens);
+  const track = video.srcObject instanceof MediaStream && video.srcObject.getVideoTracks()[0];
+  if (!track) return;
+  const width = LIMITS.photoLongestSidePx;
+  await track.applyConstraints({ width: { ideal: width }, height: { ideal: width * 0.75 } });
+  const deadline = performance.now() + RESIZE_WAIT_MS;
+  while (video.isConnected && performance.now() < deadline && !(await hasCaughtUp(video, track)))
+    await new Promise(requestAnimationFrame);
 }

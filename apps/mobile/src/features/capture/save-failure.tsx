@@ -4,10 +4,18 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Confirm } from '../../ui';
 
+/** Any other failure may pass, so its words ask for another try. */
+const WORDS: Record<string, string> = {
+  read_only: 'readOnly',
+  storage_full: 'diskFull',
+  too_many_photos: 'fieldFull',
+  empty_file: 'unusable',
+  unusable_file: 'unusable',
+};
+
 export function SaveFailure({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactNode {
   const { t } = useTranslation('capture');
-  const { code } = asFailure(error);
-  const key = code === 'read_only' ? 'readOnly' : code === 'storage_full' ? 'diskFull' : 'notSaved';
+  const key = WORDS[asFailure(error).code] ?? 'notSaved';
   return (
     <Banner
       tone="bad"

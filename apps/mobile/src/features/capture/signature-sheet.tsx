@@ -2,12 +2,12 @@ import type { JobCapture } from '@field-service/client';
 import type { Point } from '@field-service/domain';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { startFindingPlace } from '../../platform/location';
 import { snapshotSignature } from '../../platform/signature-image';
-import { Banner, Button, FieldError, layout, size, Text, TextField, useColors } from '../../ui';
+import { Banner, Button, FieldError, layout, Scroller, size, Text, TextField, useColors } from '../../ui';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
 
 /** The picture goes into reports, so it is ink on white in dark mode too. */
@@ -18,8 +18,6 @@ const styles = StyleSheet.create({
   pad: { aspectRatio: PICTURE.width / PICTURE.height, backgroundColor: '#FFFFFF', overflow: 'hidden' },
 });
 
-const at = ({ x, y }: { x: number; y: number }): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
-
 export function SignatureSheet({
   title,
   lastName,
@@ -28,6 +26,7 @@ export function SignatureSheet({
 }: SheetProps<JobCapture> & { lastName: string }): ReactNode {
   const { t } = useTranslation('capture');
   const pad = useRef<ViewInstance>(null);
+  const padWidth = useRef(PICTURE.width);
   const penDown = useRef('');
   const findPlace = useRef<(() => Promise<Point | null>) | null>(null);
   const [name, setName] = useState(lastName);
@@ -38,6 +37,11 @@ export function SignatureSheet({
     findPlace.current = startFindingPlace();
   }, []);
 
+  /** Strokes are kept in the picture's own units, since the pad changes its size when the phone is turned. */
+  function at({ x, y }: { x: number; y: number }): string {
+    const scale = PICTURE.width / padWidth.current;
+    return `${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
+  }
   const pen = usePanGesture({
     testID: 'pen',
     runOnJS: true,
@@ -81,7 +85,7 @@ export function SignatureSheet({
       }
     >
       <GestureHandlerRootView>
-        <ScrollView contentContainerStyle={layout.padded} keyboardShouldPersistTaps="handled">
+        <Scroller contentContainerStyle={layout.padded}>
           {failed && <Banner tone="bad" message={t('signature.failed')} />}
           <TextField
             error={tried && name.trim() === '' ? t('signature.needsName') : null}
@@ -96,13 +100,20 @@ export function SignatureSheet({
           <Text variant="strong">{t('signature.signHere')}</Text>
           <View role="img" aria-label={t('signature.pad')} style={[styles.frame, { borderColor: useColors().outline }]}>
             <GestureDetector gesture={pen}>
-              <View ref={pad} collapsable={false} style={styles.pad}>
-                <Svg width="100%" height="100%">
+              <View
+                ref={pad}
+                collapsable={false}
+                style={styles.pad}
+                onLayout={({ nativeEvent }) => {
+                  padWidth.current = nativeEvent.layout.width || padWidth.current;
+                }}
+              >
+                <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}>
                   <Path
                     d={strokes.join('')}
                     fill="none"
                     stroke={PEN}
-                    strokeWidth={3}
+                    strokeWidth={5}
                     strokeLinecap="round"
                     strokeLinejoin="round"
                   />
@@ -111,7 +122,7 @@ export function SignatureSheet({
             </GestureDetector>
           </View>
           {tried && strokes.length === 0 && <FieldError message={t('signature.needsStroke')} />}
-        </ScrollView>
+        </Scroller>
       </GestureHandlerRootView>
     </CaptureSheet>
   );

@@ -5,31 +5,23 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
 import { type Lens, raiseResolution } from '../../platform/camera';
-import { Banner, Button, IconButton, layout, size } from '../../ui';
+import { Banner, Button, IconButton, layout } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: '#000000' },
-  aim: {
-    position: 'absolute',
-    top: '28%',
-    bottom: '28%',
-    start: '12%',
-    end: '12%',
-    borderWidth: 3,
-    borderColor: '#FFFFFF',
-    borderRadius: size.radius,
-  },
   light: { position: 'absolute', top: 12, end: 12, backgroundColor: '#000000B0' },
 });
 
-type Props = Pick<CameraViewProps, 'onBarcodeScanned' | 'barcodeScannerSettings'> & {
-  onReady?: (lens: Lens) => void;
+type Props = Pick<CameraViewProps, 'onBarcodeScanned' | 'barcodeScannerSettings' | 'onLayout'> & {
+  onReady(lens: Lens): void;
+  /** Laid over the picture. */
+  children?: ReactNode;
 };
 
 /** The live picture of the back camera, or why there is none. */
-export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
+export function Viewfinder({ onReady, onLayout, children, ...scanning }: Props): ReactNode {
   const { t } = useTranslation('capture');
   const permission = usePermission('camera');
   const camera = useRef<CameraView>(null);
@@ -42,7 +34,7 @@ export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
     const lens = { camera: camera.current, frame: frame.current };
     // A camera that refuses the larger size still takes photos.
     await raiseResolution(lens).catch(() => {});
-    onReady?.(lens);
+    onReady(lens);
   }
 
   if (permission.state === 'asking') return <ActivityIndicator size="large" style={layout.fill} />;
@@ -55,7 +47,7 @@ export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
       </View>
     );
   return (
-    <View ref={frame} style={styles.frame}>
+    <View ref={frame} style={styles.frame} onLayout={onLayout}>
       <CameraView
         {...scanning}
         ref={camera}
@@ -66,7 +58,7 @@ export function Viewfinder({ onReady, ...scanning }: Props): ReactNode {
         onCameraReady={prepare}
         onMountError={() => setBroken(true)}
       />
-      {scanning.onBarcodeScanned && <View style={styles.aim} />}
+      {children}
       <IconButton
         color="onBand"
         icon={lit ? FlashlightOff : Flashlight}

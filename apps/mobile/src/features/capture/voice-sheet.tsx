@@ -4,8 +4,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Banner, Button, Icon, layout, ProgressBar, space, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, Confirm, Icon, layout, ProgressBar, Scroller, space, Text } from '../../ui';
 import { AudioPlayer, clockTime } from './audio-player';
 import { CaptureSheet, type SheetProps } from './capture-sheet';
 import { PermissionDenied } from './permission-denied';
@@ -22,6 +22,7 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
   const { t } = useTranslation('capture');
   const [taken, setTaken] = useState<{ capture: VoiceCapture; uri: string } | null>(null);
   const { phase, seconds, problem, start, stop } = useVoiceRecorder((capture, uri) => setTaken({ capture, uri }));
+  const [asking, setAsking] = useState(false);
   const recording = phase === 'recording';
 
   if (problem === 'denied')
@@ -42,7 +43,7 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
             kind="secondary"
             key="again"
             label={t('voice.again')}
-            onPress={() => setTaken(null)}
+            onPress={() => setAsking(true)}
             style={layout.sideAction}
           />
         ) : (
@@ -57,7 +58,7 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
       }
     >
       {problem && <Banner tone="bad" message={t(`voice.${problem}`)} />}
-      <ScrollView contentContainerStyle={styles.page}>
+      <Scroller contentContainerStyle={styles.page}>
         <View style={styles.picture}>
           <Icon glyph={taken ? AudioLines : Mic} color={recording ? 'bad' : 'ink'} size={48} />
         </View>
@@ -76,7 +77,20 @@ export function VoiceSheet({ title, onCapture, onClose }: SheetProps<VoiceCaptur
             limit: clockTime(LIMITS.voiceSeconds),
           })}
         </Text>
-      </ScrollView>
+      </Scroller>
+      {asking && (
+        <Confirm
+          title={t('voice.drop')}
+          message={t('discard.message')}
+          yes={t('voice.again')}
+          no={t('form:remove.keep')}
+          onYes={() => {
+            setAsking(false);
+            setTaken(null);
+          }}
+          onNo={() => setAsking(false)}
+        />
+      )}
     </CaptureSheet>
   );
 }
