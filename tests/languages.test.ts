@@ -1,5 +1,5 @@
 import { globSync, readFileSync } from 'node:fs';
-import { LANGUAGES } from '@field-service/domain';
+import { LANGUAGES, REASONS } from '@field-service/domain';
 import { expect, test } from 'vitest';
 import { publishStarters } from '../apps/server/src/templates/starters/publish.ts';
 import { useServer } from './support/phones.ts';
@@ -44,4 +44,13 @@ test('the starter forms are published in every language', async () => {
       return value;
     });
   }
+});
+
+test('every reason that the server gives, and every failure that the phone raises, has words', () => {
+  const sources = globSync('{packages/client,apps/mobile}/src/**/*.{ts,tsx}').map((file) => readFileSync(file, 'utf8'));
+  const raised = sources.flatMap((source) => [...source.matchAll(/new Failure\(\s*'(\w+)'/g)].map(([, code]) => code));
+  const keys = [...raised, ...Object.keys(REASONS).map((reason) => `refusal.${reason}`)];
+  const texts = textsOf('en');
+  expect(raised).toContain('storage_full');
+  expect(keys.filter((key) => !texts.has(`failures.json.${key}`))).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { eraseStrayFiles } from './erasing/erase.ts';
 import type { Failure } from './failure.ts';
 import { createUploader } from './files/uploads.ts';
 import type { Platform } from './platform.ts';
+import { type ClockWatch, watchClock } from './store/clock-watch.ts';
 import { type Memory, openMemory } from './store/memory.ts';
 import { createSignal, type Signal } from './store/signal.ts';
 import { openStore, type Store } from './store/store.ts';
@@ -39,6 +40,7 @@ export type Device = {
   pace: Record<'push' | 'pull' | 'upload' | 'download', Pace>;
   /** The time by the server's clock, as far as the phone knows it. */
   now(): number;
+  clockWatch: ClockWatch;
 };
 
 /** One user's data on one server, open on this device. Queries and actions take it as their first argument. */
@@ -49,6 +51,10 @@ const KB = 1024;
 export async function openPhone(platform: Platform, serverUrl: string, { token, user }: Session): Promise<Phone> {
   const store = await openStore(platform.sql);
   const memory = await openMemory(store, platform);
+  const now = (): number => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs));
+  const [lastEdit] = await store.select<{ at: number | null }>(
+    "select max(updatedAt) as at from jobs where _status in ('created', 'updated')",
+  );
   const device: Device = {
     platform,
     connection: { fetch: platform.fetch, clock: platform.clock, serverUrl, token },
@@ -72,7 +78,8 @@ export async function openPhone(platform: Platform, serverUrl: string, { token, 
       upload: createPace(4 * KB, 24 * KB, 2048 * KB),
       download: createPace(8 * KB, 48 * KB, 4096 * KB),
     },
-    now: () => Math.max(0, Math.round(platform.clock.now() + memory.current.clockOffsetMs)),
+    now,
+    clockWatch: watchClock(platform.clock, now, Math.max(memory.current.serverTime ?? 0, lastEdit?.at ?? 0)),
   };
   await eraseStrayFiles(device);
   const requestSync = (): void => sync.request();

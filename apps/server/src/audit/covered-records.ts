@@ -43,9 +43,12 @@ export async function* compareWithRecords(db: Db, entry: AuditRow): AsyncGenerat
       yield `${name} was ${event}, but is now ${work.status}.`;
     return;
   }
-  if (work.outletId !== chain) yield `${name} has been moved to another outlet.`;
   yield* compareFiles(db, detail.files);
   if (work.round !== detail.round) return;
+  if (work.outletId !== chain) yield `${name} has been moved to another outlet.`;
+  // The entries of 0.1.0 name no unit.
+  if ('equipmentId' in work && 'equipmentId' in detail && work.equipmentId !== detail.equipmentId)
+    yield `${name} has been given another unit.`;
   if ('templateId' in work && work.templateId !== detail.templateId) yield `${name} has been given another form.`;
   const same =
     'answers' in work

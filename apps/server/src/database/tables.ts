@@ -6,8 +6,10 @@ import type {
   MaterialName,
   MaterialSubmission,
   QcDecision,
+  Reason,
   Records,
   Region,
+  Terms,
   Unit,
 } from '@field-service/domain';
 import type { Kysely } from 'kysely';
@@ -20,18 +22,22 @@ export type * from './tables/accounts.ts';
 export type * from './tables/conversations.ts';
 export type * from './tables/files.ts';
 
-export type OutletRow = Records['outlets'] & {
+export type OutletRow = Omit<Records['outlets'], 'seal'> & {
+  /** The name as it is compared. */
+  nameKey: string;
   /** For an outlet added in the field, a known one that it may repeat. */
   duplicateOf: string | null;
   createdAt: number;
   seq: number;
 };
 
-export type EquipmentRow = Records['equipment'] &
+export type EquipmentRow = Omit<Records['equipment'], 'seal'> &
   Pick<Unit, 'movedAt' | 'visitedAt'> & {
     regionId: string | null;
     /** The serial as it is compared. */
     serialKey: string | null;
+    /** JSON: `Placing`, the unit as the office last added or moved it. */
+    placing: string | null;
     /** JSON: `UnitFacts`. */
     facts: string;
     seq: number;
@@ -50,6 +56,8 @@ export type JobRow = Omit<Job, 'assigneeName'> & {
   formerAssignees: string;
   /** The day in `TIME_ZONE` on which the server took the approval. Stored, so that a paid month never shifts. */
   approvedOn: string | null;
+  /** `seq` at the last change to what its seal covers; 0 while it is as it was created. */
+  givenAt: number;
   createdBy: string | null;
   createdAt: number;
   seq: number;
@@ -97,11 +105,11 @@ export type ContractRow = {
 
 export type Tally = { regionId: string; subject: string; status: string; period: string };
 
-export type LateWorkRow = {
+export type LateWorkRow = Terms & {
   id: string;
   jobId: string;
   authorId: string;
-  reason: 'reassigned' | 'cancelled' | 'in_review';
+  reason: 'reassigned' | 'cancelled' | 'left_region' | 'in_review';
   /** JSON: `StoredAnswers`. */
   answers: string;
   submittedAt: number | null;
@@ -111,7 +119,11 @@ export type LateWorkRow = {
 
 export type DecisionRow = QcDecision & {
   /** `held` waits for its round, after a restore; `superseded` came second. */
-  outcome: 'applied' | 'held' | 'superseded';
+  outcome: 'applied' | 'held' | 'superseded' | 'refused';
+  /** Why it was refused, which a repeat of it is told too. */
+  refusal: Reason | null;
+  /** 1 if it came back after a restore under the server's seal. */
+  sealed: 0 | 1;
   receivedAt: number;
 };
 

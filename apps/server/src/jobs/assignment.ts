@@ -1,4 +1,4 @@
-import { isEditable } from '@field-service/domain';
+import { isEditable, termsOf } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -29,8 +29,10 @@ export async function handOver(
   round = job.round + 1,
 ): Promise<JobRow> {
   if (concernsReviewers(job)) await recordDeparture(tx, `reviewers:${job.regionId}`, 'jobs', job.id);
-  if (job.answers !== '{}')
+  // A round that QC has seen is on the record already.
+  if (job.answers !== '{}' && job.round > job.frozenRound)
     await keepLateWork(tx, job, {
+      ...termsOf(job),
       authorId: job.assigneeId,
       reason: 'reassigned',
       answers: readStoredAnswers(job),
@@ -71,6 +73,10 @@ export async function handOver(
 export async function cancelJob(tx: Tx, actorId: string | null, job: JobRow): Promise<JobRow> {
   if (job.status === 'cancelled') return job;
   requireOpen(job, 'cancelled');
+  return markCancelled(tx, actorId, job);
+}
+
+export async function markCancelled(tx: Tx, actorId: string | null, job: JobRow): Promise<JobRow> {
   await audit(tx, [{ outletId: job.outletId, actorId, action: 'job.cancelled', targetId: job.id }]);
   return saveJob(tx, job, { ...job, status: 'cancelled', decidedAt: tx.now, updatedAt: tx.now });
 }

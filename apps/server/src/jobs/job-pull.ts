@@ -4,7 +4,7 @@ import { toPulledMedia } from '../files/media-rows.ts';
 import { addMessages, findMessagesOf } from '../messages/message-pull.ts';
 import { addPlaces } from '../outlets/outlet-pull.ts';
 import { addDecisions } from '../qc/decisions.ts';
-import { sealJob } from '../sync/seal.ts';
+import { assignmentOf, sealJob } from '../sync/seal.ts';
 import { workSource } from '../sync/work-source.ts';
 import { getSteps } from '../templates/templates.ts';
 import { readStoredAnswers, valuesOf } from './stored-answers.ts';
@@ -13,45 +13,45 @@ import { readStoredAnswers, valuesOf } from './stored-answers.ts';
  * A job always travels with all that it needs, so a phone that has just been given it is not left short.
  * Its template is not among that: it is older than the job and goes to everyone.
  */
-export const jobSource = workSource<JobRow, 'assigneeId'>(
-  'jobs',
-  'assigneeId',
-  async (db, jobs, page, { user, install }) => {
-    const listed = new Set<string>();
-    for (const row of jobs) {
-      const {
-        answers: _,
-        authorName,
-        revs,
-        submittedFrom,
-        clockOffsetMs,
-        formerAssignees,
-        approvedOn,
-        createdBy,
-        createdAt,
-        seq,
-        reviewSeq,
-        ...job
-      } = row;
-      // Flags and effects are for the reviewer, and may name other people's work.
-      const own =
-        user.role === 'technician' ? { flags: '[]', effect: null, seal: sealJob(install, job) } : { seal: null };
-      page.add('jobs', { ...job, assigneeName: authorName, ...own });
-      const answers = readStoredAnswers(row);
-      for (const [fieldKey, answer] of Object.entries(answers))
-        page.add('answers', { id: answerId(job.id, fieldKey), jobId: job.id, fieldKey, ...answer });
-      if (job.status === 'assigned') continue;
-      const fields = (await getSteps(db, job.templateId)).flatMap((step) => step.fields);
-      for (const values of [valuesOf(answers), JSON.parse(job.returnedAnswers ?? '{}')]) {
-        for (const mediaId of listedMediaIds(fields, values)) listed.add(`${job.id} ${job.assigneeId} ${mediaId}`);
-      }
+export const jobSource = workSource<JobRow, 'assigneeId'>('jobs', 'assigneeId', async (db, jobs, page, range) => {
+  const { user, install } = range;
+  const listed = new Set<string>();
+  for (const row of jobs) {
+    const {
+      answers: _,
+      authorName,
+      revs,
+      submittedFrom,
+      clockOffsetMs,
+      formerAssignees,
+      approvedOn,
+      givenAt,
+      createdBy,
+      createdAt,
+      seq,
+      reviewSeq,
+      ...job
+    } = row;
+    // Flags and effects are for the reviewer, and may name other people's work.
+    const own =
+      user.role === 'technician'
+        ? { flags: '[]', effect: null, seal: sealJob(install, assignmentOf(row)) }
+        : { seal: null };
+    page.add('jobs', { ...job, assigneeName: authorName, ...own });
+    const answers = readStoredAnswers(row);
+    for (const [fieldKey, answer] of Object.entries(answers))
+      page.add('answers', { id: answerId(job.id, fieldKey), jobId: job.id, fieldKey, ...answer });
+    if (job.status === 'assigned') continue;
+    const fields = (await getSteps(db, job.templateId)).flatMap((step) => step.fields);
+    for (const values of [valuesOf(answers), JSON.parse(job.returnedAnswers ?? '{}')]) {
+      for (const mediaId of listedMediaIds(fields, values)) listed.add(`${job.id} ${job.assigneeId} ${mediaId}`);
     }
-    const ids = jobs.map((job) => job.id);
-    for (const item of await db.selectFrom('media_items').selectAll().where('jobId', 'in', ids).execute()) {
-      if (listed.has(`${item.jobId} ${item.ownerId} ${item.id}`)) page.add('media_items', toPulledMedia(item));
-    }
-    await addDecisions(db, 'job', jobs, page);
-    await addPlaces(db, jobs, page);
-    await addMessages(db, await findMessagesOf(db, ids.map(jobConversationId)), page);
-  },
-);
+  }
+  const ids = jobs.map((job) => job.id);
+  for (const item of await db.selectFrom('media_items').selectAll().where('jobId', 'in', ids).execute()) {
+    if (listed.has(`${item.jobId} ${item.ownerId} ${item.id}`)) page.add('media_items', toPulledMedia(item));
+  }
+  await addDecisions(db, 'job', jobs, page, range);
+  await addPlaces(db, jobs, page, range);
+  await addMessages(db, await findMessagesOf(db, ids.map(jobConversationId)), page);
+});

@@ -1,46 +1,64 @@
-import { Answer, INVALID_SUBMISSION, MediaItem, PushedJob, type Rejection, SUPERSEDED } from '@field-service/domain';
+import {
+  Answer,
+  haveSameTerms,
+  INVALID_SUBMISSION,
+  MediaItem,
+  PushedJob,
+  type Rejection,
+  rejectionFor,
+  termsOf,
+  type User,
+} from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
-import type { LateWorkRow } from '../database/tables.ts';
+import type { JobRow, LateWorkRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { declareMedia } from '../files/media-rows.ts';
-import { Refusal } from '../refusal.ts';
-import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
+import { worksIn } from '../sync/former-scope.ts';
+import { type PushUnit, refusalFor, rowsOf } from '../sync/push-unit.ts';
+import { assignmentOf, sealJob } from '../sync/seal.ts';
 import { getSteps } from '../templates/templates.ts';
-import { claimJob } from './adoption.ts';
+import { claimJob, restoreAssignment } from './adoption.ts';
+import { requireTerms } from './job-terms.ts';
 import { keepLateWork } from './late-work.ts';
 import { mergeEdits } from './merge.ts';
 import { settleJob } from './submission.ts';
 
-const WHY_LATE: Record<LateWorkRow['reason'], string> = {
-  reassigned: 'This job was given to someone else. Your work is kept for operations.',
-  cancelled: 'This job was cancelled. Your work is kept for operations.',
-  in_review: 'Another version of this job stands. Yours is kept on the record.',
-};
+function whyLate(job: JobRow, user: User, rounds: number[]): LateWorkRow['reason'] {
+  if (job.assigneeId !== user.id || rounds.some((round) => round < job.firstRound)) return 'reassigned';
+  if (job.status !== 'cancelled') return 'in_review';
+  return job.createdBy === user.id && !worksIn(user, job.regionId) ? 'left_region' : 'cancelled';
+}
 
 /** Takes in one job's pushed rows, all or none. */
 export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
-  const { user } = unit;
+  const { user, clockOffsetMs } = unit;
   const state = rowsOf(unit, 'jobs', PushedJob).at(-1);
   const answers = rowsOf(unit, 'answers', Answer);
-  const stored = await claimJob(tx, unit, state);
+  const media = rowsOf(unit, 'media_items', MediaItem);
+  const filled = [...answers, ...media];
+  const hasWork = filled.length > 0 || state?.status === 'draft' || state?.status === 'submitted';
+  const { job: stored, terms, lost } = await claimJob(tx, unit, state, hasWork);
+  const onOtherTerms = !haveSameTerms(stored, terms);
+  if (onOtherTerms && hasWork) await requireTerms(tx.db, terms);
 
-  const keys = new Set(
-    (await getSteps(tx.db, stored.templateId)).flatMap((step) => step.fields.map((field) => field.key)),
-  );
-  const stray = answers.find((answer) => !keys.has(answer.fieldKey));
-  if (stray) throw new Refusal(400, 'invalid', `This job's form has no field "${stray.fieldKey}".`);
-  const declared = await declareMedia(tx, user, rowsOf(unit, 'media_items', MediaItem));
+  const steps = filled.length > 0 ? await getSteps(tx.db, terms.templateId) : [];
+  const keys = new Set(steps.flatMap((step) => step.fields.map((field) => field.key)));
+  const stray = filled.find(({ fieldKey }) => !keys.has(fieldKey));
+  if (stray) throw refusalFor('unknown_field', { fieldKey: stray.fieldKey });
+  const declared = await declareMedia(tx, user, media);
 
   const { job, standing, losers, late, superseded } = mergeEdits(
     stored,
-    { authorId: user.id, state, answers, clockOffsetMs: unit.clockOffsetMs },
+    { authorId: user.id, state, answers, clockOffsetMs, onOtherTerms },
     tx.now,
   );
-  const wasReassigned =
-    job.assigneeId !== user.id || [state, ...answers].some((row) => row && row.round < job.firstRound);
-  const reason = wasReassigned ? 'reassigned' : job.status === 'cancelled' ? 'cancelled' : 'in_review';
+  const reason = whyLate(
+    job,
+    user,
+    [...answers, ...(state ? [state] : [])].map(({ round }) => round),
+  );
   if (Object.keys(late.answers).length > 0 || late.submittedAt !== null)
-    await keepLateWork(tx, job, { ...late, authorId: user.id, reason });
+    await keepLateWork(tx, job, { ...late, ...termsOf(terms), authorId: user.id, reason });
   if (losers.length > 0)
     await audit(tx, [
       {
@@ -51,18 +69,24 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
         detail: { losers },
       },
     ]);
-  // A phone keeps its unsent status against a pull, so whenever that is not what stands it must be sent the job again.
+  // A phone keeps its unsent row against a pull, so whenever that is not what stands it must be sent the job again.
   const outOfStep =
-    superseded.length > 0 || (state !== undefined && (state.status !== job.status || state.round !== job.round));
+    superseded.length > 0 ||
+    (state !== undefined && (state.status !== job.status || state.round !== job.round)) ||
+    (typeof state?.seal === 'string' && state.seal !== sealJob(unit.install, assignmentOf(job)));
   const saved = await settleJob(tx, stored, job, {
     resend: outOfStep && job.assigneeId === user.id,
     answers: standing,
     declared,
   });
+  if (lost) await restoreAssignment(tx, saved, lost);
 
-  const rejected = superseded.map((row) => ({ ...row, error: SUPERSEDED, message: WHY_LATE[reason] }));
-  if (state?.status === 'submitted' && saved.status === 'draft' && saved.problem && !wasReassigned) {
-    rejected.push({ table: 'jobs', id: job.id, error: INVALID_SUBMISSION, message: saved.problem });
+  const rejection = rejectionFor(reason === 'in_review' ? 'other_version' : reason);
+  const rejected: Rejection[] = superseded.map((row) => ({ ...row, ...rejection }));
+  if (state?.status === 'submitted' && saved.status === 'draft' && saved.problem && reason !== 'reassigned') {
+    const detail = { faults: JSON.parse(saved.faults ?? '[]') };
+    const error = INVALID_SUBMISSION;
+    rejected.push({ table: 'jobs', id: job.id, error, reason: error, detail, message: saved.problem });
   }
   return rejected;
 }

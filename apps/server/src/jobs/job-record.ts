@@ -69,11 +69,21 @@ export async function getJobRecord(services: Services, id: string): Promise<JobR
   const late = await db
     .selectFrom('late_work')
     .innerJoin('users', 'users.id', 'authorId')
+    .innerJoin('outlets', 'outlets.id', 'outletId')
     .select(['late_work.id', 'users.name as authorName', 'reason', 'state', 'updatedAt', 'answers'])
+    .select(['outletId', 'outlets.name as outletName', 'templateId'])
     .where('jobId', '=', id)
     .orderBy('updatedAt')
     .execute();
-  const lateWork = late.map((work) => ({ ...work, answers: valuesOf(readStoredAnswers(work)) }));
+  const lateWork = await Promise.all(
+    late.map(async ({ outletId, outletName, templateId, ...work }) => ({
+      ...work,
+      answers: valuesOf(readStoredAnswers(work)),
+      outletName: outletId === job.outletId ? null : outletName,
+      steps: templateId === job.templateId ? null : await getSteps(db, templateId),
+    })),
+  );
+  const unit = await findUnit(db, job.equipmentId ?? '');
   const answers = valuesOf(readStoredAnswers(job));
   const messages = (await findMessagesOf(db, [jobConversationId(id)])).map(({ seq, ...message }) => message);
   const reused = await getReuseFlags(db, id);
@@ -88,8 +98,8 @@ export async function getJobRecord(services: Services, id: string): Promise<JobR
   return {
     ...listed,
     round: job.round,
-    equipmentId: job.equipmentId,
-    serial: (await findUnit(db, job.equipmentId ?? ''))?.serial ?? null,
+    equipmentId: unit?.id ?? null,
+    serial: unit?.serial ?? null,
     steps,
     answers,
     evidence: Object.fromEntries(

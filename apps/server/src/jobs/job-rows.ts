@@ -5,6 +5,7 @@ import { inserterOf, prepared } from '../database/prepared.ts';
 import type { Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { followJob } from '../messages/conversations.ts';
+import { assignmentOf, isSameAssignment } from '../sync/seal.ts';
 import { announce } from '../sync/work-source.ts';
 import { getSteps, type TemplateRef } from '../templates/templates.ts';
 import { readStoredAnswers, valuesOf } from './stored-answers.ts';
@@ -66,6 +67,8 @@ export async function createJobs(tx: Tx, actorId: string | null, jobs: readonly 
       approvedOn: null,
       qcRemark: null,
       problem: null,
+      faults: null,
+      givenAt: 0,
       flags: '[]',
       fieldNotes: '{}',
       answers: '{}',
@@ -105,6 +108,8 @@ export async function saveJob(tx: Tx, before: JobRow, changed: JobRow): Promise<
   )
     await followJob(tx, changed);
   const after = announce(tx, before, changed, changed.assigneeId);
+  if (changed.givenAt === before.givenAt && !isSameAssignment(assignmentOf(before), assignmentOf(changed)))
+    after.givenAt = after.seq;
   await updateJob(
     tx.db,
     Object.fromEntries(['id' as const, ...changedColumns(before, after)].map((column) => [column, after[column]])),

@@ -1,4 +1,4 @@
-import { isWaitingForQc, mediaKey } from '@field-service/domain';
+import { haveSameTerms, isWaitingForQc, mediaKey } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { idFrom } from '../database/lasting-id.ts';
 import type { Db, JobRow, LateWorkRow, MediaRow } from '../database/tables.ts';
@@ -8,6 +8,7 @@ import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { handOver } from './assignment.ts';
 import { createJobs, findJob } from './job-rows.ts';
+import { moveJob, requireTerms } from './job-terms.ts';
 import { readStoredAnswers } from './stored-answers.ts';
 import { settleJob } from './submission.ts';
 
@@ -39,21 +40,14 @@ async function copyEvidence(
 async function createCopy(
   tx: Tx,
   actorId: string,
-  job: JobRow,
+  { scheduledDate }: JobRow,
   id: string,
-  assigneeId: string,
+  late: LateWorkRow,
   media: MediaRow[],
 ): Promise<JobRow> {
-  const { jobType, templateId, templateVersion: version, outletId, regionId, equipmentId, scheduledDate } = job;
+  const { equipmentId, authorId: assigneeId } = late;
   const [copy] = await createJobs(tx, actorId, [
-    {
-      id,
-      outlet: { id: outletId, regionId },
-      template: { id: templateId, jobType, version },
-      equipmentId,
-      assigneeId,
-      scheduledDate,
-    },
+    { id, equipmentId, assigneeId, scheduledDate, ...(await requireTerms(tx.db, late)) },
   ]);
   if (media.length > 0) await tx.db.insertInto('media_items').values(media).execute();
   return copy as JobRow;
@@ -99,10 +93,10 @@ export async function settleLateWork(
       throw new Refusal(409, 'changed', 'This job has just changed. Look again, then send it.');
 
     // The author's own earlier answers are part of this work already, and must not be kept as late work again.
-    const held = job.assigneeId === late.authorId ? { ...job, answers: '{}' } : job;
+    const held = job.assigneeId === late.authorId && haveSameTerms(job, late) ? { ...job, answers: '{}' } : job;
     const target = copied
-      ? await createCopy(tx, actorId, job, copyId, late.authorId, copied.media)
-      : await handOver(tx, actorId, held, late.authorId);
+      ? await createCopy(tx, actorId, job, copyId, late, copied.media)
+      : await moveJob(tx, actorId, await handOver(tx, actorId, held, late.authorId), late);
     const answers = Object.entries(readStoredAnswers(copied ?? late)).map(([key, answer]) => [
       key,
       { ...answer, round: target.round },

@@ -1,27 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { beats } from '@field-service/domain';
+import { beats, haveSameTerms, type Terms, termsOf } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
-import type { JobRow, LateWorkRow } from '../database/tables.ts';
+import type { Db, JobRow, LateWorkRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { readStoredAnswers, type StoredAnswers } from './stored-answers.ts';
+import { readStoredAnswers, type StoredAnswers, writeStoredAnswers } from './stored-answers.ts';
 
-export type LateWork = Pick<LateWorkRow, 'authorId' | 'reason' | 'submittedAt'> & { answers: StoredAnswers };
+export type LateWork = Terms & Pick<LateWorkRow, 'authorId' | 'reason' | 'submittedAt'> & { answers: StoredAnswers };
+
+/** What an author had sent in time: the job's own answers, or if it has left them, their last round that reached QC. */
+async function findSentInTime(db: Db, job: JobRow, late: LateWork): Promise<StoredAnswers> {
+  if (job.assigneeId === late.authorId && job.answers !== '{}')
+    return haveSameTerms(job, late) ? readStoredAnswers(job) : {};
+  const round = await db
+    .selectFrom('audit_log')
+    .select('detail')
+    .where('targetId', '=', job.id)
+    .where('action', '=', 'job.queued')
+    .where('actorId', '=', late.authorId)
+    .where('chain', '=', late.outletId)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const frozen = round && JSON.parse(round.detail);
+  return frozen?.templateId === late.templateId ? frozen.answers : {};
+}
 
 /**
- * Keeps work that can no longer change its job. It is gathered by author on top of what they had sent in
- * time, so that operations find a whole form, which they can send on to QC.
+ * Keeps work that can no longer change its job, under the terms that it was done on. It is gathered by author on top
+ * of what they had sent in time, so that operations find a whole form, which they can send on to QC.
  */
 export async function keepLateWork(tx: Tx, job: JobRow, late: LateWork): Promise<void> {
   const { authorId, reason } = late;
-  const kept = await tx.db
+  const earlier = await tx.db
     .selectFrom('late_work')
     .selectAll()
     .where('jobId', '=', job.id)
     .where('authorId', '=', authorId)
     .orderBy('updatedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const answers = kept ? readStoredAnswers(kept) : job.assigneeId === authorId ? readStoredAnswers(job) : {};
+    .execute();
+  const kept = earlier.find((work) => haveSameTerms(work, late));
+  const answers = kept ? readStoredAnswers(kept) : await findSentInTime(tx.db, job, late);
   for (const [key, answer] of Object.entries(late.answers)) {
     const current = answers[key];
     if (!current || beats(answer, current)) answers[key] = answer;
@@ -29,7 +47,7 @@ export async function keepLateWork(tx: Tx, job: JobRow, late: LateWork): Promise
   const open = kept?.state === 'open' ? kept : undefined;
   const row = {
     reason,
-    answers: JSON.stringify(answers),
+    answers: writeStoredAnswers(answers),
     submittedAt: late.submittedAt ?? open?.submittedAt ?? null,
     updatedAt: tx.now,
   };
@@ -37,7 +55,7 @@ export async function keepLateWork(tx: Tx, job: JobRow, late: LateWork): Promise
   else
     await tx.db
       .insertInto('late_work')
-      .values({ ...row, id: randomUUID(), jobId: job.id, authorId, state: 'open' })
+      .values({ ...row, ...termsOf(late), id: randomUUID(), jobId: job.id, authorId, state: 'open' })
       .execute();
   await audit(tx, [
     { outletId: job.outletId, actorId: authorId, action: 'job.late_work', targetId: job.id, detail: late },

@@ -1,9 +1,17 @@
 // The conflict rules: what a phone's rows do to a job. Pure, so that each rule can be read and tested alone.
-import { type Answer, beats, isClosedTo, type PushedJob } from '@field-service/domain';
+import { type Answer, beats, furthestOff, isClosedTo, type PushedJob } from '@field-service/domain';
 import type { JobRow } from '../database/tables.ts';
-import { readStoredAnswers, type StoredAnswer, type StoredAnswers } from './stored-answers.ts';
+import { requireFewDevices } from '../sync/push-unit.ts';
+import { readStoredAnswers, type StoredAnswer, type StoredAnswers, writeStoredAnswers } from './stored-answers.ts';
 
-export type JobEdits = { authorId: string; state: PushedJob | undefined; answers: Answer[]; clockOffsetMs: number };
+export type JobEdits = {
+  authorId: string;
+  state: PushedJob | undefined;
+  answers: Answer[];
+  clockOffsetMs: number;
+  /** They were made at another outlet, on another unit or with another form than the job now has. */
+  onOtherTerms: boolean;
+};
 
 export type Merged = {
   job: JobRow;
@@ -30,14 +38,14 @@ export function mergeEdits(stored: JobRow, edits: JobEdits, now: number): Merged
   };
 
   const isLate = (round: number): boolean =>
-    edits.authorId !== job.assigneeId || round < job.firstRound || isClosedTo(job, round);
+    edits.onOtherTerms || edits.authorId !== job.assigneeId || round < job.firstRound || isClosedTo(job, round);
 
   /** True only the first time that a device's edit, or a later one of its own, is seen. */
   function takeRev(deviceId: string, fieldKey: string, rev: number): boolean {
     const seen = revs.get(deviceId) ?? {};
     if (rev <= (seen[fieldKey] ?? -1)) return false;
     seen[fieldKey] = rev;
-    revs.set(deviceId, seen);
+    requireFewDevices(revs.set(deviceId, seen).size);
     return true;
   }
 
@@ -66,12 +74,13 @@ export function mergeEdits(stored: JobRow, edits: JobEdits, now: number): Merged
     if (standing?.deviceId !== deviceId || standing.rev < rev) merged.superseded.push({ table: 'answers', id });
   }
 
-  function mergeState({ id, status, round, deviceId, rev, currentStep, submittedAt }: PushedJob): void {
+  function mergeState({ id, status, round, deviceId, rev, currentStep, submittedAt, clockErrorMs }: PushedJob): void {
     if (status !== 'draft' && status !== 'submitted') return;
     const fresh = deviceId === null || rev === null || takeRev(deviceId, '', rev);
     const submissionTime = Math.min(submittedAt ?? now, now);
     if (isLate(round) || round < job.round) {
-      const handedIn = edits.authorId === job.assigneeId && round >= job.firstRound && round <= job.frozenRound;
+      const handedIn =
+        !edits.onOtherTerms && edits.authorId === job.assigneeId && round >= job.firstRound && round <= job.frozenRound;
       // A repeat of a submission that reached QC asks for nothing new.
       if (status === 'submitted' && handedIn) return;
       if (status === 'submitted' && fresh && isLate(round)) merged.late.submittedAt = submissionTime;
@@ -88,18 +97,22 @@ export function mergeEdits(stored: JobRow, edits: JobEdits, now: number): Merged
     }
     job.status = status;
     job.currentStep = currentStep ?? job.currentStep;
+    // The clock may have been put right before this push, and the work's own times then give it away.
+    const aheadMs =
+      edits.answers.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), Math.max(submittedAt ?? 0, now)) -
+      now;
     if (status === 'submitted')
       Object.assign(job, {
         submittedAt: submissionTime,
         submittedFrom: deviceId,
-        clockOffsetMs: edits.clockOffsetMs,
+        clockOffsetMs: furthestOff(edits.clockOffsetMs, clockErrorMs ?? 0, -aheadMs),
         problem: null,
       });
   }
 
   for (const answer of edits.answers.toSorted((one, other) => one.round - other.round)) mergeAnswer(answer);
   if (edits.state) mergeState(edits.state);
-  job.answers = JSON.stringify(answers);
+  job.answers = writeStoredAnswers(answers);
   job.revs = JSON.stringify([...revs]);
   return merged;
 }

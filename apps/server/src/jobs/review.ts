@@ -1,4 +1,4 @@
-import { offeredPin, pointOf } from '@field-service/domain';
+import { offeredPin } from '@field-service/domain';
 import { dayOf } from '../calendar.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -11,7 +11,7 @@ import { readStoredAnswers, valuesOf } from './stored-answers.ts';
 
 async function movePin(tx: Tx, job: JobRow, reviewerId: string): Promise<void> {
   const outlet = await findOutlet(tx.db, job.outletId);
-  const pin = outlet && offeredPin(await getForm(tx.db, job), pointOf(outlet));
+  const pin = outlet && offeredPin(await getForm(tx.db, job), outlet);
   if (pin) await updateOutlets(tx, reviewerId, [{ ...toOutlet(outlet), ...pin }]);
 }
 

@@ -3,11 +3,14 @@ import {
   canReopen,
   checkForm,
   describeFault,
+  type FieldDef,
   flagsOf,
   listedMediaIds,
   mediaIdsOf,
   pointOf,
   readValue,
+  type SubmissionFault,
+  termsOf,
   type VisibleForm,
   type VisitFacts,
 } from '@field-service/domain';
@@ -23,29 +26,39 @@ import { findJob, getForm, saveJob } from './job-rows.ts';
 import { jobReview } from './review.ts';
 import { readStoredAnswers, type StoredAnswers } from './stored-answers.ts';
 
-function findProblem(job: JobRow, form: VisibleForm, media: MediaRow[]): string | null {
-  const faults = checkForm(form);
-  if (faults.length > 0) return faults.slice(0, 3).map(describeFault).join(' ');
+const MOST_FAULTS_TOLD = 3;
+
+/** Why a submission cannot go to QC: in English, and as codes for a phone to word. */
+function findProblem(job: JobRow, form: VisibleForm, media: MediaRow[]): Pick<JobRow, 'problem' | 'faults'> | null {
+  const told = (problem: string, faults: SubmissionFault[]) => ({ problem, faults: JSON.stringify(faults) });
+  const faults = checkForm(form).slice(0, MOST_FAULTS_TOLD);
+  if (faults.length > 0)
+    return told(
+      faults.map(describeFault).join(' '),
+      faults.map(({ field, code, limit }) => ({ fieldKey: field.key, code, limit })),
+    );
   const byId = new Map(media.map((item) => [item.id, item]));
   const misfit = form.fields.find((field) =>
     mediaIdsOf(field, form.answers[field.key]).some((id) => {
       const item = byId.get(id);
-      return (
-        item &&
-        (item.jobId !== job.id ||
-          item.ownerId !== job.assigneeId ||
-          (item.kind === 'voice') !== (field.kind === 'voice'))
-      );
+      return item && (item.jobId !== job.id || item.ownerId !== job.assigneeId || !isOfKind(item, field));
     }),
   );
-  return misfit ? `"${misfit.label.en}" lists a file that was not captured for it.` : null;
+  if (!misfit) return null;
+  const fault = { fieldKey: misfit.key, code: 'wrong_file' };
+  return told(`"${misfit.label.en}" lists a file that was not captured for it.`, [fault]);
 }
+
+const isOfKind = ({ kind }: MediaRow, field: FieldDef): boolean =>
+  kind === 'voice' || kind === 'signature'
+    ? field.kind === kind
+    : field.kind === 'photo' || field.kind === 'before_after';
 
 async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFacts> {
   const destinationId = readValue('outlet', answerByRole(form, 'destination'));
   const outlets = await db
     .selectFrom('outlets')
-    .select(['id', 'lat', 'lng'])
+    .select(['id', 'lat', 'lng', 'accuracyM'])
     .select(({ selectFrom }) =>
       selectFrom('outlets as known')
         .select('known.name')
@@ -58,13 +71,14 @@ async function getFacts(db: Db, job: JobRow, form: VisibleForm): Promise<VisitFa
   const unit = job.equipmentId
     ? await db.selectFrom('equipment').select('serial').where('id', '=', job.equipmentId).executeTakeFirst()
     : undefined;
-  const pinOf = (id: string | null) => pointOf(outlets.find((outlet) => outlet.id === id));
+  const outlet = outlets.find(({ id }) => id === job.outletId);
   return {
-    outlet: pinOf(job.outletId),
-    destination: pinOf(destinationId),
+    outlet: pointOf(outlet),
+    pinAccuracyM: outlet?.accuracyM ?? null,
+    destination: pointOf(outlets.find(({ id }) => id === destinationId)),
     serial: unit?.serial ?? null,
     clockOffsetMs: job.clockOffsetMs,
-    duplicateOf: outlets.find(({ id }) => id === job.outletId)?.duplicateOf ?? null,
+    duplicateOf: outlet?.duplicateOf ?? null,
   };
 }
 
@@ -82,7 +96,7 @@ async function judge(
   const atHand = declared.filter(({ id }) => needed.has(id));
   const media = atHand.length === needed.size ? atHand : await findMedia(tx.db, [...needed]);
   const problem = findProblem(job, form, media);
-  if (problem) return { ...job, status: 'draft', problem };
+  if (problem) return { ...job, status: 'draft', ...problem };
   if (media.filter((item) => item.storedAt !== null).length < needed.size) return job;
 
   const flags = flagsOf(form, await getFacts(tx.db, job, form));
@@ -90,7 +104,7 @@ async function judge(
   // This entry is the lasting record of the round: later rounds overwrite the job's own answers.
   const detail = {
     round: job.round,
-    templateId: job.templateId,
+    ...termsOf(job),
     submittedAt: job.submittedAt,
     answers,
     files,

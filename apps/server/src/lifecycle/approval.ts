@@ -163,3 +163,19 @@ export async function retryEffect(tx: Tx, actorId: string, job: JobRow): Promise
   if (plan.clash) throw new Refusal(409, 'still_held', CLASHES[plan.clash]);
   await settleAround(tx, actorId, await attempt(tx, actorId, job, plan));
 }
+
+/** Tries again the effects that were held for want of this destination, which a phone has now brought back. */
+export async function retryHeldFor(tx: Tx, actorId: string, destinationId: string): Promise<void> {
+  const effects = await tx.db
+    .selectFrom('effects')
+    .select('jobId')
+    .where('destinationId', '=', destinationId)
+    .orderBy('visitAt')
+    .execute();
+  for (const { jobId } of effects) {
+    const job = (await findJob(tx.db, jobId)) as JobRow;
+    // Read afresh, since applying one effect may have applied the next.
+    if (JSON.parse(job.effect ?? '{}').state === 'held')
+      await settleAround(tx, actorId, await attempt(tx, actorId, job, await planAgain(tx, job)));
+  }
+}

@@ -1,9 +1,8 @@
-import type { Equipment, PastVisit, Unit } from '@field-service/domain';
-import { audit } from '../audit/audit-log.ts';
+import { type Equipment, type PastVisit, termsOf, type Unit } from '@field-service/domain';
 import type { EquipmentRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { cancelJob, reassignJob } from '../jobs/assignment.ts';
-import { saveJob } from '../jobs/job-rows.ts';
+import { moveJob } from '../jobs/job-terms.ts';
 import { createEquipment, findUnit, saveUnit, updateEquipment, withRegions } from '../outlets/equipment.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import { findTechnicians } from '../users/users.ts';
@@ -27,11 +26,14 @@ export async function storeUnit(
   visit: PastVisit | null,
 ): Promise<void> {
   const { facts, movedAt, visitedAt, ...equipment } = unit;
-  if (!(await findUnit(tx.db, unit.id))) await createEquipment(tx, actorId, [equipment]);
-  const before = (await findUnit(tx.db, unit.id)) as EquipmentRow;
+  const known = await findUnit(tx.db, unit.id);
+  if (!known) await createEquipment(tx, actorId, [equipment]);
+  const before = known ?? ((await findUnit(tx.db, unit.id)) as EquipmentRow);
   const [placed] = await withRegions(tx.db, [equipment]);
   await saveUnit(tx, before, {
     ...placed,
+    // A unit that a visit brought in comes back after a restore by that visit's approval.
+    placing: known?.placing ?? null,
     facts: JSON.stringify(facts),
     movedAt,
     visitedAt,
@@ -61,12 +63,7 @@ export async function redirectMaintenance(
         .where('equipmentId', '=', unitId)
         .execute();
     } else if (job.outletId !== outlet.id || unitId !== to.id) {
-      const detail = {
-        from: { outletId: job.outletId, equipmentId: unitId },
-        to: { outletId: outlet.id, equipmentId: to.id },
-      };
-      await audit(tx, [{ outletId: outlet.id, actorId, action: 'job.moved', targetId: job.id, detail }]);
-      const moved = await saveJob(tx, job, { ...job, ...detail.to, regionId: outlet.regionId, updatedAt: tx.now });
+      const moved = await moveJob(tx, actorId, job, { ...termsOf(job), outletId: outlet.id, equipmentId: to.id });
       if (job.regionId === outlet.regionId) continue;
       await reassignJob(
         tx,

@@ -9,7 +9,7 @@ import {
   MediaItem,
   PushedMaterials,
   type Rejection,
-  SUPERSEDED,
+  rejectionFor,
   type User,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
@@ -20,11 +20,9 @@ import { declareMedia, findMedia, toAuditedFile } from '../files/media-rows.ts';
 import { findJob, hasHeld } from '../jobs/job-rows.ts';
 import { findOutlet } from '../outlets/outlets.ts';
 import { applyHeldDecision } from '../qc/decisions.ts';
-import { Refusal } from '../refusal.ts';
-import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
+import { hasWorkedAt } from '../sync/former-scope.ts';
+import { type PushUnit, refusalFor, requireFewDevices, rowsOf } from '../sync/push-unit.ts';
 import { findMaterials, linesOf, materialReview, saveMaterials } from './material-rows.ts';
-
-const KEPT_ASIDE = 'Another version of these materials stands. Yours is kept on the record.';
 
 /** An invalid submission becomes a draft again; a valid one enters the QC Queue once its photo is stored. */
 async function judge(tx: Tx, row: MaterialRow): Promise<MaterialRow> {
@@ -59,16 +57,8 @@ async function begin(tx: Tx, user: User, { id, outletId, jobId }: PushedMaterial
   const outlet = await findOutlet(tx.db, outletId);
   const job = jobId ? await findJob(tx.db, jobId) : undefined;
   const ownJob = job && hasHeld(job, user.id) ? job : undefined;
-  if (
-    !outlet ||
-    user.role !== 'technician' ||
-    !(user.regionIds.includes(outlet.regionId) || ownJob?.outletId === outletId)
-  )
-    throw new Refusal(
-      403,
-      'forbidden',
-      'You can submit materials only for your own jobs or the outlets of your regions.',
-    );
+  if (!outlet) throw refusalFor('unknown_outlet');
+  if (!(ownJob?.outletId === outletId || (await hasWorkedAt(tx.db, user, outlet)))) throw refusalFor('not_your_region');
   return {
     id,
     outletId,
@@ -103,7 +93,7 @@ export async function acceptMaterials(tx: Tx, unit: PushUnit): Promise<Rejection
   const pushed = rowsOf(unit, 'material_submissions', PushedMaterials).at(-1);
   const stored = await findMaterials(tx.db, id);
   const current = stored ?? (pushed && (await begin(tx, user, pushed)));
-  if (current?.submitterId !== user.id) throw new Refusal(403, 'forbidden', 'These materials are not yours.');
+  if (current?.submitterId !== user.id) throw refusalFor('not_your_materials');
   await declareMedia(tx, user, rowsOf(unit, 'media_items', MediaItem));
   if (!pushed) return [];
 
@@ -111,6 +101,7 @@ export async function acceptMaterials(tx: Tx, unit: PushUnit): Promise<Rejection
   const content = { lines: JSON.stringify(pushed.lines), note, photoId };
   const edit = { round, deviceId, rev, updatedAt: Math.min(pushed.updatedAt, tx.now) };
   const revs: Record<string, number> = JSON.parse(current.revs);
+  requireFewDevices(Object.keys({ ...revs, [deviceId]: rev }).length);
   const fresh = rev > (revs[deviceId] ?? -1);
   const wins = fresh && !isClosedTo(current, round) && beats(edit, { ...current, updatedAt: current.editedAt });
   const differs = differencesOf(current, content) !== null;
@@ -147,11 +138,19 @@ export async function acceptMaterials(tx: Tx, unit: PushUnit): Promise<Rejection
     });
     if (wins)
       return saved.problem
-        ? [{ table: 'material_submissions', id, error: INVALID_SUBMISSION, message: saved.problem }]
+        ? [
+            {
+              table: 'material_submissions',
+              id,
+              error: INVALID_SUBMISSION,
+              reason: INVALID_SUBMISSION,
+              message: saved.problem,
+            },
+          ]
         : [];
   }
   // The phone may have lost the first reply, and kept its own version against a pull since.
   if (!fresh) await saveMaterials(tx, current, current);
   if (!differs || (deviceId === current.deviceId && rev <= current.rev)) return [];
-  return [{ table: 'material_submissions', id, error: SUPERSEDED, message: KEPT_ASIDE }];
+  return [{ table: 'material_submissions', id, ...rejectionFor('other_materials') }];
 }

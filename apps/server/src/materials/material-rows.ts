@@ -28,7 +28,7 @@ export async function saveMaterials(
 export const materialSource = workSource<MaterialRow, 'submitterId'>(
   'material_submissions',
   'submitterId',
-  async (db, rows, page) => {
+  async (db, rows, page, range) => {
     for (const { authorName, editedAt, revs, createdAt, seq, reviewSeq, ...sheet } of rows)
       page.add('material_submissions', { ...sheet, submitterName: authorName, updatedAt: editedAt });
     for (const item of await findMedia(
@@ -37,8 +37,8 @@ export const materialSource = workSource<MaterialRow, 'submitterId'>(
     )) {
       if (rows.some((row) => row.id === item.submissionId)) page.add('media_items', toPulledMedia(item));
     }
-    await addDecisions(db, 'material', rows, page);
-    await addPlaces(db, rows, page);
+    await addDecisions(db, 'material', rows, page, range);
+    await addPlaces(db, rows, page, range);
   },
 );
 

@@ -10,6 +10,12 @@ import { recordDeparture } from '../sync/departures.ts';
 
 export const serialKeyOf = (serial: string | null): string | null => serial && normalSerial(serial);
 
+/** A unit as the office added or moved it. No visit records that, so phones keep it for a restore. */
+export type Placing = Omit<Equipment, 'id'> & { at: number; moved: boolean };
+
+const placingOf = ({ outletId, serial, model, status }: Omit<Equipment, 'id'>, at: number, moved: boolean): string =>
+  JSON.stringify({ outletId, serial, model, status, at, moved } satisfies Placing);
+
 export function findUnit(db: Db, id: string): Promise<EquipmentRow | undefined> {
   return db.selectFrom('equipment').selectAll().where('id', '=', id).executeTakeFirst();
 }
@@ -54,7 +60,17 @@ export async function createEquipment(tx: Tx, actorId: string | null, units: rea
     const rows = await withRegions(tx.db, chunk);
     await tx.db
       .insertInto('equipment')
-      .values(rows.map((row) => ({ ...row, facts: '{}', visits: '[]', movedAt: 0, visitedAt: 0, seq: tx.nextSeq() })))
+      .values(
+        rows.map((row) => ({
+          ...row,
+          placing: placingOf(row, tx.now, false),
+          facts: '{}',
+          visits: '[]',
+          movedAt: 0,
+          visitedAt: 0,
+          seq: tx.nextSeq(),
+        })),
+      )
       .execute();
   }
   await audit(
@@ -78,7 +94,8 @@ export async function updateEquipment(tx: Tx, actorId: string | null, units: rea
       if (!before) throw new Refusal(404, 'unknown_equipment', 'There is no such unit.');
       const detail = differencesOf(before, columns);
       if (!detail) continue;
-      await saveUnit(tx, before, columns);
+      const moved = columns.outletId !== before.outletId;
+      await saveUnit(tx, before, { ...columns, ...(moved && { placing: placingOf(columns, tx.now, true) }) });
       const outletId = columns.outletId ?? before.outletId ?? undefined;
       entries.push({ outletId, actorId, action: 'equipment.changed', targetId: id, detail });
     }

@@ -1,4 +1,4 @@
-import { isFinished, type Outlet } from '@field-service/domain';
+import { isFinished, type Outlet, plainName } from '@field-service/domain';
 import { type AuditEntry, audit } from '../audit/audit-log.ts';
 import { differencesOf } from '../audit/differences.ts';
 import { chunksOf } from '../database/chunks.ts';
@@ -53,10 +53,11 @@ export async function updateOutlets(tx: Tx, actorId: string | null, outlets: rea
       if (!before) throw new Refusal(404, 'unknown_outlet', 'There is no such outlet.');
       const detail = differencesOf(before, columns);
       if (!detail) continue;
+      const repinned = before.lat !== outlet.lat || before.lng !== outlet.lng;
       if (before.regionId !== outlet.regionId) await recordDeparture(tx, `region:${before.regionId}`, 'outlets', id);
       await tx.db
         .updateTable('outlets')
-        .set({ ...columns, seq: tx.nextSeq() })
+        .set({ ...columns, nameKey: plainName(outlet.name), ...(repinned && { accuracyM: null }), seq: tx.nextSeq() })
         .where('id', '=', id)
         .execute();
       await carryAlong(tx, before, outlet);

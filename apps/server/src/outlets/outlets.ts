@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Outlet } from '@field-service/domain';
+import { type Outlet, plainName } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import { chunksOf } from '../database/chunks.ts';
 import type { Db, OutletRow } from '../database/tables.ts';
@@ -11,12 +11,13 @@ export function findOutlet(db: Db, id: string): Promise<OutletRow | undefined> {
   return db.selectFrom('outlets').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export const toOutlet = ({ visits, duplicateOf, createdAt, seq, ...outlet }: OutletRow): Outlet => outlet;
+export const toOutlet = ({ nameKey, accuracyM, visits, duplicateOf, createdAt, seq, ...outlet }: OutletRow): Outlet =>
+  outlet;
 
 export async function createOutlets(
   tx: Tx,
   actorId: string | null,
-  outlets: readonly (Outlet & { duplicateOf?: string })[],
+  outlets: readonly (Outlet & { duplicateOf?: string; accuracyM?: number | null })[],
 ): Promise<void> {
   for (const chunk of chunksOf(outlets)) {
     await tx.db
@@ -24,6 +25,8 @@ export async function createOutlets(
       .values(
         chunk.map((outlet) => ({
           ...outlet,
+          nameKey: plainName(outlet.name),
+          accuracyM: outlet.accuracyM ?? null,
           duplicateOf: outlet.duplicateOf ?? null,
           visits: '[]',
           createdAt: tx.now,

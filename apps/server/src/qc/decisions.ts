@@ -2,16 +2,19 @@ import {
   isWaitingForQc,
   type PushedDecision,
   type QcDecision,
+  type Reason,
   type Rejection,
   type Reviewed,
-  SUPERSEDED,
+  rejectionFor,
   type User,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { Db, DecisionRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
-import { Refusal } from '../refusal.ts';
-import type { Page } from '../sync/page.ts';
+import { hasWorkedAt } from '../sync/former-scope.ts';
+import type { Page, PullRange } from '../sync/page.ts';
+import { type PushUnit, refusalFor } from '../sync/push-unit.ts';
+import { sealDecision } from '../sync/seal.ts';
 import { toUser } from '../users/users.ts';
 
 /** A kind of work that goes through QC. */
@@ -32,11 +35,12 @@ const decisionsFor = (db: Db, { targetType, targetId, round }: Pick<QcDecision, 
     .where('targetType', '=', targetType)
     .where('round', '=', round);
 
-function whyNotReviewer(reviewer: User, regionId: string, authorId: string): string | null {
-  if (reviewer.id === authorId) return 'Nobody reviews their own work.';
-  return reviewer.role === 'ops' || (reviewer.role === 'supervisor' && reviewer.regionIds.includes(regionId))
-    ? null
-    : "Only the region's supervisors review this work.";
+/** A sealed decision was its reviewer's to make, whatever regions a restore has left them with. */
+function whyNotReviewer(reviewer: User, sealed: boolean, work?: { regionId: string; authorId: string }): Reason | null {
+  if (reviewer.id === work?.authorId && reviewer.role !== 'technician') return 'own_work';
+  if (reviewer.role === 'ops' || (sealed && reviewer.id !== work?.authorId)) return null;
+  if (reviewer.role !== 'supervisor') return 'not_reviewer';
+  return !work || reviewer.regionIds.includes(work.regionId) ? null : 'not_your_review';
 }
 
 async function record<Work extends Reviewed>(
@@ -61,51 +65,67 @@ async function record<Work extends Reviewed>(
   else await target.resend(tx, work);
 }
 
-/** The first decision on a round stands; a second is kept, and its reviewer is told. */
+/** Stores a new decision with what became of it. A refused one is stored too, so that no late repeat can apply it. */
+async function storeDecision<Work extends Reviewed>(
+  tx: Tx,
+  { user, install }: PushUnit,
+  target: ReviewTarget<Work>,
+  work: Work | undefined,
+  { seal, ...pushed }: PushedDecision,
+  isSecond: boolean,
+): Promise<DecisionRow> {
+  const { restored } = tx;
+  const sealed = seal === sealDecision(install, { ...pushed, reviewerId: user.id });
+  const reviewable =
+    work !== undefined && (pushed.round <= work.frozenRound || (restored && pushed.round < work.round));
+  const refusal =
+    whyNotReviewer(user, sealed, work && { regionId: work.regionId, authorId: target.authorOf(work) }) ??
+    // Only after a restore can a reviewer have seen a round that the server has not.
+    (reviewable || restored ? null : 'not_in_review');
+  // Someone whose phone can never have held this work leaves no trace on it.
+  if (refusal && !(work && (await hasWorkedAt(tx.db, user, { ...work, id: work.outletId }, 'supervisor'))))
+    throw refusalFor(refusal);
+  // After a restore, the job may have been given out again before its approval came back.
+  const overtaken = pushed.decision === 'approved' && pushed.round < (work?.round ?? 0);
+  const decision: DecisionRow = {
+    ...pushed,
+    refusal,
+    sealed: sealed ? 1 : 0,
+    fieldNotes: JSON.stringify(pushed.fieldNotes),
+    reviewerId: user.id,
+    reviewerName: user.name,
+    decidedAt: Math.min(pushed.decidedAt, tx.now),
+    receivedAt: tx.now,
+    outcome: refusal ? 'refused' : isSecond || overtaken ? 'superseded' : reviewable ? 'applied' : 'held',
+  };
+  await tx.db.insertInto('qc_decisions').values(decision).execute();
+  if (work && (decision.outcome === 'applied' || decision.outcome === 'superseded'))
+    await record(tx, target, work, decision);
+  return decision;
+}
+
+/** The first decision on a round stands. Any other is kept, and its reviewer is told why, the same on each repeat. */
 export async function acceptDecision<Work extends Reviewed>(
   tx: Tx,
-  user: User,
+  unit: PushUnit,
   target: ReviewTarget<Work>,
   pushed: PushedDecision,
 ): Promise<Rejection[]> {
-  const { restored } = tx;
+  const repeat = await tx.db.selectFrom('qc_decisions').selectAll().where('id', '=', pushed.id).executeTakeFirst();
+  if (repeat && (repeat.reviewerId !== unit.user.id || repeat.targetId !== pushed.targetId))
+    throw refusalFor('not_your_review');
   const work = await target.find(tx.db, pushed.targetId);
-  if (user.role === 'technician') throw new Refusal(403, 'forbidden', 'Only supervisors review work.');
-  const reason = work && whyNotReviewer(user, work.regionId, target.authorOf(work));
-  if (reason) throw new Refusal(403, 'forbidden', reason);
-
-  const repeat = await tx.db.selectFrom('qc_decisions').select('id').where('id', '=', pushed.id).executeTakeFirst();
   const first = await decisionsFor(tx.db, pushed).where('outcome', '=', 'applied').executeTakeFirst();
-  if (!repeat) {
-    const reviewable =
-      work !== undefined && (pushed.round <= work.frozenRound || (restored && pushed.round < work.round));
-    // Only after a restore can a reviewer have seen a round that the server has not.
-    if (!reviewable && !restored) throw new Refusal(409, 'not_in_review', 'This work is not waiting for review.');
-    // After a restore, the job may have been given out again before its approval came back.
-    const overtaken = pushed.decision === 'approved' && pushed.round < (work?.round ?? 0);
-    const decision: DecisionRow = {
-      ...pushed,
-      fieldNotes: JSON.stringify(pushed.fieldNotes),
-      reviewerId: user.id,
-      reviewerName: user.name,
-      decidedAt: Math.min(pushed.decidedAt, tx.now),
-      receivedAt: tx.now,
-      outcome: first || overtaken ? 'superseded' : reviewable ? 'applied' : 'held',
-    };
-    await tx.db.insertInto('qc_decisions').values(decision).execute();
-    if (work && decision.outcome !== 'held') await record(tx, target, work, decision);
-  }
-  if (!first || first.id === pushed.id) return [];
+  const { outcome, refusal } = repeat ?? (await storeDecision(tx, unit, target, work, pushed, first !== undefined));
+  const row = { table: 'qc_decisions', id: pushed.id };
+  if (refusal) return [{ ...row, ...rejectionFor(refusal) }];
+  if (outcome !== 'superseded') return [];
   // The phone may have lost the first reply, and kept its own decision against a pull since.
   if (repeat && work) await target.resend(tx, work);
-  return [
-    {
-      table: 'qc_decisions',
-      id: pushed.id,
-      error: SUPERSEDED,
-      message: `${first.reviewerName} had already ${first.decision} this.`,
-    },
-  ];
+  const why = first
+    ? rejectionFor(`already_${first.decision}`, { name: first.reviewerName })
+    : rejectionFor('overtaken');
+  return [{ ...row, ...why }];
 }
 
 /** Settles the decisions that arrived ahead of the round which has just entered the queue. */
@@ -125,7 +145,10 @@ export async function applyHeldDecision<Work extends Reviewed>(
       await tx.db.selectFrom('users').selectAll().where('id', '=', decision.reviewerId).executeTakeFirstOrThrow(),
     );
     const outcome: DecisionRow['outcome'] =
-      decided || whyNotReviewer(reviewer, work.regionId, target.authorOf(work)) ? 'superseded' : 'applied';
+      decided ||
+      whyNotReviewer(reviewer, decision.sealed === 1, { regionId: work.regionId, authorId: target.authorOf(work) })
+        ? 'superseded'
+        : 'applied';
     decided ||= outcome === 'applied';
     await tx.db.updateTable('qc_decisions').set({ outcome }).where('id', '=', decision.id).execute();
     await record(tx, target, (await target.find(tx.db, work.id)) ?? work, { ...decision, outcome });
@@ -138,6 +161,7 @@ export async function addDecisions(
   targetType: QcDecision['targetType'],
   works: readonly (Reviewed & { firstRound?: number })[],
   page: Page,
+  { user, install }: PullRange,
 ): Promise<void> {
   // After a restore, work can be in a later round without this server having frozen an earlier one.
   const reviewed = works.filter((work) => work.frozenRound > 0 || work.round > 1);
@@ -150,7 +174,8 @@ export async function addDecisions(
     .where('targetType', '=', targetType)
     .where('outcome', '=', 'applied')
     .execute();
-  for (const { outcome, receivedAt, ...decision } of rows) {
-    if (decision.round >= (firstRounds.get(decision.targetId) ?? 1)) page.add('qc_decisions', decision);
+  for (const { outcome, refusal, sealed, receivedAt, ...decision } of rows) {
+    const seal = decision.reviewerId === user.id ? sealDecision(install, decision) : null;
+    if (decision.round >= (firstRounds.get(decision.targetId) ?? 1)) page.add('qc_decisions', { ...decision, seal });
   }
 }

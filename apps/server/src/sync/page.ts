@@ -47,16 +47,19 @@ export type PullRange = {
   began: number | undefined;
 };
 
-type Source<Row extends { seq: number }> = {
+/** `overflows` marks a record that would make the page too large. */
+export type Found = { seq: number; overflows?: boolean };
+
+type Source<Row extends Found> = {
   /** A record's rough size on the wire, a job with its answers being 1. */
   weight: number;
   find(db: Db, range: PullRange): Promise<Row[]>;
   add(db: Db, rows: Row[], page: Page, range: PullRange): Promise<void> | void;
 };
 
-export type PullSource = Source<{ seq: number }>;
+export type PullSource = Source<Found>;
 
-export const pullSource = <Row extends { seq: number }>(source: Source<Row>): PullSource => source;
+export const pullSource = <Row extends Found>(source: Source<Row>): PullSource => source;
 
 /** A table whose rows go to everyone. */
 export const sharedSource = <Name extends 'documents' | 'material_names'>(

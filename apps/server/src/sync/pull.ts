@@ -9,7 +9,7 @@ import type { Services } from '../services.ts';
 import { configOf } from '../settings.ts';
 import { templateSource } from '../templates/template-pull.ts';
 import { departureSource } from './departures.ts';
-import { createPage, type PullRange, type PullSource, sharedSource } from './page.ts';
+import { createPage, type Found, type PullRange, type PullSource, sharedSource } from './page.ts';
 import { scopeDigest } from './scope.ts';
 
 /** Jobs come last: they cost the most to read, and by then the others have narrowed the range. */
@@ -45,11 +45,11 @@ export async function pull(
     limit: sql.lit(0),
     began: since <= 1 ? now() : began,
   };
-  const found: [PullSource, { seq: number }[]][] = [];
+  const found: [PullSource, Found[]][] = [];
   for (const source of since < head ? sources : []) {
     const limit = Math.ceil(pageSize / source.weight);
     const rows = await source.find(db, { ...range, limit: sql.lit(limit + 1) });
-    const firstLeftOut = rows[limit];
+    const firstLeftOut = rows.find(({ overflows }) => overflows) ?? rows[limit];
     if (firstLeftOut) range.upTo = firstLeftOut.seq - 1;
     found.push([source, rows]);
   }

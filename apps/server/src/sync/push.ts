@@ -1,15 +1,19 @@
 import {
+  furthestOff,
   PushedDecision,
   type PushReply,
   type PushRequest,
   type Rejection,
   type Reviewed,
+  rejectionFor,
   type User,
   unitOf,
 } from '@field-service/domain';
 import type { Tx } from '../database/writer.ts';
+import { isDiskFull } from '../http/errors.ts';
 import { acceptJob } from '../jobs/job-push.ts';
 import { jobReview } from '../jobs/review.ts';
+import { acceptUnit } from '../lifecycle/unit-push.ts';
 import { acceptMaterials } from '../materials/material-push.ts';
 import { materialReview } from '../materials/material-rows.ts';
 import { acceptClip } from '../messages/posting.ts';
@@ -27,7 +31,7 @@ async function acceptDecisions(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   const rejected: Rejection[] = [];
   for (const decision of rowsOf(unit, 'qc_decisions', PushedDecision)) {
     const target: ReviewTarget<Reviewed> = decision.targetType === 'job' ? jobReview : materialReview;
-    rejected.push(...(await acceptDecision(tx, unit.user, target, decision)));
+    rejected.push(...(await acceptDecision(tx, unit, target, decision)));
   }
   return rejected;
 }
@@ -36,6 +40,7 @@ async function acceptDecisions(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
 const ACCEPTORS = new Map<string, Accept>([
   ['form_templates', acceptTemplate],
   ['outlets', acceptOutlet],
+  ['equipment', acceptUnit],
   ['jobs', acceptJob],
   ['material_submissions', acceptMaterials],
   ['media_items', acceptClip],
@@ -46,19 +51,44 @@ const refuseTable: Accept = () => Promise.reject(new Refusal(403, 'read_only', '
 
 const MOST_UNITS = 5000;
 
+/** How much of a push waits for the writer at a time, so that other people's writes get their turn in between. */
+const UNITS_A_TURN = 32;
+const ROWS_A_TURN = 1000;
+
 const ORDER = [...ACCEPTORS.values()];
 
+type Unit = PushUnit & { accept: Accept };
+
+function* turnsOf(units: Unit[]): Generator<Unit[]> {
+  let turn: Unit[] = [];
+  let rows = 0;
+  for (const unit of units) {
+    rows += unit.rows.length;
+    if (turn.push(unit) < UNITS_A_TURN && rows < ROWS_A_TURN) continue;
+    yield turn;
+    turn = [];
+    rows = 0;
+  }
+  if (turn.length > 0) yield turn;
+}
+
+const rejectAll = ({ rows }: Unit, rejection: Omit<Rejection, 'table' | 'id'>): Rejection[] =>
+  rows.map(({ table, row }) => ({ table, id: row.id, ...rejection }));
+
+/** `onFault` hears of an error that one unit caused, which then refuses that unit alone. */
 export async function push(
-  { db, write, install }: Services,
+  { db, write, install, now }: Services,
   user: User,
-  { changes, clockOffsetMs }: PushRequest,
+  { changes, phoneTime, clockOffsetMs: measuredOffsetMs }: PushRequest,
   knownEpoch?: string,
+  onFault: (error: unknown) => void = console.error,
 ): Promise<PushReply> {
-  const deletions: Rejection[] = [];
-  const units = new Map<string, PushUnit & { accept: Accept }>();
+  const clockOffsetMs = furthestOff(measuredOffsetMs, phoneTime === undefined ? 0 : now() - phoneTime);
+  const rejected: Rejection[] = [];
+  const units = new Map<string, Unit>();
   for (const [table, { created, updated, deleted }] of Object.entries(changes)) {
     for (const id of deleted)
-      deletions.push({
+      rejected.push({
         table,
         id,
         error: 'read_only',
@@ -74,25 +104,38 @@ export async function push(
     }
   }
 
-  if (units.size + deletions.length > MOST_UNITS)
+  if (units.size + rejected.length > MOST_UNITS)
     throw new Refusal(413, 'too_large', `A push takes at most ${MOST_UNITS} jobs or other records.`);
 
   let epoch: string | undefined;
-  // A write for each unit, so that a refusal undoes only its own; they still share a commit.
-  const outcomes = await Promise.all(
-    [...units.values()]
-      .sort((one, other) => ORDER.indexOf(one.accept) - ORDER.indexOf(other.accept))
-      .map((unit) =>
-        write((tx) => {
-          requireEpoch(tx, knownEpoch);
-          epoch = tx.epoch;
-          return unit.accept(tx, unit);
-        }).catch((error: unknown) => {
-          if (!(error instanceof Refusal) || error.code === 'restored') throw error;
-          return unit.rows.map(({ table, row }) => ({ table, id: row.id, error: error.code, message: error.message }));
-        }),
-      ),
-  );
+
+  /** A write for each unit, so that a refusal undoes only its own; a turn's units still share a commit. */
+  async function store(unit: Unit): Promise<Rejection[]> {
+    let ownError: unknown;
+    try {
+      return await write((tx) => {
+        requireEpoch(tx, knownEpoch);
+        epoch = tx.epoch;
+        return unit.accept(tx, unit).catch((error: unknown) => {
+          ownError = error;
+          throw error;
+        });
+      });
+    } catch (error) {
+      // A restore, a full disk or a failed commit concerns the whole push.
+      if (error !== ownError || isDiskFull(error as NodeJS.ErrnoException)) throw error;
+      if (error instanceof Refusal) {
+        const { reason = error.code, ...detail } = error.detail;
+        return rejectAll(unit, { error: error.code, reason: String(reason), detail, message: error.message });
+      }
+      onFault(error);
+      return rejectAll(unit, rejectionFor('server_fault'));
+    }
+  }
+
+  const ordered = [...units.values()].sort((one, other) => ORDER.indexOf(one.accept) - ORDER.indexOf(other.accept));
+  const outcomes: Rejection[][] = [rejected];
+  for (const turn of turnsOf(ordered)) outcomes.push(...(await Promise.all(turn.map(store))));
   epoch ??= (await db.selectFrom('change_counter').select('epoch').executeTakeFirstOrThrow()).epoch;
-  return { epoch, rejected: [...deletions, ...outcomes.flat()] };
+  return { epoch, rejected: outcomes.flat() };
 }

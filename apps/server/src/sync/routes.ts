@@ -53,8 +53,10 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     query: EpochQuery,
     body: PushRequest,
     reply: PushReply,
-    async handle({ user, body, query, reply }) {
-      const outcome = await push(services, user, body, query.epoch);
+    async handle({ user, body, query, request, reply }) {
+      const outcome = await push(services, user, body, query.epoch, (err) =>
+        request.log.error({ err }, 'a pushed record failed'),
+      );
       if (outcome.rejected.some(({ error }) => error === SUPERSEDED)) reply.status(409);
       return outcome;
     },

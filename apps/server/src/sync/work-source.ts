@@ -13,13 +13,20 @@ const KEPT: Record<'technician' | 'supervisor', Status[]> = {
   supervisor: ['submitted'],
 };
 
+/** A page ends early once its work holds this much text, so that its size does not follow from what people type. */
+const PAGE_BYTES = 4 * 1024 * 1024;
+const BULK = {
+  jobs: sql`octet_length(answers) + coalesce(octet_length("returnedAnswers"), 0)`,
+  material_submissions: sql`octet_length(lines)`,
+};
+
 /** Jobs or material submissions: a technician gets their own, and a supervisor what concerns QC in their regions. */
 export function workSource<Row extends Work & Record<Author, string>, Author extends 'assigneeId' | 'submitterId'>(
   table: 'jobs' | 'material_submissions',
   author: Author,
   add: (db: Db, rows: (Row & { authorName: string })[], page: Page, range: PullRange) => Promise<void>,
 ): PullSource {
-  return pullSource<Row & { authorName: string }>({
+  return pullSource<{ id: string; seq: number }>({
     weight: 1,
     async find(db, { user, now, began, after, upTo, limit }) {
       if (user.role === 'ops' || (user.role === 'supervisor' && user.regionIds.length === 0)) return [];
@@ -34,15 +41,22 @@ export function workSource<Row extends Work & Record<Author, string>, Author ext
         select id, ${sql.ref(seq)} as at from ${sql.table(table)}
         where ${whose} and status in (${sql.join(statuses)}) and ${sql.ref(seq)} > ${since} and ${sql.ref(seq)} <= ${upTo}`;
       const others = STATUSES.filter((status) => !kept.includes(status));
-      const { rows } = await sql<Row & { authorName: string; at: number }>`
-        select work.*, at, users.name as "authorName"
+      const { rows: found } = await sql<{ id: string; at: number; bytes: number }>`
+        select changed.id, at, ${BULK[table]} as bytes
         from (${changed(kept, after)} union all ${changed(others, floor)} order by at limit ${limit}) as changed
         join ${sql.table(table)} as work on work.id = changed.id
-        join users on users.id = ${sql.ref(`work.${author}`)}
         order by at`.execute(db);
-      return rows.map(({ at, ...row }) => ({ ...row, seq: at }) as unknown as Row & { authorName: string });
+      let bytes = 0;
+      return found.map((work, index) => {
+        bytes += work.bytes;
+        return { id: work.id, seq: work.at, overflows: index > 0 && bytes > PAGE_BYTES };
+      });
     },
-    async add(db, rows, page, range) {
+    async add(db, found, page, range) {
+      const { rows } = await sql<Row & { authorName: string }>`
+        select work.*, users.name as "authorName"
+        from ${sql.table(table)} as work join users on users.id = ${sql.ref(`work.${author}`)}
+        where work.id in (${sql.join(found.map(({ id }) => id))}) order by seq`.execute(db);
       const visible = rows.filter((work) => {
         const seen = canSeeWork(range.user, work, work[author], range.now);
         if (!seen && range.after > 1) page.remove(table, work.id);

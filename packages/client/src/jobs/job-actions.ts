@@ -34,9 +34,11 @@ async function getOwnJob(
 }
 
 /** Each edit stamps the job's own row too, so that the row travels with its answers. */
-function changeJob({ memory, now }: Device, edits: Edits, job: LocalJob, columns: Partial<LocalJob>): void {
+function changeJob({ clockWatch, memory, now }: Device, edits: Edits, job: LocalJob, columns: Partial<LocalJob>): void {
+  const beginsRound = job.status === 'assigned' || job.status === 'returned';
   edits.patch('jobs', job.id, {
     ...columns,
+    clockErrorMs: Math.max(beginsRound ? 0 : (job.clockErrorMs ?? 0), clockWatch.behindMs()),
     deviceId: memory.current.deviceId,
     rev: memory.nextRev(),
     updatedAt: now(),

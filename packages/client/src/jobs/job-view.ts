@@ -6,11 +6,12 @@ import {
   type FieldNotes,
   type Flag,
   type Job,
-  type Outlet,
   type PastVisit,
   type PulledMedia,
   type QcDecision,
+  type Records,
   type Step,
+  type SubmissionFault,
   type VisibleForm,
   visibleForm,
 } from '@field-service/domain';
@@ -26,7 +27,7 @@ export type MediaView = PulledMedia & { uploadState: UploadState | null; uploadP
 /** Everything that a screen shows of one job. */
 export type JobView = {
   job: Job;
-  outlet: Outlet;
+  outlet: Records['outlets'];
   equipment: Equipment | null;
   /** The pinned template, whole. */
   steps: Step[];
@@ -35,6 +36,8 @@ export type JobView = {
   form: VisibleForm;
   media: ReadonlyMap<string, MediaView>;
   flags: Flag[];
+  /** Why the server kept the submission as a draft. */
+  faults: SubmissionFault[];
   fieldNotes: FieldNotes;
   decisions: QcDecision[];
   effect: EffectSummary | null;
@@ -99,6 +102,7 @@ export async function getJobView({ store }: Device, jobId: string): Promise<JobV
     form: visibleForm(steps, answers),
     media: new Map(media.map((item) => [item.id, item])),
     flags: JSON.parse(job.flags),
+    faults: JSON.parse((job.problem && job.faults) || '[]'),
     fieldNotes: JSON.parse(job.fieldNotes),
     decisions,
     effect: JSON.parse(job.effect ?? 'null'),

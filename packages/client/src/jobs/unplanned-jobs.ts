@@ -14,7 +14,12 @@ import type { Device } from '../phone.ts';
 import { UNREVIEWED } from '../store/schema.ts';
 import { type Edits, type Live, selectIds } from '../store/store.ts';
 
-export type NewOutlet = { name: string; regionId: string; addressText: string; pin: Point | null };
+export type NewOutlet = {
+  name: string;
+  regionId: string;
+  addressText: string;
+  pin: (Point & { accuracyM?: number }) | null;
+};
 
 export type UnplannedJob = {
   outlet: string | NewOutlet;
@@ -66,6 +71,8 @@ export function startUnplannedJob(
       fieldNotes: '{}',
       returnedAnswers: null,
       effect: null,
+      faults: null,
+      clockErrorMs: null,
       seal: null,
       deviceId: memory.current.deviceId,
       rev: memory.nextRev(),

@@ -10,14 +10,14 @@ export type MaterialsView = Omit<LocalMaterials, 'lines'> & {
   outletName: string;
   jobType: JobType | null;
   syncState: SyncState;
-  /** Why the server will not take its changes. */
+  /** The code of why the server will not take its changes. */
   refusal: string | null;
 };
 
 async function selectMaterials({ store }: Device, where: string, ...values: string[]): Promise<MaterialsView[]> {
   const rows = await store.select<Omit<MaterialsView, 'lines'> & { lines: string }>(
     `select sheet.*, outlets.name as outletName, jobType, coalesce(syncState, 'synced') as syncState,
-       (select message from refusals where unitId = sheet.id and not stored) as refusal
+       (select coalesce(reason, error) from refusals where unitId = sheet.id and not stored) as refusal
      from material_submissions as sheet join outlets on outlets.id = sheet.outletId left join jobs on jobs.id = sheet.jobId
        left join (${UNSENT_WORK}) as unsent on unsent.id = sheet.id
      where not sheet.hidden and ${where} order by sheet.updatedAt desc`,

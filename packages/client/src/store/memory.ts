@@ -13,6 +13,8 @@ export type Remembered = {
   /** The scope that the local records are complete for. */
   scope: string | null;
   lastSyncAt: number | null;
+  /** The same moment by the server's clock. */
+  serverTime?: number;
   /** The server's time when the pull from nothing began, until that pull has reached its end. */
   firstPullBegan: number | null;
   config: AppConfig;

@@ -1,4 +1,11 @@
-import type { Conversation, MaterialSubmission, Message, Records, ReferenceDocument } from '@field-service/domain';
+import type {
+  Conversation,
+  JobType,
+  MaterialSubmission,
+  Message,
+  Records,
+  ReferenceDocument,
+} from '@field-service/domain';
 import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb/Schema/index.js';
 import { addColumns, createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 
@@ -8,13 +15,16 @@ type Hideable = { hidden: number };
 /** The stamp of this phone's last edit. */
 type Stamped = { deviceId: string | null; rev: number | null };
 
-export type LocalJob = Records['jobs'] & Hideable & Stamped;
+/** `clockErrorMs` is the furthest that the phone's clock was seen to have gone back during this round. */
+export type LocalJob = Records['jobs'] & Hideable & Stamped & { clockErrorMs: number | null };
 export type LocalMaterials = MaterialSubmission & Hideable & Stamped;
 
 /** Until the server has given it a position, a message waits in the order of `localOrder`. */
 export type LocalMessage = Omit<Message, 'position'> & {
   position: number | null;
   localOrder: number;
+  aboutTitle?: string | null;
+  aboutJobType?: JobType | null;
   problem: string | null;
 };
 
@@ -109,7 +119,9 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     regionId: text,
     lat: maybe(number),
     lng: maybe(number),
+    accuracyM: maybe(number),
     addressText: text,
+    seal: maybe(text),
     visits: text,
     hidden: number,
   },
@@ -117,6 +129,7 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     outletId: indexed(maybe(text)),
     serial: maybe(text),
     model: text,
+    seal: maybe(text),
     status: text,
     visits: text,
     hidden: number,
@@ -137,6 +150,8 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     fieldNotes: text,
     returnedAnswers: maybe(text),
     effect: maybe(text),
+    faults: maybe(text),
+    clockErrorMs: maybe(number),
     seal: maybe(text),
   },
   material_submissions: {
@@ -162,6 +177,8 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     sentAt: number,
     position: indexed(maybe(number)),
     localOrder: number,
+    aboutTitle: maybe(text),
+    aboutJobType: maybe(text),
     problem: maybe(text),
   },
   documents: { title: text, mime: text, remoteKey: text, sizeBytes: number, jobTypes: text, hidden: number },
@@ -202,6 +219,7 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     fieldNotes: text,
     decidedAt: number,
     movePin: number,
+    seal: maybe(text),
   },
   files: {
     name: text,
@@ -248,7 +266,15 @@ export const migrations = schemaMigrations({
   migrations: [
     {
       toVersion: 2,
-      steps: [createTable({ name: 'typing', columns: columnsOf('typing') }), added('refusals', 'reason', 'detail')],
+      steps: [
+        createTable({ name: 'typing', columns: columnsOf('typing') }),
+        added('refusals', 'reason', 'detail'),
+        added('jobs', 'faults', 'clockErrorMs'),
+        added('outlets', 'accuracyM', 'seal'),
+        added('equipment', 'seal'),
+        added('messages', 'aboutTitle', 'aboutJobType'),
+        added('qc_decisions', 'seal'),
+      ],
     },
   ],
 });

@@ -83,7 +83,7 @@ export function createSyncEngine(device: Device, uploader: Uploader, chat: Chat)
     // The pull has just confirmed the epoch.
     await erase(device, 'sync', memory.current.epoch);
     if (pushed.failure ?? chatFailure) throw pushed.failure ?? chatFailure;
-    await memory.update({ lastSyncAt: clock.now() });
+    await memory.update({ lastSyncAt: clock.now(), serverTime: device.now() });
     await sendEvents(device);
   }
 

@@ -1,5 +1,7 @@
 import { EpochReply, type PulledMedia } from '@field-service/domain';
 import { call } from '../api/http.ts';
+import { getSignOutEpoch } from '../api/sign-in.ts';
+import { asFailure } from '../failure.ts';
 import { newLocalFile } from '../files/local-files.ts';
 import type { Device } from '../phone.ts';
 import type { LocalTable } from '../store/schema.ts';
@@ -13,13 +15,15 @@ const OWN_JOBS = 'from jobs where assigneeId = ?1';
 /** An unplanned job would be started on the first of its type. */
 const FORMS_BY_AGE = 'select id, rank() over (partition by jobType order by version desc) as place from form_templates';
 
-/** Rows that go again unchanged. Outlets and forms go too, since they may be newer than the backup. */
+/** Rows that go again unchanged. Forms, outlets and units go too, since they may be newer than the backup. */
 const RESENT: [LocalTable, string][] = [
   ['form_templates', `select templateId as id ${OWN_JOBS} union select id from (${FORMS_BY_AGE}) where place = 1`],
   [
     'outlets',
-    `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1`,
+    `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1
+       union select id from outlets where '"' || id || '"' in (select value from answers where jobId in (select id ${OWN_JOBS}))`,
   ],
+  ['equipment', `select id from equipment where seal is not null and id in (select equipmentId ${OWN_JOBS})`],
   ['answers', `select id from answers where jobId in (select id ${OWN_JOBS})`],
   ['material_submissions', 'select id from material_submissions where submitterId = ?1'],
   ['qc_decisions', 'select id from qc_decisions where reviewerId = ?1'],
@@ -56,7 +60,10 @@ export const epochQuery = ({ memory: { current } }: Device): string => (current.
 /** The server's epoch at this moment, or null if it does not answer. */
 export async function askEpoch({ connection, status }: Device): Promise<string | null> {
   if (!status.get().online) return null;
-  return (await call(connection, '/sync/epoch', EpochReply).catch(() => null))?.epoch ?? null;
+  return call(connection, '/sync/epoch', EpochReply).then(
+    ({ epoch }) => epoch,
+    (error: unknown) => getSignOutEpoch(asFailure(error)) ?? null,
+  );
 }
 
 /** Returns true if the server was restored since the phone last heard from it; the pass must then start over. */

@@ -7,7 +7,7 @@ const CLOCK_TOLERANCE_MS = 20 * SECOND;
 
 /** One page of changes, of a size that suits the link. It also tells the phone the server's time and settings. */
 export async function fetchPage(
-  { connection, memory, pace, platform: { clock }, status }: Device,
+  { clockWatch, connection, memory, pace, platform: { clock }, status }: Device,
   since: number,
   began: number | null,
 ): Promise<PullReply> {
@@ -25,6 +25,7 @@ export async function fetchPage(
   const clockOffsetMs = Math.round(reply.now - arrived);
   if (Math.abs(clockOffsetMs - memory.current.clockOffsetMs) > CLOCK_TOLERANCE_MS)
     await memory.update({ clockOffsetMs });
+  clockWatch.reset();
   if (JSON.stringify(reply.config) !== JSON.stringify(memory.current.config)) {
     await memory.update({ config: reply.config });
     status.update({ config: reply.config });

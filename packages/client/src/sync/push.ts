@@ -1,19 +1,11 @@
-import {
-  INVALID_SUBMISSION,
-  isStored,
-  type LooseRow,
-  PushReply,
-  type PushRequest,
-  type Rejection,
-  unitOf,
-} from '@field-service/domain';
+import { isStored, type LooseRow, PushReply, type PushRequest, type Rejection, unitOf } from '@field-service/domain';
 import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
 import { asFailure, type Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
-import { NEVER_PUSHED, type Refusal, TABLES } from '../store/schema.ts';
+import { NEVER_PUSHED, TABLES } from '../store/schema.ts';
 import { epochQuery } from './epoch.ts';
-import { ALL_WORK } from './unsent.ts';
+import { noteRefusals } from './refusals.ts';
 
 type Pushed = { table: string; row: LooseRow };
 type Unit = { key: string; table: string; id: string; rows: Pushed[]; bytes: number };
@@ -24,6 +16,7 @@ const JOB_COLUMNS = [
   'round',
   'currentStep',
   'submittedAt',
+  'clockErrorMs',
   'deviceId',
   'rev',
   'outletId',
@@ -39,6 +32,7 @@ const ANY_UNPUSHED = `${TABLES.filter((table) => !NEVER_PUSHED.has(table))
   .join(' union all ')} limit 1`;
 
 function toWire(table: string, { _status, _changed, hidden, ...row }: LooseRow): LooseRow {
+  if (table === 'equipment') return { id: row.id, seal: row.seal };
   if (table !== 'jobs' && table !== 'material_submissions') return row;
   // Decided work is sent only to a restored server, which must hear of the submission and not of the decision.
   const status = row.status === 'approved' || row.status === 'returned' ? 'submitted' : row.status;
@@ -72,52 +66,14 @@ function nextBatch(units: Unit[], bytes: number): Unit[] {
 }
 
 function send(device: Device, batch: Unit[]): Promise<PushReply> {
-  const { connection, memory } = device;
+  const { connection, memory, platform } = device;
   const changes: PushRequest['changes'] = {};
   for (const { table, row } of batch.flatMap((unit) => unit.rows)) {
     changes[table] ??= { created: [], updated: [], deleted: [] };
     changes[table].updated.push(row);
   }
   return call(connection, `/sync/push${epochQuery(device)}`, PushReply, {
-    json: { changes, clockOffsetMs: memory.current.clockOffsetMs },
-  });
-}
-
-/** Keeps what the server said of each unit, so that its job can show it. */
-async function noteRefusals({ store }: Device, batch: Unit[], rejected: Rejection[]): Promise<void> {
-  // An invalid submission's reason comes with the job itself, in the next pull.
-  const byRow = new Map(
-    rejected
-      .filter(({ error }) => error !== INVALID_SUBMISSION)
-      .map((rejection) => [`${rejection.table} ${rejection.id}`, rejection]),
-  );
-  await store.write(async (edits) => {
-    const blocked = new Set(
-      (await store.select<Refusal>('select id from refusals where not stored')).map((refusal) => refusal.id),
-    );
-    for (const { key, table, id, rows } of batch) {
-      const rejection = rows.map((pushed) => byRow.get(`${pushed.table} ${pushed.row.id}`)).find(Boolean);
-      if (rejection) {
-        const workId = String(rows[0]?.row.targetId ?? id);
-        const [outlet] = await store.select<{ name: string }>(
-          `select name from outlets where id in (select outletId from (${ALL_WORK}) where id = ?)`,
-          workId,
-        );
-        edits.put('refusals', {
-          id: key,
-          unitTable: table,
-          unitId: id,
-          subject: outlet?.name ?? '',
-          error: rejection.error,
-          reason: rejection.error,
-          detail: null,
-          message: rejection.message,
-          stored: Number(isStored(rejection)),
-        });
-      } else if (blocked.has(key)) {
-        edits.remove('refusals', key);
-      }
-    }
+    json: { changes, clockOffsetMs: memory.current.clockOffsetMs, phoneTime: Math.round(platform.clock.now()) },
   });
 }
 

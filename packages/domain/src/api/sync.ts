@@ -3,6 +3,7 @@ import { Count } from '../records/basics.ts';
 import type { Records, Table } from '../records/pulled.ts';
 import { AppConfig } from './config.ts';
 import type { Columns } from './packing.ts';
+import { Rejection } from './rejections.ts';
 
 export type TableChanges<Row> = { created: Row[]; updated: Row[]; deleted: string[] };
 export type Changes = { [Name in Table]?: TableChanges<Records[Name]> };
@@ -24,19 +25,10 @@ export const PushRequest = v.object({
   changes: v.record(v.string(), LooseChanges),
   /** How far the phone's clock is behind the server's, as the phone last measured it. */
   clockOffsetMs: v.optional(v.pipe(v.number(), v.safeInteger()), 0),
+  /** What that clock reads now, since it may have been changed after it was measured. */
+  phoneTime: v.optional(v.pipe(v.number(), v.safeInteger())),
 });
 export type PushRequest = v.InferOutput<typeof PushRequest>;
-
-const Rejection = v.object({ table: v.string(), id: v.string(), error: v.string(), message: v.string() });
-export type Rejection = v.InferOutput<typeof Rejection>;
-
-/** Stored, but another edit or decision stands. */
-export const SUPERSEDED = 'superseded';
-/** Stored, but as a draft. */
-export const INVALID_SUBMISSION = 'invalid_submission';
-
-/** Whether the server holds the row although it listed it, so that the phone need not send it again. */
-export const isStored = ({ error }: Rejection): boolean => error === SUPERSEDED || error === INVALID_SUBMISSION;
 
 export const EpochReply = v.object({ epoch: v.string() });
 

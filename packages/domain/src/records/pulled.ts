@@ -65,6 +65,8 @@ export type Job = Reviewed & {
   firstRound: number;
   /** The template step last edited, from 0. */
   currentStep: number;
+  /** JSON: `SubmissionFault[]`, which are `problem` as codes. They count only while that is set. */
+  faults: string | null;
   /** JSON: `Flag[]`. */
   flags: string;
   /** JSON: `FieldNotes` of the last return. */
@@ -74,6 +76,9 @@ export type Job = Reviewed & {
   /** JSON: `EffectSummary`, what approval will do or did to the equipment; null before QC. */
   effect: string | null;
 };
+
+/** `code` is a `FaultCode`, or `wrong_file` for a file that was not captured for its field. */
+export type SubmissionFault = { fieldKey: string; code: string; limit?: number };
 
 export type QcDecision = {
   id: string;
@@ -128,15 +133,16 @@ type Sealed = { seal: string | null };
 
 export type Records = {
   regions: Region;
-  outlets: Outlet & Visited;
-  equipment: Equipment & Visited;
+  /** `accuracyM` is that of a pin which was captured in the field. Outlets and units are sealed when they come with work. */
+  outlets: Outlet & Visited & Sealed & { accuracyM: number | null };
+  equipment: Equipment & Visited & Sealed;
   form_templates: FormTemplate & Sealed;
   jobs: Job & Sealed;
   answers: Answer;
   material_submissions: MaterialSubmission & Pick<Answer, 'deviceId' | 'rev'>;
   material_names: MaterialName;
   media_items: PulledMedia;
-  qc_decisions: QcDecision;
+  qc_decisions: QcDecision & Sealed;
   conversations: Conversation;
   messages: Message;
   documents: ReferenceDocument;

@@ -19,10 +19,17 @@ import {
 
 export const answerId = (jobId: string, fieldKey: string): string => `${jobId}.${fieldKey}`;
 
-function isJson(value: string): boolean {
+/** Far more than any kind of field needs. Much deeper, and writing an answer out again would overflow the stack. */
+const ANSWER_DEPTH = 8;
+
+const isWithinDepth = (value: unknown, depth: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((part) => isWithinDepth(part, depth - 1)));
+
+function isPlainJson(value: string): boolean {
   try {
-    JSON.parse(value);
-    return true;
+    return isWithinDepth(JSON.parse(value), ANSWER_DEPTH);
   } catch {
     return false;
   }
@@ -33,7 +40,10 @@ export const Answer = v.pipe(
     id: v.string(),
     jobId: Id,
     fieldKey: FieldKey,
-    value: v.pipe(text(LIMITS.answerLength), v.check(isJson, 'must be JSON text')),
+    value: v.pipe(
+      text(LIMITS.answerLength),
+      v.check(isPlainJson, `must be JSON text, nested at most ${ANSWER_DEPTH} deep`),
+    ),
     round: Round,
     deviceId: Id,
     rev: Count,
@@ -51,7 +61,9 @@ export const PushedJob = v.object({
   submittedAt: orNull(Time),
   deviceId: orNull(Id),
   rev: orNull(Count),
-  // Read only when the server does not know the job: one started in the field, or lost in a restore.
+  /** The furthest that the phone saw its own clock go back while this round was filled in. */
+  clockErrorMs: orNull(Count),
+  // Believed only under the server's seal, or for a job that was started in the field.
   outletId: orNull(Id),
   equipmentId: orNull(Id),
   templateId: orNull(Id),
@@ -68,17 +80,22 @@ export const PushedOutlet = v.object({
   lat: orNull(Latitude),
   lng: orNull(Longitude),
   addressText: v.optional(text(1000), ''),
-  /** Read only by a restored server, which may have lost the outlet. */
+  accuracyM: orNull(v.pipe(v.number(), v.finite(), v.minValue(0))),
+  // Read only by a restored server, which may have lost the outlet.
   code: v.optional(text(64), ''),
+  seal: orNull(text(100)),
 });
 export type PushedOutlet = v.InferOutput<typeof PushedOutlet>;
+
+/** Sent only to a restored server. The seal holds the unit as the office last placed it. */
+export const PushedUnit = v.object({ id: Id, seal: text(3000) });
 
 /** Sent only to a restored server, which takes it if the seal shows that it published this very form. */
 export const PushedTemplate = v.object({
   id: Id,
   jobType: v.picklist(JOB_TYPES),
   version: Count,
-  steps: v.string(),
+  steps: text(LIMITS.pushBytes),
   seal: text(100),
 });
 
@@ -98,6 +115,8 @@ export const PushedDecision = v.pipe(
     /** 1 to move the outlet's pin to the position that the visit captured. */
     movePin: v.optional(v.picklist([0, 1]), 0),
     decidedAt: Time,
+    /** Shows a restored server that it had accepted this decision. */
+    seal: orNull(text(100)),
   }),
   v.check((decision) => decision.decision === 'approved' || decision.remark !== '', 'A return needs a remark.'),
 );

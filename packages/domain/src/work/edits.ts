@@ -8,3 +8,7 @@ export function beats(edit: Stamp, current: Stamp): boolean {
   if (edit.updatedAt !== current.updatedAt) return edit.updatedAt > current.updatedAt;
   return edit.deviceId > current.deviceId;
 }
+
+/** Of several measures of how wrong a clock is, the one furthest from zero. */
+export const furthestOff = (...offsetsMs: number[]): number =>
+  offsetsMs.reduce((one, other) => (Math.abs(other) > Math.abs(one) ? other : one));

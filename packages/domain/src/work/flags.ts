@@ -1,13 +1,14 @@
 import { missedBand } from '../forms/validation.ts';
 import { type GeoTag, normalSerial, readValue } from '../forms/values.ts';
 import { answerByRole, type VisibleForm } from '../forms/visibility.ts';
-import { distanceM, type Point } from '../geo.ts';
+import { distanceM, type Point, pointOf } from '../geo.ts';
 import { LIMITS, MINUTE } from '../limits.ts';
 
 /** Something that a reviewer should look at. A flag never blocks a submission. */
 export type Flag =
   | { code: 'off_site'; fieldKey: string; distanceM: number }
   | { code: 'no_pin'; fieldKey: string }
+  | { code: 'rough_pin'; fieldKey: null; accuracyM: number }
   | { code: 'poor_accuracy'; fieldKey: string; accuracyM: number }
   | { code: 'mocked_location'; fieldKey: string }
   | { code: 'serial_mismatch'; fieldKey: string; expected: string; found: string }
@@ -30,12 +31,16 @@ export type PhotoMatch = {
 /** What the server knows about a visit besides its answers. */
 export type VisitFacts = {
   outlet: Point | null;
+  /** Set if the outlet's pin was captured in the field. */
+  pinAccuracyM: number | null;
   destination: Point | null;
   serial: string | null;
   clockOffsetMs: number;
   /** For an outlet added in the field, the name of a known one that it may repeat. */
   duplicateOf: string | null;
 };
+
+const isRough = (accuracyM: number | null | undefined): boolean => (accuracyM ?? 0) > LIMITS.gpsAccuracyM;
 
 function positionFlags(form: VisibleForm, facts: VisitFacts): Flag[] {
   const inWorkshop = answerByRole(form, 'place') === 'workshop';
@@ -85,6 +90,8 @@ export function flagsOf(form: VisibleForm, facts: VisitFacts): Flag[] {
   const clockError = Math.abs(facts.clockOffsetMs);
   if (clockError > LIMITS.clockErrorMs)
     flags.push({ code: 'wrong_clock', fieldKey: null, minutes: Math.round(clockError / MINUTE) });
+  if (isRough(facts.pinAccuracyM))
+    flags.push({ code: 'rough_pin', fieldKey: null, accuracyM: Math.round(facts.pinAccuracyM ?? 0) });
   if (facts.duplicateOf) flags.push({ code: 'possible_duplicate', fieldKey: null, outletName: facts.duplicateOf });
   return flags;
 }
@@ -96,10 +103,18 @@ export function arrivalFix(form: VisibleForm): GeoTag | null {
 }
 
 /** The position to which a reviewer may move the outlet's pin: a good fix, when the pin is missing or in doubt. */
-export function offeredPin(form: VisibleForm, pin: Point | null): Point | null {
+export function offeredPin(
+  form: VisibleForm,
+  outlet: { lat: number | null; lng: number | null; accuracyM?: number | null } | null,
+): Point | null {
+  const pin = pointOf(outlet);
   const fix = arrivalFix(form);
   if (!fix || fix.mocked || fix.accuracyM > LIMITS.pinAccuracyM || answerByRole(form, 'place') === 'workshop')
     return null;
-  const inDoubt = !pin || distanceM(pin, fix) > LIMITS.offSiteM || answerByRole(form, 'pin_correct') === 'no';
+  const inDoubt =
+    !pin ||
+    isRough(outlet?.accuracyM) ||
+    distanceM(pin, fix) > LIMITS.offSiteM ||
+    answerByRole(form, 'pin_correct') === 'no';
   return inDoubt ? { lat: fix.lat, lng: fix.lng } : null;
 }

@@ -1,13 +1,5 @@
 import { type JobView, observeDocuments, observeJobView, observeMaterialsList, reopenJob } from '@field-service/client';
-import {
-  canReopen,
-  checkForm,
-  isEditable,
-  type JobType,
-  type Outlet,
-  pointOf,
-  type Status,
-} from '@field-service/domain';
+import { canReopen, checkForm, isEditable, type JobType, pointOf, type Status } from '@field-service/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -73,12 +65,19 @@ function Summary({ view: { job, form, syncState } }: { view: JobView }): ReactEl
   );
 }
 
-function OutletMap({ outlet }: { outlet: Outlet }): ReactElement {
+function OutletMap({ outlet }: { outlet: JobView['outlet'] }): ReactElement {
   const { t } = useTranslation('jobs');
   const pin = pointOf(outlet);
   return (
     <Section title={t('detail.outlet')}>
-      <Row>{pin ? <PlaceMap pin={pin} fix={null} /> : <Text color="quiet">{t('qc:flag.no_pin')}</Text>}</Row>
+      <Row>
+        {pin ? <PlaceMap pin={pin} fix={null} /> : <Text color="quiet">{t('qc:flag.no_pin')}</Text>}
+        {outlet.accuracyM !== null && (
+          <Text variant="small" color="quiet">
+            {t('capture:gps.accuracy', { metres: Math.ceil(outlet.accuracyM) })}
+          </Text>
+        )}
+      </Row>
     </Section>
   );
 }

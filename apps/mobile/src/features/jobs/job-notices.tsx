@@ -43,7 +43,7 @@ export function JobNotices({ view }: { view: JobView }): ReactElement {
       ) : null}
       {job.qcRemark && !toMend ? <Banner tone="neutral" title={t('detail.remark')} message={job.qcRemark} /> : null}
       {job.problem && job.status === 'draft' ? (
-        <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(job.problem)} />
+        <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(view)} />
       ) : null}
       {refusal && <Banner tone="bad" title={t('detail.refused')} message={describeRefusal(refusal)} action={retry} />}
       {failedFile && (

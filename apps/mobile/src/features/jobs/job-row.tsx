@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeProblem } from '../../locales/failures';
 import { today, useFormats } from '../../locales/formats';
 import { layout, Row, Text, WorkStamps } from '../../ui';
 import { JobTypeLabel } from './job-type-label';
@@ -20,7 +21,9 @@ export const Schedule = memo(function Schedule(job: Pick<JobListItem, 'status' |
 });
 
 export const JobRow = memo(function JobRow({ item: job }: { item: JobListItem }): ReactElement {
-  const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' ? job.problem : null;
+  // Draws the row again when the language changes.
+  useTranslation();
+  const note = job.status === 'returned' ? job.qcRemark : job.status === 'draft' && job.problem && describeProblem();
   return (
     <Row onPress={() => router.navigate(`/jobs/${job.id}`)} end={null}>
       <View>

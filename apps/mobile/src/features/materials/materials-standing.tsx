@@ -21,15 +21,13 @@ export function MaterialsStanding({ sheet }: { sheet: MaterialsWithPhoto }): Rea
       {sheet.qcRemark && isEditable(sheet) ? (
         <Banner tone="bad" icon={Undo2} title={t('form:returned.title')} message={sheet.qcRemark} />
       ) : null}
-      {sheet.problem ? (
-        <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem(sheet.problem)} />
-      ) : null}
+      {sheet.problem ? <Banner tone="bad" title={t('detail.notSubmitted')} message={describeProblem()} /> : null}
       {sheet.syncState === 'failed' && (
         <Banner
           tone="bad"
           message={
             sheet.refusal
-              ? describeRefusal({ message: sheet.refusal })
+              ? describeRefusal({ reason: sheet.refusal })
               : t(lost ? 'failures:file_missing' : 'detail.uploadFailed')
           }
           action={retry}

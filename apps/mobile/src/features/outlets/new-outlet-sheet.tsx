@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Fix } from '../../platform/location';
 import { useLive, useUser } from '../../session';
-import { Button, ChoiceRow, Row, Section, TextField } from '../../ui';
+import { Banner, Button, ChoiceRow, Row, Section, TextField } from '../../ui';
 import { CaptureSheet } from '../capture/capture-sheet';
-import { FixReading, isPoor } from '../capture/fix-reading';
+import { FixReading } from '../capture/fix-reading';
 import { GpsSheet } from '../capture/gps-sheet';
 
 /** Asks for an outlet that is not on the list. It is saved with its first job. */
@@ -30,11 +30,10 @@ export function NewOutletSheet({
 
   async function keep(): Promise<boolean> {
     setTried(true);
-    // A rough position would put every later visit off-site.
     if (!nameless)
       onDone({
         ...outlet,
-        pin: fix && !isPoor(fix) && !fix.mocked ? { lat: fix.lat, lng: fix.lng } : null,
+        pin: fix && !fix.mocked ? { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM } : null,
       });
     return false;
   }
@@ -67,7 +66,11 @@ export function NewOutletSheet({
           />
         </Row>
         <Row>
-          {fix && <FixReading fix={fix} pin={null} />}
+          {fix?.mocked ? (
+            <Banner tone="waiting" message={t('unplanned.mockedPin')} />
+          ) : (
+            fix && <FixReading fix={fix} pin={null} />
+          )}
           <Button
             kind="secondary"
             icon={LocateFixed}

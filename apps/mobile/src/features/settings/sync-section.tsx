@@ -17,7 +17,7 @@ function UnsentRow({ item }: { item: UnsentItem }): ReactElement {
   const { t } = useTranslation();
   const reviews = useUser().role === 'supervisor' && item.kind !== 'conversation';
   const why = item.refusal
-    ? describeRefusal({ message: item.refusal })
+    ? describeRefusal({ reason: item.refusal })
     : item.problem && describeFailure(new Failure(item.problem, t('failed')));
   return (
     <Row

@@ -1,0 +1,33 @@
+// A phone without signal goes on working after its user's regions or role have changed. The audit log says what they were.
+import type { Role, User } from '@field-service/domain';
+import type { Db } from '../database/tables.ts';
+
+type Changes = Record<string, { from: string } | undefined>;
+
+async function findChanges(db: Db, action: string, targetId: string): Promise<Changes[]> {
+  const entries = await db
+    .selectFrom('audit_log')
+    .select('detail')
+    .where('targetId', '=', targetId)
+    .where('action', '=', action)
+    .execute();
+  return entries.map(({ detail }) => JSON.parse(detail));
+}
+
+export const worksIn = (user: User, regionId: string): boolean =>
+  user.role === 'technician' && user.regionIds.includes(regionId);
+
+/** Whether a user has or had this role in the place's region, or in one that the outlet has since left. */
+export async function hasWorkedAt(
+  db: Db,
+  user: User,
+  place: { id: string; regionId: string },
+  as: Role = 'technician',
+): Promise<boolean> {
+  if (user.role === as && user.regionIds.includes(place.regionId)) return true;
+  const changes = await findChanges(db, 'user.changed', user.id);
+  if (user.role !== as && !changes.some(({ role }) => role?.from === as)) return false;
+  const regionIds = [...user.regionIds, ...changes.flatMap((change) => JSON.parse(change.regionIds?.from ?? '[]'))];
+  const moves = await findChanges(db, 'outlet.changed', place.id);
+  return [place.regionId, ...moves.map(({ regionId }) => regionId?.from)].some((id) => regionIds.includes(id));
+}
