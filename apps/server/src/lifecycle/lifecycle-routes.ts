@@ -54,7 +54,7 @@ export function lifecycleRoutes(app: FastifyInstance, services: Services): void 
     reply: OutletRecord,
     async handle({ params: { id } }) {
       const outlet = await queryOutlets(db, v.parse(OutletFilter, {}))
-        .select('duplicateOf')
+        .select(['duplicateOf', 'accuracyM'])
         .where('id', '=', id)
         .executeTakeFirst();
       if (!outlet) throw new Refusal(404, 'not_found', 'There is no such outlet.');
