@@ -1,10 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startTestServer } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
 import { verifyRecords } from '../../apps/server/src/audit/verify.ts';
 import { connectAs, pushVisit, uploadFiles } from '../support/api-client.ts';
 import { useServer, useStorage } from '../support/phones.ts';
+import { sampleFile } from '../support/sample-files.ts';
 import { spawnServer } from '../support/server-process.ts';
 import { FULL_FORM, makeVisit, PHOTOS_PER_JOB, photoOf } from '../support/workload.ts';
 
@@ -25,7 +26,7 @@ test(`nothing that was confirmed is missing after ${KILLS} kills under load`, { 
     const visit = makeVisit(
       randomUUID(),
       'phone',
-      Array.from({ length: PHOTOS_PER_JOB }, () => photoOf(randomBytes(20_000))),
+      Array.from({ length: PHOTOS_PER_JOB }, () => photoOf(sampleFile('image/jpeg', 20_000))),
     );
     const { id } = Object.assign(visit.job, {
       outletId: outlet.id,

@@ -1,17 +1,17 @@
 import { execFile, spawn } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { lastCodeIn } from '@field-service/server/testing';
 import { endWithUs } from '../../scripts/run.ts';
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
-const CLI = join(import.meta.dirname, '../../apps/server/src/cli.ts');
+export const CLI = join(import.meta.dirname, '../../apps/server/src/cli.ts');
 
 /** Halves the start of each process after the first. */
 const NODE_COMPILE_CACHE = join(import.meta.dirname, '../../node_modules/.cache/node');
 
-/** Runs a command to its end. */
+/** Runs a command to its end. `code` is its exit code, or the signal that ended it. */
 export function runCli(
   environment: Record<string, string>,
   ...args: string[]
@@ -21,9 +21,17 @@ export function runCli(
       process.execPath,
       [CLI, ...args],
       { env: { NODE_COMPILE_CACHE, ...environment } },
-      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+      (error, stdout, stderr) => resolve({ code: error?.signal ?? error?.code ?? 0, output: stdout + stderr }),
     ),
   );
+}
+
+/** The code in the last mail to an address, in a server's outbox. */
+function lastCodeIn(dataDir: string, email: string): string {
+  const mails = globSync('outbox/*.eml', { cwd: dataDir })
+    .sort()
+    .map((name) => readFileSync(join(dataDir, name), 'utf8'));
+  return mails.findLast((mail) => mail.includes(`To: ${email}\r`))?.match(/^Subject: (\d{6})/m)?.[1] as string;
 }
 
 /** The server as a process of its own. */
@@ -60,7 +68,7 @@ export async function spawnServer(
     url,
     lines,
     stop,
-    lastCode: (email: string) => lastCodeIn(lines, email),
+    lastCode: (email: string) => lastCodeIn(environment.DATA_DIR as string, email),
     pid: child.pid as number,
     [Symbol.asyncDispose]: async () => void (await stop()),
   };

@@ -12,8 +12,7 @@ export function localTime(time: number, timeZone: string): string {
 
 export const dayOf = (time: number, timeZone: string): string => localTime(time, timeZone).slice(0, 10);
 
-export const todayOf = ({ now, settings }: Pick<Services, 'now' | 'settings'>): string =>
-  dayOf(now(), settings.TIME_ZONE);
+export const todayOf = ({ now, timeZone }: Pick<Services, 'now' | 'timeZone'>): string => dayOf(now(), timeZone());
 
 export function startOfDay(date: string, timeZone: string): number {
   const midnight = Date.parse(date);

@@ -14,6 +14,8 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+export const TimeZoneName = v.pipe(v.string(), v.check(isTimeZone, 'must be a time zone such as Asia/Kolkata'));
+
 const PORT_HINT = 'must be a number from 0 to 65535';
 
 const Port = v.pipe(v.string(), v.digits(PORT_HINT), v.transform(Number), v.maxValue(65535, PORT_HINT));
@@ -40,10 +42,8 @@ const Environment = v.object({
   SMTP_URL: v.optional(url(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address')),
   MAIL_FROM: v.optional(v.string(), 'Field Service <no-reply@localhost>'),
   SESSION_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters'))),
-  TIME_ZONE: v.optional(
-    v.pipe(v.string(), v.check(isTimeZone, 'must be a time zone such as Asia/Kolkata')),
-    Intl.DateTimeFormat().resolvedOptions().timeZone,
-  ),
+  /** Only overrides the company's own. Read `services.timeZone()` or `tx.timeZone`. */
+  TIME_ZONE: v.optional(TimeZoneName),
   S3_BUCKET: v.optional(v.string()),
   S3_ENDPOINT: v.optional(url(/^https?:\/\//, 'must be an http(s) address')),
   S3_REGION: v.optional(v.string(), 'us-east-1'),

@@ -45,7 +45,7 @@ export async function verifyRecords({
   files,
 }: Pick<Services, 'db' | 'dialect' | 'files'>): Promise<Verification> {
   const found: Verification = { entries: 0, files: 0, faults: [] };
-  await dialect.snapshot(db, async (snapshot) => {
+  await dialect.snapshot(async (snapshot) => {
     const chains = await snapshot
       .selectFrom('audit_chains')
       .select('chain')

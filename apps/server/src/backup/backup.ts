@@ -2,19 +2,22 @@
 
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { sql } from 'kysely';
 import * as v from 'valibot';
+import { PRIVATE_FILE, PRIVATE_FOLDER } from '../data-folder.ts';
+import { getLastMigration } from '../database/migrate.ts';
 import type { Db, Tables } from '../database/tables.ts';
 import type { FileStore } from '../files/file-store.ts';
 import { openFolderStore } from '../files/folder-store.ts';
-import { type FileRecord, listStoredFiles, readChecked } from '../files/stored-files.ts';
+import { type FileRecord, readChecked } from '../files/stored-files.ts';
+import { isDiskFull } from '../http/errors.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { filesOf, tablePath } from './backed-up-tables.ts';
 
 export const Manifest = v.object({
   format: v.literal(1),
@@ -33,7 +36,10 @@ export type Manifest = v.InferOutput<typeof Manifest>;
 const LEFT_OUT = ['upload_parts', 'sessions', 'sign_in_codes'];
 const FILES_AT_ONCE = 8;
 
-export const tablePath = (folder: string, table: string): string => join(folder, 'tables', `${table}.ndjson.gz`);
+type Source = Pick<Services, 'db' | 'dialect' | 'files' | 'settings'>;
+
+const noRoomIn = (folder: string): Refusal =>
+  new Refusal(507, 'server_full', `The disk that holds ${folder} is full, so no backup was made there.`);
 
 export async function hashOfFile(path: string): Promise<string> {
   const digest = createHash('sha256');
@@ -59,36 +65,43 @@ async function writeTable(db: Db, table: keyof Tables, path: string, secret: str
       yield `${JSON.stringify(secret && table === 'meta' && 'key' in row && row.key === 'secret' ? { ...row, value: secret } : row)}\n`;
     }
   }
-  await pipeline(lines, createGzip({ level: 3 }), createWriteStream(path, { flush: true }));
+  await pipeline(lines, createGzip({ level: 3 }), createWriteStream(path, { flush: true, mode: PRIVATE_FILE }));
 }
 
 export async function getServerId(db: Db): Promise<string> {
   return (await db.selectFrom('meta').select('value').where('key', '=', 'serverId').executeTakeFirstOrThrow()).value;
 }
 
-/** Safe while the server runs. Stored files never change, so they are copied after the moment that the tables show. */
-export async function takeBackup(
-  { db, dialect, files, settings }: Pick<Services, 'db' | 'dialect' | 'files' | 'settings'>,
+async function makeEmptyFolder(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true, mode: PRIVATE_FOLDER });
+    if ((await readdir(folder)).length === 0) return void (await mkdir(join(folder, 'tables'), PRIVATE_FOLDER));
+  } catch (error) {
+    if (isDiskFull(error)) throw noRoomIn(folder);
+    const { code } = error as NodeJS.ErrnoException;
+    const cause = code === 'EEXIST' || code === 'ENOTDIR' ? 'a file is in the way' : code;
+    throw new Refusal(400, 'bad_folder', `${folder} cannot be made a folder for the backup (${cause}). Name another.`);
+  }
+  throw new Refusal(409, 'not_empty', `${folder} is not empty. Name a new folder for each backup.`);
+}
+
+async function writeBackup(
+  { db, dialect, files, settings }: Source,
   folder: string,
-  { withFiles = true } = {},
+  withFiles: boolean,
 ): Promise<Manifest> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  if ((await readdir(folder)).length > 0)
-    throw new Refusal(409, 'not_empty', `${folder} is not empty. Name a new folder for each backup.`);
-  await mkdir(join(folder, 'tables'), { mode: 0o700 });
   const takenAt = Date.now();
   const tables: Manifest['tables'] = {};
-  const { rows } = await sql<{ name: string }>`select max(name) as name from kysely_migration`.execute(db);
   const names = (await db.introspection.getTables()).map(({ name }) => name).filter((name) => !LEFT_OUT.includes(name));
-  await dialect.snapshot(db, async (snapshot) => {
+  await dialect.snapshot(async (snapshot) => {
     for (const name of names)
       await writeTable(snapshot, name as keyof Tables, tablePath(folder, name), settings.SESSION_SECRET);
   });
   for (const name of names) tables[name] = await hashOfFile(tablePath(folder, name));
-  const faults = withFiles ? await copyFiles(listStoredFiles(db), files, openFolderStore(join(folder, 'files'))) : [];
+  const faults = withFiles ? await copyFiles(filesOf(folder), files, openFolderStore(join(folder, 'files'))) : [];
   const manifest: Manifest = {
     format: 1,
-    migration: rows[0]?.name ?? '',
+    migration: await getLastMigration(db),
     serverId: await getServerId(db),
     takenAt,
     tables,
@@ -97,4 +110,17 @@ export async function takeBackup(
   // Written last, so that a backup which was cut short is known by its absence.
   await openFolderStore(folder).put('manifest.json', Buffer.from(JSON.stringify(manifest, null, 2)));
   return manifest;
+}
+
+/** Safe while the server runs. Stored files never change, so they are copied after the moment that the tables show. */
+export async function takeBackup(source: Source, folder: string, { withFiles = true } = {}): Promise<Manifest> {
+  await makeEmptyFolder(folder);
+  try {
+    return await writeBackup(source, folder, withFiles);
+  } catch (error) {
+    // Half a backup is of no use, and may have taken the last room on the server's own disk.
+    for (const part of ['tables', 'files'])
+      await rm(join(folder, part), { recursive: true, force: true, maxRetries: 5 });
+    throw isDiskFull(error) ? noRoomIn(folder) : error;
+  }
 }

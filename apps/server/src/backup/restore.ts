@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import { idOfKey } from '@field-service/domain';
 import * as v from 'valibot';
 import { chunksOf } from '../database/chunks.ts';
-import { MIGRATION_NAMES, migrate } from '../database/migrate.ts';
+import { MIGRATION_NAMES, runMigrations } from '../database/migrate.ts';
 import type { Db, Tables } from '../database/tables.ts';
+import type { FileStore } from '../files/file-store.ts';
 import { openFolderStore } from '../files/folder-store.ts';
+import { checkFileStore } from '../files/store-check.ts';
 import { type FileRecord, readChecked } from '../files/stored-files.ts';
 import { Refusal } from '../refusal.ts';
-import { openStorage } from '../services.ts';
 import type { Settings } from '../settings.ts';
-import { getServerId, hashOfFile, Manifest, tablePath, takeBackup } from './backup.ts';
+import { openStorage, type Storage } from '../storage.ts';
+import { filesOf, readTable, tablePath } from './backed-up-tables.ts';
+import { getServerId, hashOfFile, Manifest, takeBackup } from './backup.ts';
+import { markUnfinishedRestore, RESTORE_MARK } from './unfinished-restore.ts';
 
 /** Times the widest table's columns, this stays under the number of values that a statement may bind. */
 const ROWS_PER_INSERT = 250;
@@ -40,16 +41,6 @@ async function readManifest(folder: string): Promise<Manifest> {
   return parsed.output;
 }
 
-async function* readTable<Name extends keyof Tables>(folder: string, table: Name): AsyncGenerator<Tables[Name]> {
-  for await (const line of createInterface({ input: createReadStream(tablePath(folder, table)).pipe(createGunzip()) }))
-    yield JSON.parse(line);
-}
-
-async function* filesOf(folder: string): AsyncGenerator<FileRecord> {
-  yield* readTable(folder, 'documents');
-  for await (const item of readTable(folder, 'media_items')) if (item.storedAt !== null) yield item;
-}
-
 async function load(db: Db, folder: string, manifest: Manifest, lostKeys: string[]): Promise<void> {
   await db.deleteFrom('change_counter').execute();
   for (const table of Object.keys(manifest.tables) as (keyof Tables)[]) {
@@ -65,14 +56,10 @@ async function load(db: Db, folder: string, manifest: Manifest, lostKeys: string
 }
 
 /** Keeps the database that is about to be replaced, if it holds anything, and says where. */
-async function keepPresent(
-  storage: Awaited<ReturnType<typeof openStorage>>,
-  settings: Settings,
-  manifest: Manifest,
-): Promise<string | null> {
+async function keepPresent(storage: Storage, settings: Settings, manifest: Manifest): Promise<string | null> {
   const { db } = storage;
   const tables = (await db.introspection.getTables()).map(({ name }) => name);
-  if (tables.length === 0) return null;
+  if (tables.length === 0 || tables.includes(RESTORE_MARK)) return null;
   if (!tables.includes('change_counter')) throw badBackup('The target database holds tables that are not ours.');
   if (
     !(await db
@@ -90,44 +77,49 @@ async function keepPresent(
   return folder;
 }
 
-/** Replaces the database with a backup's, ends all sessions, and changes the epoch so that phones send their work again. */
+/** Puts back the files that the store lacks, and gives the keys of those that the backup lacks too. */
+async function restoreFiles(files: FileStore, folder: string): Promise<string[]> {
+  // Were the store out of reach, every file that only it holds would be given up as lost.
+  await checkFileStore(files);
+  const backedUp = openFolderStore(join(folder, 'files'));
+  const lostKeys: string[] = [];
+  await Readable.from(filesOf(folder)).forEach(
+    async (file: FileRecord) => {
+      if (typeof (await readChecked(files, file)) !== 'string') return;
+      const bytes = await readChecked(backedUp, file);
+      if (typeof bytes === 'string') lostKeys.push(file.remoteKey);
+      else await files.put(file.remoteKey, bytes);
+    },
+    { concurrency: 8 },
+  );
+  return lostKeys;
+}
+
+/**
+ * Replaces the database with a backup's, all or nothing, ends all sessions, and changes the epoch so that phones send
+ * their work again. It is refused while anything else has the database open.
+ */
 export async function restoreBackup(settings: Settings, folder: string): Promise<Restored> {
   const manifest = await readManifest(folder);
-  const storage = await openStorage(settings);
+  const storage = await openStorage(settings, 'replace');
   const { db, dialect, files } = storage;
   try {
     const keptIn = await keepPresent(storage, settings, manifest);
-    const backedUp = openFolderStore(join(folder, 'files'));
-    const lost: FileRecord[] = [];
-    await Readable.from(filesOf(folder)).forEach(
-      async (file: FileRecord) => {
-        if (typeof (await readChecked(files, file)) !== 'string') return;
-        const bytes = await readChecked(backedUp, file);
-        if (typeof bytes === 'string') lost.push(file);
-        else await files.put(file.remoteKey, bytes);
-      },
-      { concurrency: 8 },
-    );
-    const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-    await db.transaction().execute(async (transaction) => {
-      for (const { name } of tables) await transaction.schema.dropTable(name).execute();
+    if (!keptIn) await markUnfinishedRestore(db);
+    const lostKeys = await restoreFiles(files, folder);
+    await dialect.reshape(async (transaction) => {
+      for (const { name } of await transaction.introspection.getTables({ withInternalKyselyTables: true }))
+        await transaction.schema.dropTable(name).execute();
+      await runMigrations(transaction, dialect, manifest.migration);
+      await load(transaction, folder, manifest, lostKeys);
+      await runMigrations(transaction, dialect);
     });
-    await migrate(db, dialect, manifest.migration);
-    await db.transaction().execute((transaction) =>
-      load(
-        transaction,
-        folder,
-        manifest,
-        lost.map(({ remoteKey }) => remoteKey),
-      ),
-    );
-    await migrate(db, dialect);
     return {
       takenAt: manifest.takenAt,
       keptIn,
-      faults: lost.map(({ remoteKey }) => `File ${remoteKey} is missing or damaged in the backup.`),
+      faults: lostKeys.map((key) => `File ${key} is missing or damaged in the backup.`),
     };
   } finally {
-    await db.destroy();
+    await storage.close();
   }
 }

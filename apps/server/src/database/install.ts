@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { isDiskFull } from '../http/errors.ts';
 import { Refusal } from '../refusal.ts';
 import type { Settings } from '../settings.ts';
+import type { Db } from './tables.ts';
 import type { Write } from './writer.ts';
 
 export type InstallKind = 'real' | 'demo';
@@ -8,7 +10,6 @@ export type InstallKind = 'real' | 'demo';
 /** What identifies this installation, whichever process or address serves it. */
 export type Install = {
   serverId: string;
-
   kind: InstallKind;
   secret: Uint8Array;
 };
@@ -19,28 +20,27 @@ const WRONG_KIND = {
 };
 
 /** `kind` is what the caller insists on; without it, either kind opens and a new database is real. */
-export async function openInstall(write: Write, settings: Settings, kind?: InstallKind): Promise<Install> {
-  const fresh = {
-    serverId: randomUUID(),
-
-    kind: kind ?? 'real',
-    secret: randomBytes(32).toString('hex'),
-  };
-  const rows = await write(async ({ db, nextSeq }) => {
+export async function openInstall(db: Db, write: Write, settings: Settings, kind?: InstallKind): Promise<Install> {
+  const fresh = { serverId: randomUUID(), kind: kind ?? 'real', secret: randomBytes(32).toString('hex') };
+  const readMeta = async () =>
+    Object.fromEntries((await db.selectFrom('meta').selectAll().execute()).map(({ key, value }) => [key, value]));
+  const prepared = write(async (tx) => {
     // Brings a restored counter up to the clock, so that no phone sees it run backwards.
-    nextSeq();
-    await db
+    tx.nextSeq();
+    await tx.db
       .insertInto('meta')
       .values(Object.entries(fresh).map(([key, value]) => ({ key, value })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return db.selectFrom('meta').selectAll().execute();
   });
-  const meta = Object.fromEntries(rows.map(({ key, value }) => [key, value])) as typeof fresh;
+  // An installation that exists opens on a full disk too, to be read and backed up.
+  await prepared.catch(async (error: unknown) => {
+    if (!isDiskFull(error) || !('serverId' in (await readMeta()))) throw error;
+  });
+  const meta = (await readMeta()) as typeof fresh;
   if (kind && meta.kind !== kind) throw new Refusal(409, 'wrong_database', WRONG_KIND[meta.kind]);
   return {
     serverId: meta.serverId,
-
     kind: meta.kind,
     secret: Buffer.from(settings.SESSION_SECRET ?? meta.secret),
   };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import { Refusal } from '../refusal.ts';
 import { createAccounts } from './migrations/001-accounts.ts';
@@ -29,12 +30,14 @@ const MIGRATIONS: Record<string, (db: Db, dialect: Dialect) => Promise<void>> = 
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 
-/** `upTo` stops at an earlier version, into which a backup of that version can be read. */
-export async function migrate(db: Db, dialect: Dialect, upTo = MIGRATION_NAMES.at(-1) as string): Promise<void> {
+const LATEST = MIGRATION_NAMES.at(-1) as string;
+
+/** Runs inside `reshape`. `upTo` stops at an earlier version, into which a backup of that version can be read. */
+export async function runMigrations(transaction: Db, dialect: Dialect, upTo = LATEST): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, change]) => [name, { up: (target: Db) => change(target, dialect) }]),
   );
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const migrator = new Migrator({ db: transaction, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateTo(upTo);
   if (error instanceof Error && error.message.includes('is missing'))
     throw new Refusal(
@@ -43,4 +46,16 @@ export async function migrate(db: Db, dialect: Dialect, upTo = MIGRATION_NAMES.a
       'This database was written by a later version of Field Service. Upgrade to open it.',
     );
   if (error) throw error;
+}
+
+export async function getLastMigration(db: Db): Promise<string> {
+  const { rows } = await sql<{ name: string | null }>`select max(name) as name from kysely_migration`.execute(db);
+  return rows[0]?.name ?? '';
+}
+
+/** All or nothing. A database that is up to date is only read, so that it opens on a full disk. */
+export async function migrate(db: Db, dialect: Dialect): Promise<void> {
+  // A new database has no such table, and any other fault shows again below.
+  if ((await getLastMigration(db).catch(() => null)) === LATEST) return;
+  await dialect.reshape((transaction) => runMigrations(transaction, dialect));
 }

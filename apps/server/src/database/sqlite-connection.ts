@@ -1,6 +1,8 @@
+import { rmSync, writeFileSync } from 'node:fs';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { ensurePrivateFile, PRIVATE_FILE } from '../data-folder.ts';
 
 const PRAGMAS = [
   'journal_mode = wal',
@@ -13,8 +15,28 @@ const PRAGMAS = [
   'wal_autocheckpoint = 16384',
 ];
 
+/** Twice SQLite's `-shm` file, which it must make even to read, and deletes on closing. */
+const RESERVE_BYTES = 65_536;
+
+/** Holds that file's room while the database is closed, so that it opens again on a disk that has filled meanwhile. */
+function keepReserve(path: string): void {
+  try {
+    writeFileSync(path, new Uint8Array(RESERVE_BYTES), { mode: PRIVATE_FILE });
+  } catch {
+    // On a full disk it keeps what room there was.
+  }
+}
+
+const CHANGES_TABLES = /^\s*(create|alter|drop) /i;
+
 /** `node:sqlite` in the shape that Kysely takes. */
 export function connectSqlite(file: string): SqliteDatabase {
+  const reserve = file === ':memory:' ? null : `${file}-reserve`;
+  if (reserve) {
+    rmSync(reserve, { force: true });
+    // SQLite gives its other files this one's mode.
+    ensurePrivateFile(file);
+  }
   const connection = new DatabaseSync(file, { timeout: 15_000 });
   for (const pragma of PRAGMAS) connection.exec(`pragma ${pragma}`);
 
@@ -39,10 +61,18 @@ export function connectSqlite(file: string): SqliteDatabase {
 
   const statements = new LRUCache<string, SqliteStatement>({ max: 500, memoMethod: compile });
   return {
-    close: () => connection.close(),
+    close() {
+      connection.close();
+      if (reserve) keepReserve(reserve);
+    },
     get inTransaction() {
       return connection.isTransaction;
     },
-    prepare: (text) => statements.memo(text),
+    prepare(text) {
+      if (!CHANGES_TABLES.test(text)) return statements.memo(text);
+      // A kept `select *` would go on giving the old columns.
+      statements.clear();
+      return compile(text);
+    },
   };
 }

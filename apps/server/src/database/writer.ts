@@ -38,7 +38,8 @@ const lockCounter = prepared((db, _none: object) =>
   db
     .updateTable('change_counter')
     .set({ value: sql.ref('value') })
-    .returningAll(),
+    .returningAll()
+    .returning(sql<string | null>`(select value from meta where key = 'timeZone')`.as('storedZone')),
 );
 const setCounter = prepared((db, counter: { value: number }) => db.updateTable('change_counter').set(counter));
 
@@ -46,7 +47,7 @@ export function createWriter(
   db: Db,
   bus: Bus,
   now: () => number,
-  timeZone: string,
+  zoneOf: (stored: string | null) => string,
 ): { write: Write; drained(): Promise<void> } {
   const waiting: Task[] = [];
   let running: Promise<void> | null = null;
@@ -58,7 +59,9 @@ export function createWriter(
     const outcomes: (() => void)[] = [];
     await db.transaction().execute(async (transaction) => {
       // Locked until commit, the counter's values become visible in order, so that a pull can miss none.
-      const [locked] = (await lockCounter(transaction, {})).rows as [Tables['change_counter']];
+      const [locked] = (await lockCounter(transaction, {})).rows as [
+        Tables['change_counter'] & { storedZone: string | null },
+      ];
       let last = locked.value;
       const nextSeq = (): number => {
         last = Math.max(last + 1, now());
@@ -68,6 +71,7 @@ export function createWriter(
         void notices.set(`${audience} ${topic}`, { audience, topic });
       const tally: Tx['tally'] = (of, count) => void tallies.push({ ...of, count });
       const { epoch, restored } = locked;
+      const timeZone = zoneOf(locked.storedZone);
       const shared = { db: transaction, epoch, restored: restored === 1, timeZone, nextSeq, notify, tally };
       for (const task of group) {
         await transaction.executeQuery(SAVEPOINT);

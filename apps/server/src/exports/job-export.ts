@@ -72,16 +72,17 @@ async function getAnswerColumns(
 }
 
 export async function* exportJobs(services: Services, filter: JobFilter): Batches {
-  const { db, settings } = services;
+  const { db } = services;
+  const timeZone = services.timeZone();
   const jobs = queryJobs(db, filter, todayOf(services));
   const date = sql.ref(dateColumnOf(filter));
   const columns = await getAnswerColumns(db, jobs, date);
   const keys = [...columns.keys()];
-  const when = (time: number | null): Cell => (time === null ? null : { date: localTime(time, settings.TIME_ZONE) });
+  const when = (time: number | null): Cell => (time === null ? null : { date: localTime(time, timeZone) });
   yield [[...HEADINGS, ...columns.values()]];
 
   const whole = jobs
-    .select(['templateId', 'round', 'submittedAt', 'decidedAt', 'qcRemark', 'flags', 'effect', 'answers'])
+    .select(['templateId', 'round', 'firstRound', 'submittedAt', 'decidedAt', 'qcRemark', 'flags', 'effect', 'answers'])
     .select(({ selectFrom }) => [
       selectFrom('users').select('email').whereRef('users.id', '=', 'jobs.assigneeId').as('email'),
       selectFrom('equipment').select('serial').whereRef('equipment.id', '=', 'jobs.equipmentId').as('serial'),
@@ -105,7 +106,7 @@ export async function* exportJobs(services: Services, filter: JobFilter): Batche
         job.email,
         job.serial,
         job.status,
-        job.round,
+        job.round - job.firstRound + 1,
         job.templateVersion,
         when(job.submittedAt),
         when(job.decidedAt),

@@ -43,7 +43,7 @@ const exportOutlets = ({ db }: Services, filter: OutletFilter): Batches =>
     (outlet) => [[outlet.name, outlet.code, outlet.regionName, outlet.addressText, outlet.lat, outlet.lng]],
   );
 
-async function* exportUsers({ db, settings }: Services, filter: UserFilter): Batches {
+async function* exportUsers({ db, timeZone }: Services, filter: UserFilter): Batches {
   const regionName = await getRegionNames(db);
   yield* withHeadings(
     ['Name', 'Email', 'Role', 'Regions', 'Active', 'Last seen'],
@@ -57,7 +57,7 @@ async function* exportUsers({ db, settings }: Services, filter: UserFilter): Bat
           role,
           regionIds.map(regionName).join('; '),
           active ? 'Yes' : 'No',
-          lastSeenAt && { date: localTime(lastSeenAt, settings.TIME_ZONE) },
+          lastSeenAt && { date: localTime(lastSeenAt, timeZone()) },
         ],
       ];
     },
@@ -104,9 +104,9 @@ async function* exportRegions({ db }: Services): Batches {
 }
 
 /** A row for each line, then a total for each status and material, so that what was returned is never summed with what was approved. */
-async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filter: MaterialFilter): Batches {
+async function* exportMaterials({ db, timeZone }: Services, filter: MaterialFilter): Batches {
   const totals = new Map<string, { status: string; name: string; unit: string; qty: number }>();
-  const sheets = readBatches(queryMaterials(db, filter, TIME_ZONE), {
+  const sheets = readBatches(queryMaterials(db, filter, timeZone()), {
     key: sql.ref(timeColumnOf(filter)),
     id: 'sheet.id',
     order: filter.order,
@@ -132,7 +132,7 @@ async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filte
         const total = totals.get(key) ?? { ...line, status: sheet.status, qty: 0 };
         totals.set(key, { ...total, qty: total.qty + Number(line.qty) });
         return [
-          { date: localTime(sheet.submittedAt, TIME_ZONE) },
+          { date: localTime(sheet.submittedAt, timeZone()) },
           sheet.submitterName,
           sheet.outletName,
           sheet.outletCode,
@@ -142,7 +142,7 @@ async function* exportMaterials({ db, settings: { TIME_ZONE } }: Services, filte
           line.qty,
           line.unit,
           sheet.note,
-          sheet.approvedAt && { date: localTime(sheet.approvedAt, TIME_ZONE) },
+          sheet.approvedAt && { date: localTime(sheet.approvedAt, timeZone()) },
         ];
       }),
   );

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import { LRUCache } from 'lru-cache';
+import { PRIVATE_FILE, PRIVATE_FOLDER } from '../data-folder.ts';
 import type { FileStore } from './file-store.ts';
 
 async function flushFolder(path: string): Promise<void> {
@@ -22,7 +23,7 @@ export function openFolderStore(root: string): FileStore {
 
   async function makeFolder(path: string): Promise<void> {
     if (relative(root, path) !== '') await folders.memo(dirname(path));
-    await mkdir(path, { recursive: true });
+    await mkdir(path, { recursive: true, mode: PRIVATE_FOLDER });
     await flushFolder(dirname(path));
   }
 
@@ -33,7 +34,7 @@ export function openFolderStore(root: string): FileStore {
       // Written beside its place and then renamed, so that a crash leaves no half file under the key.
       const temporary = `${path}.${randomUUID()}.tmp`;
       try {
-        await writeFile(temporary, bytes, { flush: true });
+        await writeFile(temporary, bytes, { flush: true, mode: PRIVATE_FILE });
         await rename(temporary, path);
       } catch (error) {
         folders.clear();

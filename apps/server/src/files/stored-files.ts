@@ -15,7 +15,10 @@ export async function* listStoredFiles(db: Db): AsyncGenerator<FileRecord> {
 
 /** A file's bytes, or what is wrong with it. */
 export async function readChecked(files: FileStore, { remoteKey, sha256 }: FileRecord): Promise<Buffer | string> {
-  const bytes = await readWhole(files, remoteKey);
+  const bytes = await readWhole(files, remoteKey).catch(
+    ({ code, message }: NodeJS.ErrnoException) => `File ${remoteKey} cannot be read (${code ?? message}).`,
+  );
+  if (typeof bytes === 'string') return bytes;
   if (!bytes) return `File ${remoteKey} is missing.`;
   return hash('sha256', bytes) === sha256 ? bytes : `File ${remoteKey} has been changed.`;
 }

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
-import { Done } from '@field-service/domain';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { authRoutes } from '../auth/routes.ts';
 import { authenticate } from '../auth/sessions.ts';
@@ -9,6 +8,7 @@ import { documentRoutes } from '../documents/document-routes.ts';
 import { exportRoutes } from '../exports/list-exports.ts';
 import { fileRoutes } from '../files/routes.ts';
 import { importRoutes } from '../imports/import-routes.ts';
+import { installationRoutes } from '../installation/installation-routes.ts';
 import { jobRoutes } from '../jobs/job-routes.ts';
 import { lifecycleRoutes } from '../lifecycle/lifecycle-routes.ts';
 import { socketRoutes } from '../live/socket-routes.ts';
@@ -23,11 +23,12 @@ import type { Services } from '../services.ts';
 import { syncRoutes } from '../sync/routes.ts';
 import { templateRoutes } from '../templates/template-routes.ts';
 import { userRoutes } from '../users/user-routes.ts';
+import { takeBodiesInTurn } from './bodies.ts';
 import { answerErrors } from './errors.ts';
+import { serveHealth } from './health.ts';
 import { serveMetrics } from './metrics.ts';
 import { describeApi } from './openapi.ts';
 import { servePages } from './pages.ts';
-import { route } from './route.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
 
 const FEATURES: ((app: FastifyInstance, services: Services) => void | Promise<void>)[] = [
@@ -49,11 +50,13 @@ const FEATURES: ((app: FastifyInstance, services: Services) => void | Promise<vo
   importRoutes,
   exportRoutes,
   reportRoutes,
+  installationRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: services.settings.LOG_LEVEL },
+    // The logger's own stream would end the process when its disk is full.
+    logger: { level: services.settings.LOG_LEVEL, stream: process.stdout },
     // Fastify's own lines hold the query string, and with it link tokens and URL signatures.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.settings.TRUST_PROXY,
@@ -67,6 +70,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   await serveMetrics(app, services);
   answerErrors(app);
+  takeBodiesInTurn(app, services.settings.DATA_DIR);
   sendSecurityHeaders(app, services.settings);
   await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
   await app.register(rateLimit, {
@@ -85,17 +89,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
       throw new Refusal(403, 'forbidden', `Only ${access.join(' or ')} users may do this.`);
   });
 
-  route(app, {
-    method: 'GET',
-    url: '/health',
-    summary: 'Whether the server can reach its database',
-    access: 'public',
-    reply: Done,
-    async handle() {
-      await services.db.selectFrom('change_counter').select('value').execute();
-      return { ok: true as const };
-    },
-  });
+  serveHealth(app, services);
   for (const feature of FEATURES) await app.register(async (scope) => feature(scope, services));
   await servePages(app);
   return app;

@@ -8,13 +8,21 @@ const CODES: Record<number, string> = {
   429: 'too_many_requests',
 };
 
-const SQLITE_FULL = 13;
+/** SQLITE_FULL, and SQLITE_IOERR_SHMSIZE: no room for the `-shm` file. */
+const SQLITE_FULL = [13, 4874];
 const POSTGRES_DISK_FULL = '53100';
 
 export function isDiskFull(error: unknown): boolean {
-  const { code = '', errcode } = (error ?? {}) as { code?: string; errcode?: number };
-  return errcode === SQLITE_FULL || ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL].includes(code);
+  const { code = '', errcode = 0 } = (error ?? {}) as { code?: string; errcode?: number };
+  return SQLITE_FULL.includes(errcode) || ['ENOSPC', 'EDQUOT', POSTGRES_DISK_FULL].includes(code);
 }
+
+/** Waits for a step that a full disk may put off, and says whether it was done. */
+export const unlessDiskFull = (step: Promise<unknown>): Promise<boolean> =>
+  step.then(
+    () => true,
+    (error: unknown) => (isDiskFull(error) ? false : Promise.reject(error)),
+  );
 
 /** Every failure leaves as `{error, message}`, and a fault of the server shows nothing of its insides. */
 export function answerErrors(app: FastifyInstance): void {

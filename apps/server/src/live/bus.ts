@@ -2,8 +2,11 @@ import type { User } from '@field-service/domain';
 
 /** `region:` is all field staff of a region, `reviewers:` its supervisors. */
 export type Audience = 'everyone' | 'ops' | `user:${string}` | `region:${string}` | `reviewers:${string}`;
-/** `access`: a session, role or region has changed. `photos`: a job waits for the reused-photo check. */
-export type Topic = 'sync' | 'messages' | 'access' | 'photos';
+/**
+ * `access`: a session, role or region has changed. `photos`: a job waits for the reused-photo check. `time_zone`: the
+ * company's has changed.
+ */
+export type Topic = 'sync' | 'messages' | 'access' | 'photos' | 'time_zone';
 
 /** Says only that something changed. What changed is then read under the usual access rules. */
 export type Notice = { audience: Audience; topic: Topic };

@@ -1,62 +1,44 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@field-service/domain';
-import pg from 'pg';
 import { chunksOf } from '../database/chunks.ts';
-import { type Bus, createLocalBus } from './bus.ts';
+import { keepConnection } from '../database/postgres-connection.ts';
+import { type Bus, createLocalBus, type Notice } from './bus.ts';
 
 const CHANNEL = 'field_service';
 /** A notification's payload must stay under 8,000 bytes. */
 const NOTICES_PER_PAYLOAD = 60;
 
+/** Makes every process and phone look again, after a spell in which this one could neither hear nor be heard. */
+const CATCH_UP: Notice[] = [
+  { audience: 'everyone', topic: 'access' },
+  { audience: 'everyone', topic: 'time_zone' },
+];
+
 /** Carries notices between the processes that share a database. One that is lost only delays a phone's next pass. */
-export async function openPostgresBus(connectionString: string): Promise<Bus> {
+export async function openPostgresBus(address: string): Promise<Bus> {
   const local = createLocalBus();
-  let client: pg.Client | undefined;
-  let closed = false;
+  const connection = await keepConnection(
+    address,
+    async (client) => {
+      const { rows } = await client.query('select pg_backend_pid() as pid');
+      client.on('notification', ({ payload, processId }) => {
+        if (processId !== rows[0].pid) local.publish(JSON.parse(payload ?? '[]'));
+      });
+      await client.query(`listen ${CHANNEL}`);
+    },
+    () => publish(CATCH_UP),
+  );
 
-  async function listen(): Promise<void> {
-    const listener = new pg.Client({ connectionString, keepAlive: true });
-    listener.on('error', () => {});
-    listener.on('notification', ({ payload, processId }) => {
-      if (processId !== ownProcess) local.publish(JSON.parse(payload ?? '[]'));
-    });
-    await listener.connect();
-    const { rows } = await listener.query('select pg_backend_pid() as pid');
-    const ownProcess: number = rows[0].pid;
-    await listener.query(`listen ${CHANNEL}`);
-    listener.on('end', () => void listenAgain());
-    client = listener;
-    if (closed) await listener.end();
+  function publish(notices: Notice[]): void {
+    local.publish(notices);
+    const payloads = [...chunksOf(notices, NOTICES_PER_PAYLOAD)].map((chunk) => JSON.stringify(chunk));
+    connection.send('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads]);
   }
 
-  async function listenAgain(): Promise<void> {
-    client = undefined;
-    while (!closed && !client) {
-      await sleep(SECOND, null, { ref: false });
-      if (!closed) await listen().catch(() => {});
-    }
-    // Whatever was said meanwhile went unheard.
-    local.publish([{ audience: 'everyone', topic: 'access' }]);
-  }
-
-  await listen();
-  let sending: Promise<unknown> = Promise.resolve();
   return {
     subscribe: local.subscribe,
-    publish(notices) {
-      local.publish(notices);
-      const payloads = [...chunksOf(notices, NOTICES_PER_PAYLOAD)].map((chunk) => JSON.stringify(chunk));
-      sending = sending
-        .then(() =>
-          client?.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads]),
-        )
-        .catch(() => {});
-    },
+    publish,
     async close() {
-      closed = true;
       await local.close();
-      await sending;
-      await client?.end();
+      await connection.close();
     },
   };
 }

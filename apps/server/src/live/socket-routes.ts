@@ -9,12 +9,25 @@ import { type Audience, audiencesOf } from './bus.ts';
 const SIGN_IN_WAIT_MS = 15 * SECOND;
 const SOCKETS_PER_USER = 20;
 const TRY_LATER = 1013;
+const GOING_AWAY = 1001;
+const GOODBYE_MS = 2 * SECOND;
 
 type Listener = { socket: WebSocket; token: string; audiences: Audience[]; answered: boolean };
 
 /** A phone's first message is its token, which a URL would leak into logs. After that it only hears nudges. */
 export async function socketRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    async preClose() {
+      const { clients } = app.websocketServer;
+      for (const socket of clients) socket.close(GOING_AWAY);
+      app.websocketServer.close();
+      // The library would wait 30 s for a phone that has lost its signal to say goodbye.
+      setTimeout(() => {
+        for (const socket of clients) socket.terminate();
+      }, GOODBYE_MS).unref();
+    },
+  });
   const byAudience = new Map<Audience, Set<Listener>>();
   const say = ({ socket }: Listener, nudge: Nudge): void => socket.send(nudge);
 
@@ -45,7 +58,7 @@ export async function socketRoutes(app: FastifyInstance, services: Services): Pr
     for (const [topic, some] of Map.groupBy(notices, (notice) => notice.topic)) {
       for (const listener of new Set(some.flatMap(({ audience }) => [...(byAudience.get(audience) ?? [])]))) {
         if (topic === 'access') void admit(listener);
-        else if (topic !== 'photos') say(listener, topic);
+        else if (topic === 'sync' || topic === 'messages') say(listener, topic);
       }
     }
   });

@@ -42,7 +42,7 @@ export function queryMaterials(db: Db, filter: MaterialFilter, timeZone: string)
   return query.orderBy(time, order).orderBy('sheet.id', order);
 }
 
-export function materialRoutes(app: FastifyInstance, { db, settings }: Services): void {
+export function materialRoutes(app: FastifyInstance, { db, timeZone }: Services): void {
   route(app, {
     method: 'GET',
     url: '/api/materials',
@@ -51,7 +51,7 @@ export function materialRoutes(app: FastifyInstance, { db, settings }: Services)
     query: MaterialFilter,
     reply: listPageOf(ListedMaterials),
     async handle({ query }) {
-      const page = await readPage(db, queryMaterials(db, query, settings.TIME_ZONE), query.page);
+      const page = await readPage(db, queryMaterials(db, query, timeZone()), query.page);
       return { ...page, rows: page.rows.map((row) => ({ ...row, lines: linesOf(row) })) };
     },
   });

@@ -52,7 +52,7 @@ export const SHORT_FORM: Step[] = [
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The code in the last mail to an address, among the lines that a server printed. */
-export const lastCodeIn = (printed: string[], email: string) =>
+const lastCodeIn = (printed: string[], email: string) =>
   printed.findLast((line) => line.includes(` ${email}:`))?.match(/: (\d{6})/)?.[1] as string;
 
 export const restoreInto = (environment: Record<string, string>, folder: string) =>
