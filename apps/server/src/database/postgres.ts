@@ -57,7 +57,7 @@ function openPool(connectionString: string, { silenceMs, orphanMs }: Patience): 
     }
 
     /** It fails only on a connection that is gone, and the error worth reporting is the one that ended it. */
-    override rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    override rollbackTransaction(connection: Parameters<PostgresDriver['rollbackTransaction']>[0]): Promise<void> {
       return super.rollbackTransaction(connection).catch(() => {});
     }
   }
