@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 import { test } from './support/devices.ts';
 import { fillForm, submitForm } from './support/form.ts';
+import { sessionOf } from './support/work.ts';
 
 test('offline, an outlet is added where the technician stands, with its first job', async ({ signIn, server }) => {
   const tech = await signIn('tech');
@@ -31,6 +32,45 @@ test('offline, an outlet is added where the technician stands, with its first jo
     .executeTakeFirstOrThrow();
   expect(job).toMatchObject({ jobType: 'recce', frozenRound: 1, lat: 12.976 });
   expect(JSON.parse(job.flags)).toEqual([{ code: 'possible_duplicate', fieldKey: null, outletName: 'City Chemist' }]);
+});
+
+test('a rough position is kept for a new outlet, and a refusal is told once, in Hindi', async ({ signIn, server }) => {
+  const hindi = async (file) => JSON.parse(await readFile(`apps/mobile/src/locales/hi/${file}.json`, 'utf8'));
+  const tech = await signIn('tech', { geolocation: { latitude: 13.2, longitude: 77.7, accuracy: 150 } });
+  await tech.button(/Sunrise Provisions/).waitFor();
+  await tech.setOffline(true);
+  await tech.tap('New job');
+  await tech.tap('Add an outlet here');
+  await tech.page.getByLabel('Outlet name').fill('Basement Stall');
+  await tech.tap('Capture position');
+  await tech.tap('Accept with flag');
+  await tech.tap('Next');
+  await tech.tap('Start');
+  await tech.page.getByRole('radio', { name: 'Owner refused' }).click();
+  await tech.tap('Back');
+  await expect(tech.text('Accurate to 150 m')).toBeVisible();
+  await tech.tap('Back');
+  await tech.tab('Settings');
+  await tech.tap(/English/);
+  await tech.page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await tech.tab((await hindi('common')).tabs.jobs);
+
+  const { user } = await sessionOf(server, 'tech');
+  await server.call(
+    await sessionOf(server, 'ops'),
+    `/api/users/${user.id}`,
+    { ...user, active: true, regionIds: [] },
+    'PUT',
+  );
+  await tech.setOffline(false);
+  const notice = tech.text((await hindi('failures')).refusal.left_region);
+  await expect(notice).toBeVisible();
+  await expect(tech.text(/operations/i)).toBeHidden();
+  await tech.picture('refused-in-hindi');
+  await tech.tap((await hindi('common')).dismiss);
+  await expect(notice).toBeHidden();
+  const outlets = server.services.db.selectFrom('outlets').selectAll().where('name', '=', 'Basement Stall');
+  expect(await outlets.execute()).toMatchObject([{ lat: 13.2, lng: 77.7, accuracyM: 150 }]);
 });
 
 test("scanning a unit's code offline finds its job, and fills in its serial", async ({ signIn }) => {

@@ -205,3 +205,27 @@ test('an outlet that is added with a rough position keeps it with its accuracy, 
   const { rows } = await sql`select lat, "accuracyM" from outlets where name = 'New stall'`.execute(server.services.db);
   expect(rows).toEqual([{ lat: 13.001, accuracyM: null }]);
 });
+
+test('a job that was started offline keeps its unit, though that has since left the region', async () => {
+  const { server, phone, outlet, submit, api } = await useOffice({ jobs: 0 });
+  const add = async (serial, outletId) =>
+    (await api('/equipment', { serial, model: 'Visi', status: 'in_service', outletId })).id;
+  const far = await server.addOutlet({ region: 'South' });
+  const [moved, foreign] = [await add('VC-1', outlet.id), await add('VC-2', far.id)];
+  await phone.sync.run();
+  const ids = [];
+  for (const equipmentId of [moved, foreign]) {
+    ids.push(
+      await client.startUnplannedJob(phone, {
+        outlet: outlet.id,
+        jobType: 'amc',
+        equipmentId,
+        scheduledDate: '2027-01-06',
+      }),
+    );
+    await submit(ids.at(-1));
+  }
+  await api(`/equipment/${moved}`, { serial: 'VC-1', model: 'Visi', status: 'in_service', outletId: far.id }, 'PUT');
+  await phone.sync.run();
+  expect(await Promise.all(ids.map(server.getJob))).toMatchObject([{ equipmentId: moved }, { equipmentId: null }]);
+});

@@ -5,6 +5,7 @@ import { isEditable, isWaitingForQc, type PushedJob, type Terms, type User } fro
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findUnit } from '../outlets/equipment.ts';
+import { hasLeft } from '../sync/departures.ts';
 import { hasWorkedAt, worksIn } from '../sync/former-scope.ts';
 import { type PushUnit, refusalFor } from '../sync/push-unit.ts';
 import { type Assignment, assignmentOf, isSameAssignment, openJobSeal } from '../sync/seal.ts';
@@ -15,14 +16,21 @@ import { moveJob, requireTerms } from './job-terms.ts';
 /** `terms` are those that the pushed work was done on. `lost` is set if the phone's assignment is newer than the server's. */
 export type Claim = { job: JobRow; terms: Terms; lost: Assignment | null };
 
+/** Without a seal, a phone may name only a unit that the region has or had, or one that a restore has lost. */
+async function keepIfSeen({ db, restored }: Tx, unitId: string | null, regionId: string): Promise<string | null> {
+  if (unitId === null) return null;
+  const unit = await findUnit(db, unitId);
+  const seen = unit ? unit.regionId === regionId || (await hasLeft(db, `region:${regionId}`, unitId)) : restored;
+  return seen ? unitId : null;
+}
+
 /** A job started in a region that has since been taken away is cancelled at once, so that its work is kept as late. */
 async function startInField(tx: Tx, user: User, pushed: PushedJob | undefined): Promise<JobRow> {
   const { id, outletId, templateId, scheduledDate } = pushed ?? {};
   if (!id || !outletId || !templateId || !scheduledDate) throw refusalFor('unknown_job');
   const { outlet, template } = await requireTerms(tx.db, { outletId, templateId, equipmentId: null });
   if (!(await hasWorkedAt(tx.db, user, outlet))) throw refusalFor('not_your_region');
-  const unit = pushed?.equipmentId ? await findUnit(tx.db, pushed.equipmentId) : undefined;
-  const equipmentId = unit?.regionId === outlet.regionId ? unit.id : null;
+  const equipmentId = await keepIfSeen(tx, pushed?.equipmentId ?? null, outlet.regionId);
   const [job] = (await createJobs(tx, user.id, [
     { id, outlet, template, equipmentId, assigneeId: user.id, scheduledDate },
   ])) as [JobRow];
@@ -33,8 +41,7 @@ async function createAgain(tx: Tx, given: Assignment): Promise<JobRow> {
   const { assigneeId, firstRound, givenAt } = given;
   const { outlet, template } = await requireTerms(tx.db, given);
   // The seal of 0.1.0 does not cover the unit.
-  const unit = givenAt < 0 ? await findUnit(tx.db, given.equipmentId ?? '') : undefined;
-  const equipmentId = givenAt >= 0 || unit?.regionId === outlet.regionId ? given.equipmentId : null;
+  const equipmentId = givenAt < 0 ? await keepIfSeen(tx, given.equipmentId, outlet.regionId) : given.equipmentId;
   const [job] = (await createJobs(tx, assigneeId, [{ ...given, outlet, template, equipmentId }])) as [JobRow];
   return saveJob(tx, job, { ...job, round: firstRound, firstRound, givenAt: Math.max(givenAt, 0) });
 }

@@ -1,4 +1,5 @@
 import type { Table } from '@field-service/domain';
+import type { Db } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { type Audience, audiencesOf } from '../live/bus.ts';
 import { pullSource } from './page.ts';
@@ -7,6 +8,11 @@ import { pullSource } from './page.ts';
 export async function recordDeparture(tx: Tx, audience: Audience, tableName: Table, recordId: string): Promise<void> {
   await tx.db.insertInto('departures').values({ audience, tableName, recordId, seq: tx.nextSeq() }).execute();
   tx.notify(audience);
+}
+
+export async function hasLeft(db: Db, audience: Audience, recordId: string): Promise<boolean> {
+  const departures = db.selectFrom('departures').select('seq').where('audience', '=', audience);
+  return (await departures.where('recordId', '=', recordId).limit(1).execute()).length > 0;
 }
 
 export const departureSource = pullSource({

@@ -11,6 +11,7 @@ import {
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
+import { inAnyCase } from '../store/any-case.ts';
 import { UNREVIEWED } from '../store/schema.ts';
 import { type Edits, type Live, selectIds } from '../store/store.ts';
 
@@ -94,8 +95,8 @@ export async function findByScan(
   code: string,
 ): Promise<{ unit: Equipment; jobId: string | null } | null> {
   const [unit] = await store.select<Equipment>(
-    "select * from equipment where replace(replace(upper(serial), ' ', ''), '-', '') = ?",
-    normalSerial(code),
+    "select * from equipment where replace(replace(serial, ' ', ''), '-', '') glob ?",
+    inAnyCase(normalSerial(code)),
   );
   if (!unit) return null;
   const [jobId = null] = await selectIds(

@@ -11,6 +11,13 @@ const CACHED_STATEMENTS = 200;
 export function openNodeSql(file: string): SqlConnection {
   const database = new DatabaseSync(file);
   database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  // A phone's SQLite changes the case of ASCII letters only. Some builds of Node do more, which would hide that.
+  database.function('lower', (text) =>
+    typeof text === 'string' ? text.replace(/[A-Z]+/g, (run) => run.toLowerCase()) : text,
+  );
+  database.function('upper', (text) =>
+    typeof text === 'string' ? text.replace(/[a-z]+/g, (run) => run.toUpperCase()) : text,
+  );
   const prepared = new Map<string, StatementSync>();
   function prepare(sql: string): StatementSync {
     if (prepared.size > CACHED_STATEMENTS) prepared.clear();

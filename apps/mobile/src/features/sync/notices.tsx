@@ -18,7 +18,15 @@ export function Notices(): ReactElement | null {
       tone="info"
       title={notice.subject}
       message={describeRefusal(notice)}
-      end={<IconButton label={t('dismiss')} icon={X} color="info" onPress={() => dismissNotice(phone, notice.id)} />}
+      end={
+        <IconButton
+          removes
+          label={t('dismiss')}
+          icon={X}
+          color="info"
+          onPress={() => dismissNotice(phone, notice.id)}
+        />
+      }
     />
   );
 }
