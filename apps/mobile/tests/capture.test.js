@@ -8,7 +8,7 @@ import { BackHandler, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { appSession } from '../src/session/session';
 import { kill, launch, pause, phone, sees, setNetwork, signIn, tab, tap, viewsOf } from './support/app';
-import { Directory, File, Paths } from './support/file-system';
+import { Directory, Paths } from './support/file-system';
 
 jest.mock('expo-camera', () => require('./support/camera'));
 
