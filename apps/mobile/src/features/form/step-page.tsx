@@ -15,7 +15,7 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   const { t } = useTranslation('form');
   const word = useFormats().words;
   const remark = useFormState(({ view }) => view?.job.qcRemark);
-  const problem = useFormState(({ view }) => view?.job.problem);
+  const problem = useFormState(({ view }) => (view?.job.problem ? describeProblem(view) : null));
   const noted = useFormState(({ view }) =>
     view ? notedFields(view).map((place) => ({ ...place, note: view.fieldNotes[place.field.key] })) : [],
   );
@@ -24,7 +24,7 @@ export function Remarks({ onGo }: { onGo(place: FormPlace): void }): ReactNode {
   const isOwnWords = noted.reduce((rest, { note = '' }) => rest.replace(note, ''), remark ?? '').trim() !== '';
   return (
     <View>
-      {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={describeProblem(problem)} />}
+      {problem && <Banner tone="bad" icon={CircleAlert} title={t('problem')} message={problem} />}
       {remark && (
         <Banner tone="waiting" icon={Undo2} title={t('returned.title')} message={isOwnWords ? remark : undefined}>
           {noted.map(({ field, note, ...place }) => (
