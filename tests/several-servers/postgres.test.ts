@@ -59,6 +59,14 @@ test('when the connections go silent amid a write, /health says so, and writes a
   await expect(restoreInto(environment, backup)).rejects.toMatchObject({ code: 'in_use' });
 });
 
+test('a time zone that is chosen on one process holds on the other', async () => {
+  const environment = await useStorage();
+  const [one, other] = [await useServer(environment), await useServer(environment)];
+  await one.call(await one.addUser('ops'), '/api/installation/time-zone', { name: 'Pacific/Fiji' }, 'PUT');
+  expect(await other.services.write(async (tx) => tx.timeZone)).toBe('Pacific/Fiji');
+  await expect.poll(other.services.timeZone).toBe('Pacific/Fiji');
+});
+
 test('a connection starts with no parameter that PgBouncer would refuse', async () => {
   const environment = await useStorage();
   const proxy = await useSilentProxy(environment.DATABASE_URL);

@@ -1,7 +1,9 @@
-import type { Setup } from '@field-service/domain';
+import type { CompanyZone, Setup } from '@field-service/domain';
 import { Button, Group, Text } from '@mantine/core';
 import { Square, SquareCheckBig } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { describeZone, ZoneButton } from './installation.tsx';
 
 const STEPS: { key: keyof Setup['done']; title: string; why: string; action: string; page: string }[] = [
   {
@@ -48,32 +50,43 @@ const STEPS: { key: keyof Setup['done']; title: string; why: string; action: str
   },
 ];
 
-export function Checklist({ done }: Setup) {
-  const next = STEPS.find((step) => !done[step.key]);
+function Step({ isDone, title, why, children }: { isDone: boolean; title: string; why: string; children: ReactNode }) {
+  return (
+    <Group className="ruled" px="var(--edge)" py={16}>
+      {isDone ? (
+        <SquareCheckBig role="img" aria-label="Done" color="var(--ink)" />
+      ) : (
+        <Square role="img" aria-label="To do" />
+      )}
+      <div style={{ flex: '1 1 15rem' }}>
+        <Text fw={600}>{title}</Text>
+        <Text size="sm" c="dimmed">
+          {why}
+        </Text>
+      </div>
+      {children}
+    </Group>
+  );
+}
+
+export function Checklist({ done, zone }: { done: Setup['done']; zone: CompanyZone }) {
+  const hasZone = zone.source !== 'machine';
+  const next = hasZone ? STEPS.find((step) => !done[step.key]) : undefined;
   return (
     <>
       <Text px="var(--edge)" py={16} fw={600}>
-        {STEPS.filter((step) => done[step.key]).length} of {STEPS.length} steps done
+        {STEPS.filter((step) => done[step.key]).length + Number(hasZone)} of {STEPS.length + 1} steps done
       </Text>
       <div className="sheet">
+        <Step isDone={hasZone} title="Choose your time zone" why={describeZone(zone)}>
+          <ZoneButton zone={zone} w={150} variant={hasZone ? 'default' : 'filled'} />
+        </Step>
         {STEPS.map(({ key, title, why, action, page }) => (
-          <Group key={key} className="ruled" px="var(--edge)" py={16}>
-            {done[key] ? (
-              <SquareCheckBig role="img" aria-label="Done" color="var(--ink)" />
-            ) : (
-              <Square role="img" aria-label="To do" />
-            )}
-            <div style={{ flex: '1 1 15rem' }}>
-              <Text fw={600}>{title}</Text>
-              <Text size="sm" c="dimmed">
-                {why}
-              </Text>
-            </div>
-
+          <Step key={key} isDone={Boolean(done[key])} title={title} why={why}>
             <Button component={Link} to={page} w={150} variant={key === next?.key ? 'filled' : 'default'}>
               {action}
             </Button>
-          </Group>
+          </Step>
         ))}
       </div>
     </>
