@@ -29,6 +29,8 @@ const ROUTES = {
       'GET /openapi.json',
       'POST /auth/request',
       'POST /auth/verify',
+      // It checks the token itself, since it takes an ended session's too.
+      'POST /auth/unsent',
     ].map((name) => [name, 'public']),
   ),
   'GET /files/*': 'signed',
@@ -36,6 +38,7 @@ const ROUTES = {
   'GET /live': 'socket',
   'GET /auth/me': { stranger: 200 },
   'GET /sync/pull': { stranger: 200 },
+  'GET /sync/epoch': { stranger: 200 },
   'GET /messages': { stranger: 200 },
   'GET /reports/:id': { stranger: 404 },
   'POST /messages': {
@@ -74,10 +77,10 @@ const ROUTES = {
   },
   ...Object.fromEntries(
     Object.entries({
-      GET: 'regions outlets outlets/:id equipment equipment/:id users users/:id/sessions technicians jobs jobs/:id setup materials documents templates templates/:id dashboard reports/:language exports/jobs/:format exports/outlets/:format exports/users/:format exports/equipment/:format exports/materials/:format exports/documents/:format exports/regions/:format',
+      GET: 'regions outlets outlets/:id equipment equipment/:id users users/:id/sessions unsent-work technicians jobs jobs/:id setup materials documents templates templates/:id form-drafts installation dashboard reports/:language exports/jobs/:format exports/outlets/:format exports/users/:format exports/equipment/:format exports/materials/:format exports/documents/:format exports/regions/:format',
       POST: 'regions outlets equipment users jobs jobs/changes jobs/:id/effect late-work/:id documents templates contracts imports/:kind',
-      PUT: 'regions/:id outlets/:id equipment/:id users/:id documents/:id',
-      DELETE: 'sessions/:id documents/:id',
+      PUT: 'regions/:id outlets/:id equipment/:id users/:id documents/:id form-drafts/:id installation/time-zone',
+      DELETE: 'sessions/:id documents/:id form-drafts/:id',
     }).flatMap(([method, paths]) => paths.split(' ').map((path) => [`${method} /api/${path}`, { stranger: 403 }])),
   ),
   // Last, since it ends the callers' sessions.
