@@ -48,6 +48,8 @@ test('a rough position is kept for a new outlet, and a refusal is told once, in 
   await tech.tap('Start');
   await tech.page.getByRole('radio', { name: 'Owner refused' }).click();
   await tech.tap('Back');
+  await tech.tab('Drafts');
+  await tech.tap(/Basement Stall/);
   await expect(tech.text('Accurate to 150 m')).toBeVisible();
   await tech.tap('Back');
   await tech.tab('Settings');

@@ -76,3 +76,10 @@ test("another phone's write gets its turn while 2,000 new outlets are taken in",
     await db.selectFrom('outlets').select(['id', 'duplicateOf']).where('duplicateOf', 'is not', null).execute(),
   ).toEqual([{ id: 'stall-1', duplicateOf: 'stall-0' }]);
 });
+
+test('a record that one push repeats is taken in once', async () => {
+  const { server, jobId } = await useField();
+  const decision = { id: 'again', targetType: 'job', targetId: jobId, round: 1, decision: 'approved', decidedAt: 1 };
+  const rejected = await push(server, await server.addUser('supervisor'), 'qc_decisions', Array(20_000).fill(decision));
+  expect(rejected.map(({ reason }) => reason)).toEqual(['not_in_review']);
+});

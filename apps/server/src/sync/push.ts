@@ -94,7 +94,9 @@ export async function push(
         error: 'read_only',
         message: 'Phones cannot delete records. Clear an answer with null.',
       });
-    for (const row of [...created, ...updated]) {
+    const rows = [...created, ...updated];
+    // Several devices' edits of one answer may come together. Of any other record, only the last copy counts.
+    for (const row of table === 'answers' ? rows : new Map(rows.map((one) => [one.id, one])).values()) {
       const { table: leader, id } = unitOf(table, row);
       const key = `${leader} ${id}`;
       const accept = ACCEPTORS.get(leader) ?? refuseTable;

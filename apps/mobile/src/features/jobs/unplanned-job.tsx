@@ -4,11 +4,10 @@ import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { describeFailure } from '../../locales/failures';
 import { today, useFormats } from '../../locales/formats';
 import { useLive, usePhone } from '../../session';
-import { Banner, Button, ChoiceRow, LinkRow, layout, Row, Section, Text } from '../../ui';
+import { Banner, Button, ChoiceRow, LinkRow, layout, Row, Scroller, Section, Text } from '../../ui';
 import { CaptureSheet } from '../capture/capture-sheet';
 import { OutletName } from '../evidence/answer-value';
 import { NewOutletSheet } from '../outlets/new-outlet-sheet';
@@ -83,7 +82,7 @@ function JobChoice({
       actions={<Button label={t('detail.start')} style={layout.fill} onPress={() => start().catch(setError)} />}
     >
       {error ? <Banner tone="bad" message={describeFailure(error)} /> : null}
-      <ScrollView>
+      <Scroller>
         <Row>
           {typeof outlet === 'string' ? (
             <OutletName id={outlet} />
@@ -117,7 +116,7 @@ function JobChoice({
             />
           ))}
         </Section>
-      </ScrollView>
+      </Scroller>
     </CaptureSheet>
   );
 }

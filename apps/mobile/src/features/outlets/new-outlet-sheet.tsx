@@ -2,10 +2,9 @@ import { type NewOutlet, observeRegions } from '@field-service/client';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { Fix } from '../../platform/location';
 import { useLive, useUser } from '../../session';
-import { Banner, Button, ChoiceRow, Row, Section, TextField } from '../../ui';
+import { Banner, Button, ChoiceRow, Row, Scroller, Section, TextField } from '../../ui';
 import { CaptureSheet } from '../capture/capture-sheet';
 import { FixReading } from '../capture/fix-reading';
 import { GpsSheet } from '../capture/gps-sheet';
@@ -45,7 +44,7 @@ export function NewOutletSheet({
       holdsCapture={outlet.name !== sought || outlet.addressText !== '' || fix !== null}
       keep={{ label: t('form:next'), run: keep }}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Scroller>
         <Row>
           <TextField
             label={t('unplanned.name')}
@@ -90,7 +89,7 @@ export function NewOutletSheet({
             ))}
           </Section>
         )}
-      </ScrollView>
+      </Scroller>
       {locating && (
         <GpsSheet
           title={t('form:gps.add')}

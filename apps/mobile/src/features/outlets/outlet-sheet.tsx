@@ -3,9 +3,9 @@ import type { Outlet } from '@field-service/domain';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useLive } from '../../session';
-import { Banner, LinkRow, Loaded, layout, Section, Sheet, TextField } from '../../ui';
+import { Banner, LinkRow, Loaded, layout, Scroller, Section, Sheet, TextField } from '../../ui';
 
 type Props = {
   title: string;
@@ -35,7 +35,7 @@ export function OutletSheet({ title, exceptId = '', onPick, onClose, header }: P
           autoCorrect={false}
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Scroller>
         {header?.(sought)}
         <Section title={header && t('jobs:unplanned.outlets')}>
           <Loaded from={outlets}>
@@ -55,7 +55,7 @@ export function OutletSheet({ title, exceptId = '', onPick, onClose, header }: P
             }
           </Loaded>
         </Section>
-      </ScrollView>
+      </Scroller>
     </Sheet>
   );
 }
