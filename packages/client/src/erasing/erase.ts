@@ -7,7 +7,8 @@ import { STALE } from '../sync/epoch.ts';
 import { UNSENT_PARTS } from '../sync/unsent.ts';
 import { afterSync, ON_SIGN_OUT, type Rule, SPARE_FILES } from './rules.ts';
 
-export type Occasion = 'sync' | 'free-space' | 'sign-out';
+/** `rules` name a few rows, such as answers that the server has overruled. */
+export type Occasion = 'sync' | 'free-space' | 'sign-out' | { rules: Rule[] };
 
 const UNSENT_IDS = `select id from (${UNSENT_PARTS})`;
 const WORK_IS_SENT = `id not in (${UNSENT_IDS}) and 'job.' || id not in (${UNSENT_IDS})`;
@@ -34,9 +35,9 @@ const GUARDS: Partial<Record<LocalTable, string>> = {
 const ANYTHING_KEPT = `${UNSENT_IDS} union all select id from typing union all select id from refusals where stored limit 1`;
 
 function rulesFor({ status, now }: Device, occasion: Occasion, confirmed: boolean): Rule[] {
-  if (occasion === 'free-space') return [['files', SPARE_FILES]];
-  if (!confirmed) return [];
-  return occasion === 'sync' ? afterSync(status.get().user.role, now()) : ON_SIGN_OUT;
+  if (occasion === 'sign-out') return confirmed ? ON_SIGN_OUT : [];
+  if (occasion === 'sync') return afterSync(status.get().user.role, now());
+  return occasion === 'free-space' ? [['files', SPARE_FILES]] : occasion.rules;
 }
 
 /** Edits are saved only when their write ends, so a query that must not see erased rows has their tables shadowed. */
@@ -60,12 +61,14 @@ export async function erase(device: Device, occasion: Occasion, epoch: string | 
   }
   const files = await store.write(async (edits) => {
     const gone = new Map<LocalTable, string[]>();
-    for (const [table, where] of rulesFor(device, occasion, confirmed)) {
+    for (const [table, where, ...values] of rulesFor(device, occasion, confirmed)) {
+      if (!confirmed && table !== 'files') continue;
       const guard = confirmed ? (GUARDS[table] ?? 'true') : IS_DOWNLOAD;
       const ids = await selectIds(
         store,
         `${without(gone)} select id from ${table} where (${where}) and ${guard}`,
         ...[...gone.values()].map((erased) => JSON.stringify(erased)),
+        ...values,
         ...(confirmed ? [] : [status.get().user.id]),
       );
       for (const id of ids) edits.remove(table, id);

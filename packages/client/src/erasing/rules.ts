@@ -3,7 +3,7 @@ import { KEEP_DECIDED_MS, KEEP_MESSAGES_MS, type Role } from '@field-service/dom
 import type { LocalTable } from '../store/schema.ts';
 
 /** Rules run in order, and each sees the tables as the earlier ones leave them. */
-export type Rule = [table: LocalTable, where: string];
+export type Rule = [table: LocalTable, where: string, ...values: string[]];
 
 const WORK_IDS = 'select id from jobs union all select id from material_submissions';
 const CLIP_IDS = 'select voiceId from messages where voiceId is not null';

@@ -1,6 +1,8 @@
 import { type LooseRow, Profile, type PullReply } from '@field-service/domain';
 import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
+import { erase } from '../erasing/erase.ts';
+import type { Rule } from '../erasing/rules.ts';
 import type { Device } from '../phone.ts';
 import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.ts';
 import { AMONG, selectIds } from '../store/store.ts';
@@ -38,25 +40,18 @@ async function toLocalChanges(device: Device, reply: PullReply): Promise<PullRep
 
 /** Work comes whole, so a confirmed answer or decision that is not with it did not stand. */
 async function dropOverruled(device: Device, reply: PullReply): Promise<void> {
-  const { store } = device;
-  const jobIds = [
+  const workIds = [
     ...(await existing(device, 'jobs', idsIn(reply, 'jobs'))),
     ...(await existing(device, 'material_submissions', idsIn(reply, 'material_submissions'))),
   ];
-  if (jobIds.length === 0) return;
-  await store.write(async (edits) => {
-    for (const [table, column] of [
-      ['answers', 'jobId'],
-      ['qc_decisions', 'targetId'],
-    ] as const) {
-      const standing = new Set(idsIn(reply, table));
-      const held = await store.select<{ id: string }>(
-        `select id from ${table} where +_status = 'synced' and ${column} ${AMONG}`,
-        JSON.stringify(jobIds),
-      );
-      for (const { id } of held) if (!standing.has(id)) edits.remove(table, id);
-    }
-  });
+  if (workIds.length === 0) return;
+  const unlisted = (table: LocalTable, column: string): Rule => [
+    table,
+    `${column} ${AMONG} and id not ${AMONG}`,
+    JSON.stringify(workIds),
+    JSON.stringify(idsIn(reply, table)),
+  ];
+  await erase(device, { rules: [unlisted('answers', 'jobId'), unlisted('qc_decisions', 'targetId')] }, reply.epoch);
 }
 
 function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
