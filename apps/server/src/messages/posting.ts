@@ -6,43 +6,38 @@ import {
   type Rejection,
   type User,
 } from '@field-service/domain';
-import type { ConversationRow, Db } from '../database/tables.ts';
+import type { MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { declareMedia, findMedia } from '../files/media-rows.ts';
-import { findJob, hasHeld } from '../jobs/job-rows.ts';
 import { Refusal } from '../refusal.ts';
-import { recordDeparture } from '../sync/departures.ts';
 import { type PushUnit, rowsOf } from '../sync/push-unit.ts';
-import { canSeeConversation, conversationOfJob, findConversation, notifyMembers } from './conversations.ts';
+import { findConversation, notifyMembers } from './conversations.ts';
+import { findDestination, mayAddress, notYours } from './destination.ts';
 
-const notYours = (): Refusal => new Refusal(403, 'forbidden', 'This conversation is not yours.');
-
-/** The conversation in which a user may write, whether or not anyone has yet. */
-async function findWritable(db: Db, user: User, id: string): Promise<ConversationRow> {
-  const [kind, subjectId = ''] = id.split('.');
-  if (kind === 'job') {
-    const job = await findJob(db, subjectId);
-    const conversation = job && (await conversationOfJob(db, job));
-    if (!conversation || !(canSeeConversation(user, conversation) || hasHeld(job, user.id))) throw notYours();
-    return conversation;
-  }
-  const member = await db.selectFrom('users').select('name').where('id', '=', subjectId).executeTakeFirst();
-  const conversation = member && {
-    id,
-    jobId: null,
-    jobType: null,
-    title: member.name,
-    memberId: subjectId,
-    regionId: null,
-  };
-  if (!conversation || !canSeeConversation(user, conversation)) throw notYours();
-  return conversation;
+/**
+ * A clip can be played by whoever sees the conversation on its row, so the row follows the clip's message. Returns
+ * false if a message in another conversation already holds it.
+ */
+async function moveClip({ db }: Tx, clip: MediaRow, conversationId: string): Promise<boolean> {
+  if (clip.conversationId === conversationId) return true;
+  const holder = await db
+    .selectFrom('messages')
+    .select('id')
+    .where('conversationId', '=', clip.conversationId)
+    .where('voiceId', '=', clip.id)
+    .executeTakeFirst();
+  if (!holder) await db.updateTable('media_items').set({ conversationId }).where('id', '=', clip.id).execute();
+  return !holder;
 }
 
-/** Takes in the declaration of a voice clip, which comes before its message. */
+/** Takes in the declaration of a voice clip, which comes before its message. A repeat is taken whatever has changed. */
 export async function acceptClip(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   const clips = rowsOf(unit, 'media_items', MediaItem);
-  for (const clip of clips) await findWritable(tx.db, unit.user, clip.conversationId ?? '');
+  for (const { id, conversationId } of clips) {
+    const [known] = await findMedia(tx.db, [id]);
+    if (known?.ownerId !== unit.user.id && !(await mayAddress(tx.db, unit.user, conversationId ?? '')))
+      throw notYours();
+  }
   await declareMedia(tx, unit.user, clips);
   return [];
 }
@@ -53,26 +48,24 @@ export async function onClipStored(tx: Tx, conversationId: string): Promise<void
   if (conversation) notifyMembers(tx, conversation, 'sync');
 }
 
+async function attachClip(tx: Tx, user: User, key: string, conversationId: string): Promise<MediaRow> {
+  const [clip] = await findMedia(tx.db, [idOfKey(key)]);
+  const isOwnClip = clip?.remoteKey === key && clip.ownerId === user.id && clip.kind === 'voice' && clip.conversationId;
+  if (!isOwnClip || !(await moveClip(tx, clip, conversationId)))
+    throw new Refusal(400, 'unknown_clip', 'Push the voice clip as a media item of this conversation first.');
+  return clip;
+}
+
 export async function postMessage(tx: Tx, user: User, outgoing: OutgoingMessage): Promise<Message> {
-  const { id, conversationId, voiceMediaKey } = outgoing;
+  const { id, voiceMediaKey } = outgoing;
   const repeated = await tx.db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst();
   if (repeated) {
     const { seq, ...message } = repeated;
     if (message.authorId !== user.id) throw notYours();
     return message;
   }
-  const conversation = await findWritable(tx.db, user, conversationId);
-  const [clip] = await findMedia(tx.db, voiceMediaKey ? [idOfKey(voiceMediaKey)] : []);
-  if (
-    voiceMediaKey &&
-    !(
-      clip?.remoteKey === voiceMediaKey &&
-      clip.ownerId === user.id &&
-      clip.conversationId === conversationId &&
-      clip.kind === 'voice'
-    )
-  )
-    throw new Refusal(400, 'unknown_clip', 'Push the voice clip as a media item of this conversation first.');
+  const { conversation, ...about } = await findDestination(tx.db, user, outgoing);
+  const clip = voiceMediaKey ? await attachClip(tx, user, voiceMediaKey, conversation.id) : null;
   await tx.db
     .insertInto('conversations')
     .values(conversation)
@@ -80,6 +73,8 @@ export async function postMessage(tx: Tx, user: User, outgoing: OutgoingMessage)
     .execute();
   const message: Message = {
     ...outgoing,
+    ...about,
+    conversationId: conversation.id,
     authorId: user.id,
     authorName: user.name,
     voiceId: clip?.id ?? null,
@@ -92,8 +87,5 @@ export async function postMessage(tx: Tx, user: User, outgoing: OutgoingMessage)
     .values({ ...message, seq: message.position })
     .execute();
   notifyMembers(tx, conversation, 'messages');
-  // A former assignee who wrote first made the conversation on their phone, after the job had left it.
-  if (!canSeeConversation(user, conversation))
-    await recordDeparture(tx, `user:${user.id}`, 'conversations', conversationId);
   return message;
 }

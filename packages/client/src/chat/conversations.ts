@@ -2,13 +2,19 @@ import { type Conversation, generalConversationId, type JobType } from '@field-s
 import type { Device } from '../phone.ts';
 import type { LocalMessage, UploadState } from '../store/schema.ts';
 import type { Live } from '../store/store.ts';
+import { UNKNOWN_CONVERSATION } from './outcomes.ts';
 
 export type ConversationItem = Conversation & {
   unread: number;
   last: { text: string | null; authorName: string; sentAt: number } | null;
 };
 
-export type ThreadMessage = LocalMessage & { state: 'queued' | 'sent' | 'failed'; own: boolean };
+/** `awaitsConversation` marks a failed message that will go by itself once the server has its job again. */
+export type ThreadMessage = LocalMessage & {
+  state: 'queued' | 'sent' | 'failed';
+  own: boolean;
+  awaitsConversation: boolean;
+};
 
 /** `title` is null if the phone knows nothing of the conversation or its job. `jobId` is set if the job can be opened. */
 export type Thread = { title: string | null; jobId: string | null; jobType: JobType | null; messages: ThreadMessage[] };
@@ -72,7 +78,8 @@ export async function getThread({ store, status }: Device, conversationId: strin
   const messages = rows.reverse().map(({ uploadState, ...message }): ThreadMessage => {
     const failed = (message.position === null && message.problem !== null) || uploadState === 'failed';
     const state = failed ? 'failed' : message.position === null || uploadState === 'pending' ? 'queued' : 'sent';
-    return { ...message, state, own: message.authorId === status.get().user.id };
+    const awaitsConversation = message.position === null && message.problem === UNKNOWN_CONVERSATION;
+    return { ...message, state, awaitsConversation, own: message.authorId === status.get().user.id };
   });
   const named = job ?? conversation;
   return { title: named?.title ?? null, jobId: job?.id ?? null, jobType: named?.jobType ?? null, messages };

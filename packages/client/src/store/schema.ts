@@ -1,11 +1,4 @@
-import type {
-  Conversation,
-  JobType,
-  MaterialSubmission,
-  Message,
-  Records,
-  ReferenceDocument,
-} from '@field-service/domain';
+import type { Conversation, MaterialSubmission, Message, Records, ReferenceDocument } from '@field-service/domain';
 import { appSchema, type ColumnSchema, tableSchema } from '@nozbe/watermelondb/Schema/index.js';
 import { addColumns, createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations/index.js';
 
@@ -23,8 +16,6 @@ export type LocalMaterials = MaterialSubmission & Hideable & Stamped;
 export type LocalMessage = Omit<Message, 'position'> & {
   position: number | null;
   localOrder: number;
-  aboutTitle?: string | null;
-  aboutJobType?: JobType | null;
   problem: string | null;
 };
 

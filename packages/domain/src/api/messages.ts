@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS, SECOND } from '../limits.ts';
-import { Count, Id, orNull, Time, text } from '../records/basics.ts';
+import { Count, Id, JOB_TYPES, orNull, Time, text } from '../records/basics.ts';
 import { ConversationId, Duration } from '../records/media.ts';
 
 export const jobConversationId = (jobId: string): string => `job.${jobId}`;
@@ -14,6 +14,9 @@ export const OutgoingMessage = v.pipe(
     voiceMediaKey: orNull(text(300)),
     durationS: orNull(Duration),
     sentAt: Time,
+    /** The conversation's name. With it, a message to one that is no longer the sender's goes to their own channel. */
+    aboutTitle: v.nullish(text(300)),
+    aboutJobType: v.nullish(v.picklist(JOB_TYPES)),
   }),
   v.check((message) => Boolean(message.text?.trim() || message.voiceMediaKey), 'A message needs text or a voice clip.'),
 );
@@ -31,6 +34,9 @@ export const Message = v.object({
   /** The clip's media id and size, which a download needs. */
   voiceId: v.nullable(Id),
   voiceBytes: v.nullable(Count),
+  /** Set on a message that went to its writer's own channel: the conversation that it was written in. */
+  aboutTitle: orNull(v.string()),
+  aboutJobType: orNull(v.picklist(JOB_TYPES)),
   /** Its place in the conversation: the order of arrival at the server, whatever phones' clocks say. */
   position: Count,
 });

@@ -1,8 +1,8 @@
-import { type Addressee, type Phone, sendClip, sendText } from '@field-service/client';
+import { type Addressee, keepUnsentText, readUnsentText, sendClip, sendText } from '@field-service/client';
 import { LIMITS } from '@field-service/domain';
 import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { openDeviceSettings } from '../../platform/device-settings';
@@ -15,9 +15,6 @@ import { SaveFailure } from '../capture/save-failure';
 import { useVoiceRecorder, type VoiceCapture, type VoiceRecorder } from '../capture/use-voice-recorder';
 
 const CANCEL_SLIDE_PX = 100;
-
-/** What was typed and not sent, kept while the user looks at another screen. */
-const unsentText = new WeakMap<Phone, Map<string, string>>();
 
 /** Records while it is held. Sliding away before letting go drops the clip. */
 function RecordButton({ recorder }: { recorder: VoiceRecorder }): ReactElement {
@@ -55,8 +52,17 @@ export function Composer({ to }: { to: Addressee }): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const phone = usePhone();
-  const [text, setText] = useState(() => unsentText.get(phone)?.get(to.conversationId) ?? '');
+  /** Null until the half message from last time is read, or the user types. */
+  const [typed, setTyped] = useState<string | null>(null);
+  const text = typed ?? '';
   const [failed, setFailed] = useState<{ error: unknown; retry?: () => void } | null>(null);
+
+  useEffect(() => {
+    readUnsentText(phone, to.conversationId).then(
+      (kept) => setTyped((newer) => newer ?? kept),
+      (error: unknown) => setFailed({ error }),
+    );
+  }, [phone, to.conversationId]);
 
   function keepClip(clip: VoiceCapture): void {
     setFailed(null);
@@ -64,16 +70,19 @@ export function Composer({ to }: { to: Addressee }): ReactElement {
   }
   const recorder = useVoiceRecorder(keepClip, { withPlace: false });
 
-  function write(typed: string): void {
-    setText(typed);
-    unsentText.set(phone, (unsentText.get(phone) ?? new Map()).set(to.conversationId, typed));
+  function write(changed: string): void {
+    setTyped(changed);
+    keepUnsentText(phone, to.conversationId, changed).catch((error: unknown) =>
+      // A clip that could not be saved must keep its Try again.
+      setFailed((earlier) => earlier ?? { error }),
+    );
   }
 
   function send(): void {
     setFailed(null);
-    write('');
+    setTyped('');
     sendText(phone, to, text).catch((error: unknown) => {
-      write(text);
+      setTyped(text);
       setFailed({ error });
     });
   }

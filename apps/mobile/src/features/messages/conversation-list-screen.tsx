@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive, useUser } from '../../session';
 import { Empty, Loaded, Row, Screen, Text, UnreadCount } from '../../ui';
+import { Notices } from '../sync/notices';
 import { SyncButton } from '../sync/sync-controls';
 import { SyncedList } from '../sync/synced-list';
 
@@ -51,6 +52,7 @@ export function ConversationListScreen(): ReactElement {
 
   return (
     <Screen title={t('common:tabs.messages')} scroll={false} actions={<SyncButton />}>
+      <Notices />
       <Loaded from={useLive(observeConversations)}>
         {(items) => (
           <SyncedList

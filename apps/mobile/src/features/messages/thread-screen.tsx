@@ -1,4 +1,4 @@
-import { discardMessage, markRead, observeThread, type ThreadMessage } from '@field-service/client';
+import { discardMessage, markRead, observeThread, retryMessage, type ThreadMessage } from '@field-service/client';
 import { ConversationId } from '@field-service/domain';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -7,7 +7,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
@@ -28,6 +28,7 @@ import {
   themedStyles,
 } from '../../ui';
 import { Recording } from '../evidence/evidence';
+import { Notices } from '../sync/notices';
 import { Composer } from './composer';
 import { useConversationTitle } from './conversation-list-screen';
 
@@ -37,7 +38,7 @@ function Bubble({ message }: { message: ThreadMessage }): ReactElement {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const phone = usePhone();
-  const { id, own, state, voiceId, voiceMediaKey, voiceBytes } = message;
+  const { id, own, state, voiceId, voiceMediaKey, voiceBytes, aboutTitle, aboutJobType } = message;
   const [tone, icon] = STATES[state];
   return (
     <View testID="message" style={[styles.bubble, own && styles.own, voiceId !== null && styles.clip]}>
@@ -46,6 +47,13 @@ function Bubble({ message }: { message: ThreadMessage }): ReactElement {
           {message.authorName}
         </Text>
       )}
+      {aboutTitle ? (
+        <Text variant="caption" color="quiet">
+          {t('about', {
+            job: [aboutTitle, aboutJobType && t(`common:jobType.${aboutJobType}`)].filter(Boolean).join(' · '),
+          })}
+        </Text>
+      ) : null}
       {message.text ? <Text selectable>{message.text}</Text> : null}
       {voiceId && voiceMediaKey ? (
         <Recording
@@ -60,9 +68,14 @@ function Bubble({ message }: { message: ThreadMessage }): ReactElement {
         </Text>
         {own && <Stamp bare tone={tone} icon={icon} label={t(`state.${state}`)} />}
       </View>
+      {message.awaitsConversation && (
+        <Text variant="small" color="quiet">
+          {t('awaitsConversation')}
+        </Text>
+      )}
       {state === 'failed' && (
         <View style={layout.wrap}>
-          <Button kind="plain" label={t('common:retry')} onPress={phone.sync.retry} />
+          <Button kind="plain" label={t('common:retry')} onPress={() => retryMessage(phone, id)} />
           {message.position === null && (
             <Button kind="plain" label={t('form:remove.action')} onPress={() => discardMessage(phone, id)} />
           )}
@@ -80,7 +93,11 @@ export function ThreadScreen(): ReactElement {
   const { id, title: linkedTitle } = useLocalSearchParams<{ id: string; title?: string }>();
   const thread = useLive((device) => observeThread(device, id), [id]);
   const { title = null, jobType = null, jobId = null, messages = [] } = thread.state === 'ready' ? thread.value : {};
-  const to = { conversationId: id, title: useConversationTitle()(id, title ?? linkedTitle ?? '') };
+  // A conversation that leaves the phone while it is open keeps its name, for what is then written in it.
+  const [known, setKnown] = useState({ id, title });
+  if (title !== null && (title !== known.title || id !== known.id)) setKnown({ id, title });
+  const name = (known.id === id ? known.title : null) ?? linkedTitle ?? '';
+  const to = { conversationId: id, title: useConversationTitle()(id, name) };
   const latest = messages.findLast(({ position }) => position !== null)?.position;
 
   useEffect(() => {
@@ -107,6 +124,7 @@ export function ThreadScreen(): ReactElement {
       }
       footer={v.is(ConversationId, id) && <Composer key={id} to={to} />}
     >
+      <Notices />
       <Loaded from={thread}>
         {() =>
           messages.length === 0 ? (
