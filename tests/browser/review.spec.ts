@@ -1,9 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { scene } from '../support/scenes.ts';
 import { test } from './support/devices.ts';
 import { jobAt, submitAt } from './support/work.ts';
+
+const hindi = Object.fromEntries(
+  ['common', 'failures', 'qc'].map((name) => [
+    name,
+    JSON.parse(readFileSync(new URL(`../../apps/mobile/src/locales/hi/${name}.json`, import.meta.url), 'utf8')),
+  ]),
+);
 
 const DESK = { viewport: { width: 1280, height: 800 } };
 
@@ -85,7 +93,8 @@ test('a decision made offline is listed as decided, and one that came second is 
   await late.tap(/Lakeview Stores.*Demo Technician ·/);
   await late.tap('Approve');
   await late.tab('Decided');
-  await late.tap(/Lakeview Stores.*Approved/);
+  await late.tap(/Lakeview Stores.*Approved.*Saved on phone/);
+  await expect(late.text('This decision is not sent yet')).toBeVisible();
   await expect(late.button('Message about this job')).toBeVisible();
   await expect(late.button('Return')).toBeHidden();
   await late.tap('Back');
@@ -102,7 +111,51 @@ test('a decision made offline is listed as decided, and one that came second is 
   await expect(late.text('Otro revisor decidió antes')).toBeVisible();
 });
 
-test('a flag leads to its answer, notes are not dropped without a question, and the queue confirms the decision', async ({
+test('a decision and a message for a region that was lost meanwhile are each told of, in Hindi', async ({
+  signIn,
+  server,
+}) => {
+  const supervisor = await signIn('supervisor');
+  await supervisor.setOffline(true);
+  await supervisor.tap(/Lakeview Stores.*Demo Technician ·/);
+  await supervisor.tap('Message about this job');
+  await supervisor.page.getByRole('textbox', { name: 'Message' }).fill('Well done');
+  await supervisor.tap('Send');
+  await supervisor.tap('Open the job');
+  await supervisor.tap('Add a note: Shop front');
+  await supervisor.page.getByLabel('Note for the technician').fill('Too dark');
+  await supervisor.tap('Keep note');
+  await supervisor.tap('Return');
+  await supervisor.tap('Send back');
+  await supervisor.tab('Settings');
+  await supervisor.tap(/English/);
+  await supervisor.page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await supervisor.tab(hindi.common.tabs.qc);
+  await supervisor.tab(hindi.qc.tab.decided);
+  await supervisor.picture('decided-unsent');
+  await supervisor.tap(new RegExp(`Lakeview Stores.*${hindi.common.syncState.pending}`));
+  await expect(supervisor.text(hindi.qc.unsent)).toBeInViewport();
+  await supervisor.picture('review-unsent');
+  await supervisor.tap(hindi.common.back);
+
+  const ops = await server.addUser('ops');
+  const { rows } = (await server.call(ops, '/api/users?search=supervisor')).body;
+  const user = rows.find(({ email }) => email === 'supervisor@example.com');
+  const { regionId } = await server.addOutlet({ region: 'Hills' });
+  await server.call(ops, `/api/users/${user.id}`, { ...user, regionIds: [regionId] }, 'PUT');
+  await supervisor.setOffline(false);
+  await expect(supervisor.button(/Lakeview Stores/)).toBeHidden();
+  await expect(supervisor.text(hindi.failures.refusal.not_your_review)).toBeInViewport();
+  await supervisor.picture('refused');
+  await supervisor.tap(hindi.common.dismiss);
+  await expect(supervisor.text(hindi.failures.refusal.message_redirected)).toBeInViewport();
+  await supervisor.tab(new RegExp(hindi.common.tabs.messages));
+  await supervisor.tap(/Well done/);
+  await expect(supervisor.page.getByTestId('message').last()).toHaveText(/Lakeview Stores.*के बारे में\s*Well done/);
+  await supervisor.picture('redirected');
+});
+
+test('a flag leads to its answer, notes are kept on leaving and not dropped without a question, and the queue confirms the decision', async ({
   signIn,
   server,
 }) => {
@@ -117,6 +170,8 @@ test('a flag leads to its answer, notes are not dropped without a question, and 
   await supervisor.page.getByLabel('Note for the technician').fill('Did you mean 230?');
   await supervisor.tap('Keep note');
   await supervisor.page.evaluate(() => history.back());
+  await supervisor.tap(/City Chemist/);
+  await supervisor.tap('Approve');
   await expect(supervisor.text('Drop what you wrote?')).toBeVisible();
   await supervisor.tap('Cancel');
   await supervisor.tap('Message about this job');
@@ -149,7 +204,6 @@ test('at a desk, photos, answers and the queue are gone through by keyboard', as
   await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('On second thoughts');
   await supervisor.tap('Cancel');
   await keyboard.press('n');
-  await supervisor.tap('Leave');
   await expect(heading('Market Juice Bar')).toBeVisible();
   await keyboard.press('r');
   await supervisor.page.getByRole('textbox', { name: 'Remark' }).fill('You were not at the shop');

@@ -2,12 +2,16 @@ import type { Clash, Flag, Job, JobType, QcDecision, Region } from '@field-servi
 import type { RemoteFile } from '../files/downloads.ts';
 import type { Device } from '../phone.ts';
 import type { Live } from '../store/store.ts';
+import { type SyncState, UNSENT_WORK } from '../sync/unsent.ts';
+import { type ReviewDraft, readReviewDraft } from './qc-actions.ts';
 
 export type QueueItem = {
   targetType: 'job' | 'material';
   id: string;
   jobType: JobType | null;
   round: number;
+  /** Which of its author's submissions this is. `round` also rises when a job is reassigned. */
+  attempt: number;
   regionId: string;
   outletName: string;
   authorName: string;
@@ -31,9 +35,9 @@ const waitingIn = (
 export async function getQcQueue({ store, status }: Device): Promise<QueueItem[]> {
   const shared = 'work.id as id, work.round, work.regionId, outlets.name as outletName, submittedAt';
   const rows = await store.select<Omit<QueueItem, 'flags' | 'photo'> & { flags: string; photo: string | null }>(
-    `select 'job' as targetType, ${shared}, jobType, assigneeName as authorName, flags, ${photoWhere("jobId = work.id and kind in ('photo', 'after')")} as photo ${waitingIn('jobs', 'assignee')}
+    `select 'job' as targetType, ${shared}, work.round - firstRound + 1 as attempt, jobType, assigneeName as authorName, flags, ${photoWhere("jobId = work.id and kind in ('photo', 'after')")} as photo ${waitingIn('jobs', 'assignee')}
      union all
-     select 'material', ${shared}, null, submitterName, '[]', ${photoWhere('id = work.photoId')} ${waitingIn('material_submissions', 'submitter')}
+     select 'material', ${shared}, work.round, null, submitterName, '[]', ${photoWhere('id = work.photoId')} ${waitingIn('material_submissions', 'submitter')}
      order by submittedAt, id`,
     status.get().user.id,
   );
@@ -60,16 +64,18 @@ export type DecidedJob = Pick<Job, 'id' | 'jobType' | 'status'> & {
   authorName: string;
   decidedAt: number;
   clash: Clash | null;
+  syncState: SyncState;
 };
 
 /** The last days' decisions on jobs, latest first, those that the server has yet to hear of included. */
 export function observeDecidedJobs({ store }: Device): Live<DecidedJob[]> {
-  return store.observe(['jobs', 'qc_decisions'], () =>
+  return store.observe(['jobs', 'qc_decisions', 'refusals'], () =>
     store.select<DecidedJob>(
       `select jobs.id, jobType, coalesce(own.decision, status) as status, outlets.name as outletName,
               assigneeName as authorName, coalesce(own.decidedAt, jobs.decidedAt) as decidedAt,
-              case when effect ->> 'state' = 'held' then effect ->> 'clash' end as clash
-       from jobs join outlets on outlets.id = outletId
+              case when effect ->> 'state' = 'held' then effect ->> 'clash' end as clash,
+              coalesce(syncState, 'synced') as syncState
+       from jobs join outlets on outlets.id = outletId left join (${UNSENT_WORK}) as unsent on unsent.id = jobs.id
        left join qc_decisions as own on status = 'submitted' and own.targetId = jobs.id and own.round = jobs.round
        where (status in ('approved', 'returned') or own.id is not null) and not jobs.hidden
        group by jobs.id order by decidedAt desc`,
@@ -77,14 +83,19 @@ export function observeDecidedJobs({ store }: Device): Live<DecidedJob[]> {
   );
 }
 
-export function observeDecision({ store }: Device, targetId: string, round: number): Live<QcDecision | null> {
-  return store.observe(['qc_decisions'], async () => {
-    const [decision = null] = await store.select<QcDecision>(
-      'select * from qc_decisions where targetId = ? and round = ?',
-      targetId,
-      round,
-    );
-    return decision;
+/** Where this reviewer stands with one round: what they have written, what they decided, and whether that is sent. */
+export type Review = { draft: ReviewDraft; decision: QcDecision | null; syncState: SyncState };
+
+/** It does not follow the draft, which its screen holds while it is being typed. */
+export function observeReview(device: Device, targetId: string, round: number): Live<Review> {
+  const { store } = device;
+  return store.observe(['qc_decisions', 'refusals'], async () => {
+    const [draft, [decision = null], [unsent]] = await Promise.all([
+      readReviewDraft(device, targetId, round),
+      store.select<QcDecision>('select * from qc_decisions where targetId = ? and round = ?', targetId, round),
+      store.select<{ syncState: SyncState }>(`select syncState from (${UNSENT_WORK}) where id = ?`, targetId),
+    ]);
+    return { draft, decision, syncState: unsent?.syncState ?? 'synced' };
   });
 }
 

@@ -33,7 +33,10 @@ export function AnswerRemarks({
   const { t } = useTranslation('qc');
   const label = useFormats().words(field.label);
   const flags = view.flags.filter(({ fieldKey }) => fieldKey === field.key);
-  const asked = view.fieldNotes[field.key];
+  const { status } = view.job;
+  // A returned job's notes are those of this very round, and are shown with its decision.
+  const asked = status === 'returned' ? undefined : view.fieldNotes[field.key];
+  const askedTitle = changed || status !== 'submitted' ? 'asked' : 'askedUnchanged';
   return (
     <>
       {field.kind === 'gps' && <CapturedPlace view={view} field={field} />}
@@ -49,14 +52,7 @@ export function AnswerRemarks({
           )
         );
       })}
-      {asked && (
-        <Banner
-          tone="neutral"
-          icon={Undo2}
-          title={t(changed || view.job.status !== 'submitted' ? 'asked' : 'askedUnchanged')}
-          message={asked}
-        />
-      )}
+      {asked && <Banner tone="neutral" icon={Undo2} title={t(askedTitle)} message={asked} />}
     </>
   );
 }

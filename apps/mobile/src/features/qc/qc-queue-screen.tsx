@@ -9,12 +9,25 @@ import {
 } from '@field-service/client';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales/formats';
 import { useLive } from '../../session';
-import { BandTabs, Button, Empty, Filter, Loaded, layout, Row, Screen, StatusStamp, space, Text } from '../../ui';
+import {
+  BandTabs,
+  Button,
+  Empty,
+  Filter,
+  Loaded,
+  layout,
+  Row,
+  Screen,
+  StatusStamp,
+  SyncBadge,
+  space,
+  Text,
+} from '../../ui';
 import { Photo } from '../evidence/photo';
 import { JobTypeLabel } from '../jobs/job-type-label';
 import { Notices } from '../sync/notices';
@@ -22,7 +35,7 @@ import { SyncButton } from '../sync/sync-controls';
 import { SyncedList } from '../sync/synced-list';
 import { DecisionNote } from './decision-note';
 import { FlagStamps } from './flag-stamp';
-import { lastDecision, queueFilter, reviewPath } from './queue-state';
+import { lastDecision, queueFilter, reviewPath, useQueueFilter } from './queue-state';
 
 const TABS = ['waiting', 'held', 'decided'] as const;
 
@@ -34,7 +47,10 @@ function QueueRow({ item }: { item: QueueItem }): ReactElement {
       end={item.photo && <Photo small file={item.photo} label="" style={styles.thumbnail} />}
     >
       <Text variant="heading">{item.outletName}</Text>
-      <JobTypeLabel jobType={item.jobType} note={item.round > 1 ? t('qc:round', { round: item.round }) : undefined} />
+      <JobTypeLabel
+        jobType={item.jobType}
+        note={item.attempt > 1 ? t('qc:round', { round: item.attempt }) : undefined}
+      />
       <Text
         variant="small"
         color="quiet"
@@ -54,6 +70,7 @@ function DecidedRow({ item: job }: { item: DecidedJob }): ReactElement {
         <StatusStamp status={job.status} />
       </View>
       <Text variant="small" color="quiet">{`${job.authorName} · ${useFormats().dateTime(job.decidedAt)}`}</Text>
+      {job.syncState !== 'synced' && <SyncBadge state={job.syncState} />}
       {job.clash && (
         <Text variant="small" color="bad">
           {t(`qc:clash.${job.clash}`)}
@@ -108,7 +125,7 @@ function NothingWaiting({ filtered }: { filtered: boolean }): ReactElement {
 export function QcQueueScreen(): ReactElement {
   const { t } = useTranslation('qc');
   const [tab, setTab] = useState<(typeof TABS)[number]>('waiting');
-  const filter = useSyncExternalStore(queueFilter.subscribe, queueFilter.get);
+  const filter = useQueueFilter();
   const queue = useLive(observeQcQueue);
   const recent = useLive(observeDecidedJobs);
 

@@ -1,94 +1,42 @@
-import { type JobView, observeJobView, observeMaterials } from '@field-service/client';
+import { type JobView, observeJobView, observeMaterials, observeReview, type Review } from '@field-service/client';
 import {
   changedFields,
   type FieldDef,
   type FieldNotes,
   isWaitingForQc,
   offeredPin,
-  pointOf,
+  type Reviewed,
 } from '@field-service/domain';
 import { useLocalSearchParams } from 'expo-router';
-import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewInstance } from 'react-native';
-import { useFormats } from '../../locales/formats';
-import { onEnter } from '../../platform/shortcuts';
+import type { ViewInstance } from 'react-native';
 import { useLive } from '../../session';
-import {
-  Banner,
-  Button,
-  ChoiceRow,
-  Dialog,
-  IconButton,
-  RecordScreen,
-  Section,
-  space,
-  TextField,
-  useReveal,
-} from '../../ui';
+import { ChoiceRow, RecordScreen, Section, useReveal } from '../../ui';
 import { AnswerSections } from '../evidence/answer-sections';
 import { MessageRow, OutletRow, PastVisits, UnitRow } from '../jobs/job-sections';
 import { ReportRow } from '../jobs/report-row';
-import { MaterialsSummary } from '../materials/materials-summary';
+import { MaterialsSummary, type MaterialsWithPhoto } from '../materials/materials-summary';
 import { AnswerRemarks, Changes } from './answer-remarks';
 import { EffectSection } from './effect-section';
+import { DraftNote, FieldNote, NoteButton, NoteDialog } from './field-notes';
 import { FlagSection } from './flag-section';
 import { ReviewFrame } from './review-frame';
-import { useReviewed } from './use-reviewed';
+import { useReviewDraft } from './use-review-draft';
 
-function NoteDialog({
-  label,
-  note,
-  onDone,
-}: {
-  label: string;
-  note: string;
-  onDone(note: string): void;
-}): ReactElement {
+function JobReview({ view, review }: { view: JobView; review: Review }): ReactElement {
   const { t } = useTranslation('qc');
-  const [typed, setTyped] = useState(note);
-  return (
-    <Dialog
-      title={label}
-      onClose={() => onDone(typed)}
-      actions={
-        <>
-          <TextField
-            multiline
-            autoFocus
-            label={t('note')}
-            value={typed}
-            maxLength={1000}
-            onChangeText={setTyped}
-            onKeyPress={onEnter(() => onDone(typed), { withCtrl: true })}
-          />
-          <Button label={t('keepNote')} onPress={() => onDone(typed)} />
-          {note ? <Button kind="plain" label={t('form:remove.action')} onPress={() => onDone('')} /> : null}
-        </>
-      }
-    />
-  );
-}
-
-function JobReview({ view }: { view: JobView }): ReactElement {
-  const { t } = useTranslation('qc');
-  const { words } = useFormats();
-  const [fieldNotes, setFieldNotes] = useState<FieldNotes>({});
+  const { job, form, outlet, earlierAnswers } = view;
+  const draft = useReviewDraft(job, review.draft);
+  const movePin = useSyncExternalStore(draft.subscribe, () => draft.get().movePin);
   const [noting, setNoting] = useState<FieldDef | null>(null);
-  const [movePin, setMovePin] = useState(false);
   const [rows] = useState(() => new Map<string, ViewInstance | null>());
   const reveal = useReveal();
-  const { job, form, outlet, earlierAnswers } = view;
-  const open = isWaitingForQc(useReviewed(job));
+  const open = isWaitingForQc(job) && !review.decision;
+  const offersPin = open && Boolean(offeredPin(form, outlet));
   const changed = earlierAnswers && job.status !== 'returned' ? changedFields(form, earlierAnswers) : null;
-
-  function keepNote({ key }: FieldDef, note: string): void {
-    setFieldNotes(
-      Object.fromEntries(Object.entries({ ...fieldNotes, [key]: note.trim() }).filter(([, text]) => text !== '')),
-    );
-    setNoting(null);
-  }
+  const sentNotes: FieldNotes =
+    job.status === 'returned' ? view.fieldNotes : JSON.parse(review.decision?.fieldNotes ?? '{}');
 
   function showAnswer(key: string): void {
     const row = rows.get(key);
@@ -99,8 +47,8 @@ function JobReview({ view }: { view: JobView }): ReactElement {
     <>
       {job.status === 'approved' && <ReportRow jobId={job.id} />}
       <FlagSection flags={view.flags} form={form} onShow={showAnswer} />
-      {open && offeredPin(form, pointOf(outlet)) && (
-        <ChoiceRow multiple label={t('movePin')} chosen={movePin} onPress={() => setMovePin(!movePin)} />
+      {offersPin && (
+        <ChoiceRow multiple label={t('movePin')} chosen={movePin} onPress={() => draft.update({ movePin: !movePin })} />
       )}
       {changed && <Changes view={view} keys={changed} />}
       {view.effect && <EffectSection effect={view.effect} form={form} />}
@@ -114,7 +62,9 @@ function JobReview({ view }: { view: JobView }): ReactElement {
       targetType="job"
       work={job}
       authorName={job.assigneeName}
-      extras={{ fieldNotes, movePin }}
+      review={review}
+      draft={draft}
+      movePin={offersPin && movePin}
       summary={summary}
       reveal={reveal}
     >
@@ -123,27 +73,11 @@ function JobReview({ view }: { view: JobView }): ReactElement {
         rows={rows}
         form={form}
         media={view.media}
-        fieldEnd={(field) =>
-          open && (
-            <IconButton
-              label={t('noteOn', { label: words(field.label) })}
-              icon={MessageSquarePlus}
-              style={styles.note}
-              onPress={() => setNoting(field)}
-            />
-          )
-        }
+        fieldEnd={(field) => open && <NoteButton field={field} onPress={() => setNoting(field)} />}
         under={(field) => (
           <>
             <AnswerRemarks view={view} field={field} changed={changed?.includes(field.key) ?? false} />
-            {fieldNotes[field.key] && (
-              <Banner
-                tone="waiting"
-                icon={MessageSquarePlus}
-                title={t('note')}
-                message={fieldNotes[field.key] as string}
-              />
-            )}
+            {open ? <DraftNote field={field} draft={draft} /> : <FieldNote note={sentNotes[field.key]} />}
           </>
         )}
       />
@@ -152,14 +86,39 @@ function JobReview({ view }: { view: JobView }): ReactElement {
         <UnitRow unit={view.equipment} />
       </Section>
       <PastVisits visits={view.pastVisits} />
-      {noting && (
-        <NoteDialog
-          label={words(noting.label)}
-          note={fieldNotes[noting.key] ?? ''}
-          onDone={(note) => keepNote(noting, note)}
-        />
-      )}
+      {noting && open && <NoteDialog field={noting} draft={draft} onClose={() => setNoting(null)} />}
     </ReviewFrame>
+  );
+}
+
+function MaterialsReview({ sheet, review }: { sheet: MaterialsWithPhoto; review: Review }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ReviewFrame
+      title={sheet.outletName}
+      subtitle={t('tabs.materials')}
+      targetType="material"
+      work={sheet}
+      authorName={sheet.submitterName}
+      review={review}
+      draft={useReviewDraft(sheet, review.draft)}
+    >
+      <MaterialsSummary sheet={sheet} />
+    </ReviewFrame>
+  );
+}
+
+/** Work is shown only once the reviewer's draft and decision are read, so that it never offers what is already done. */
+function Round({ work, children }: { work: Reviewed; children(review: Review): ReactElement }): ReactElement {
+  const { t } = useTranslation('qc');
+  return (
+    <RecordScreen
+      title={t('review')}
+      from={useLive((phone) => observeReview(phone, work.id, work.round), [work.id, work.round])}
+      gone={t('failures:not_in_review')}
+    >
+      {children}
+    </RecordScreen>
   );
 }
 
@@ -171,7 +130,11 @@ function JobReviewScreen({ id }: { id: string }): ReactElement {
       from={useLive((phone) => observeJobView(phone, id), [id])}
       gone={t('failures:not_in_review')}
     >
-      {(view) => <JobReview key={view.job.round} view={view} />}
+      {(view) => (
+        <Round key={view.job.round} work={view.job}>
+          {(review) => <JobReview view={view} review={review} />}
+        </Round>
+      )}
     </RecordScreen>
   );
 }
@@ -185,16 +148,9 @@ function MaterialsReviewScreen({ id }: { id: string }): ReactElement {
       gone={t('failures:not_in_review')}
     >
       {(sheet) => (
-        <ReviewFrame
-          key={sheet.round}
-          title={sheet.outletName}
-          subtitle={t('common:tabs.materials')}
-          targetType="material"
-          work={sheet}
-          authorName={sheet.submitterName}
-        >
-          <MaterialsSummary sheet={sheet} />
-        </ReviewFrame>
+        <Round key={sheet.round} work={sheet}>
+          {(review) => <MaterialsReview sheet={sheet} review={review} />}
+        </Round>
       )}
     </RecordScreen>
   );
@@ -205,6 +161,3 @@ export function QcReviewScreen(): ReactElement {
   const Review = params.type === 'material' ? MaterialsReviewScreen : JobReviewScreen;
   return <Review key={params.id} id={params.id} />;
 }
-
-// The button keeps its size for the thumb without making its row taller.
-const styles = StyleSheet.create({ note: { marginVertical: -space.m, marginEnd: -space.m } });

@@ -1,10 +1,27 @@
-import { decide, filterQueue, getQcQueue, observeQcQueue, type Verdict } from '@field-service/client';
+import {
+  decide,
+  filterQueue,
+  getQcQueue,
+  observeQcQueue,
+  type Review,
+  type Verdict,
+  writtenNotes,
+} from '@field-service/client';
 import { isWaitingForQc, LIMITS, type Reviewed } from '@field-service/domain';
-import { router, useIsFocused, usePreventRemove } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../locales/failures';
@@ -28,9 +45,10 @@ import {
   TextField,
   useIsWide,
 } from '../../ui';
+import { SaveFailure } from '../capture/save-failure';
 import { DecisionNote } from './decision-note';
-import { lastDecision, queueFilter, reviewPath } from './queue-state';
-import { useReviewed } from './use-reviewed';
+import { lastDecision, queueFilter, reviewPath, useQueueFilter } from './queue-state';
+import type { Draft } from './use-review-draft';
 
 /** A double click, or a key pressed twice, must not decide the item that has just appeared. */
 const SETTLE_MS = 600;
@@ -41,7 +59,9 @@ type Props = {
   targetType: Verdict['targetType'];
   work: Reviewed;
   authorName: string;
-  extras?: Pick<Verdict, 'fieldNotes' | 'movePin'>;
+  review: Review;
+  draft: Draft;
+  movePin?: boolean;
   /** What to look at first. On a wide screen it stands beside the answers. */
   summary?: ReactNode;
   /** Is given the scroller that holds the answers. */
@@ -56,7 +76,9 @@ export function ReviewFrame({
   targetType,
   work: synced,
   authorName,
-  extras,
+  review,
+  draft,
+  movePin,
   summary,
   reveal,
   children,
@@ -65,22 +87,23 @@ export function ReviewFrame({
   const phone = usePhone();
   const formats = useFormats();
   const wide = useIsWide();
-  const work = useReviewed(synced);
+  // Offline, work is decided before the server says so.
+  const made = isWaitingForQc(synced) ? review.decision : null;
+  const work = made ? { ...synced, status: made.decision, qcRemark: made.remark } : synced;
+  const filter = useQueueFilter();
+  const written = useSyncExternalStore(draft.subscribe, draft.get);
   const waiting = useLive(observeQcQueue);
   const shownAt = useRef(0);
   /** The work stays in sight for a moment after it is decided or passed over, and must take no key or click then. */
   const leaving = useRef(false);
-  const [asking, setAsking] = useState<'remark' | 'approve' | { leave(): void } | null>(null);
-  const [remark, setRemark] = useState('');
+  const [asking, setAsking] = useState<'remark' | 'approve' | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const notes = Object.keys(extras?.fieldNotes ?? {}).length;
+  const fieldNotes = writtenNotes(written.fieldNotes);
+  const notes = Object.keys(fieldNotes).length;
+  const remark = written.remark ?? Object.values(fieldNotes).join('\n').slice(0, LIMITS.textLength);
   const open = isWaitingForQc(work);
-  const listed = waiting.state === 'ready' ? filterQueue(waiting.value, queueFilter.get()) : [];
+  const listed = waiting.state === 'ready' ? filterQueue(waiting.value, filter) : [];
   const place = listed.findIndex(({ id }) => id === work.id) + 1;
-  // This also catches the system's back button, the swipe on iOS and a browser's reload.
-  const allowLeaving = usePreventRemove(open && (notes > 0 || remark !== ''), ({ repeat }) =>
-    setAsking({ leave: repeat }),
-  );
 
   async function moveOn(step: 1 | -1): Promise<void> {
     const queue = filterQueue(await getQcQueue(phone), queueFilter.get()).filter(({ id }) => id !== work.id);
@@ -107,42 +130,41 @@ export function ReviewFrame({
 
   async function settle(decision: Verdict['decision']): Promise<void> {
     if (wide && !asking && performance.now() - shownAt.current < SETTLE_MS) return;
-    const said = decision === 'returned' ? { remark, fieldNotes: extras?.fieldNotes } : { remark: '' };
+    const said = decision === 'returned' ? { remark, fieldNotes } : { remark: '' };
     await leaveBy(async () => {
       await decide(phone, {
         targetType,
         targetId: work.id,
         round: work.round,
         decision,
-        movePin: extras?.movePin,
+        movePin,
         ...said,
       });
       setAsking(null);
-      allowLeaving();
-      lastDecision.update({ words: `${t(`common:status.${decision}`)}: ${title}` });
+      const unsent = phone.status.get().online ? '' : ` · ${t('common:syncState.pending')}`;
+      lastDecision.update({ words: `${t(`common:status.${decision}`)}: ${title}${unsent}` });
       await (wide ? moveOn(1) : goBack());
     });
   }
 
   function askForRemark(): void {
-    setRemark(
-      remark ||
-        Object.values(extras?.fieldNotes ?? {})
-          .join('\n')
-          .slice(0, LIMITS.textLength),
-    );
+    if (leaving.current) return;
+    // A remark that was emptied follows the notes again.
+    if (written.remark?.trim() === '') draft.update({ remark: null });
     setAsking('remark');
   }
 
   function stopAsking(): void {
-    leaving.current = false;
     setAsking(null);
     setError(null);
   }
 
-  const approve = (): unknown => (notes > 0 ? setAsking('approve') : settle('approved'));
-  const onKey = useEffectEvent((key: string) => {
+  function approve(): unknown {
     if (leaving.current) return;
+    return notes > 0 || remark.trim() ? setAsking('approve') : settle('approved');
+  }
+
+  const onKey = useEffectEvent((key: string) => {
     if (key === 'a' && open) approve();
     if (key === 'r' && open) askForRemark();
     if (key === 'n' || key === 'p') void skip(key === 'n' ? 1 : -1);
@@ -184,6 +206,9 @@ export function ReviewFrame({
           {formats.dateTime(work.submittedAt ?? work.updatedAt)}
         </Text>
       </Row>
+      {review.decision && review.syncState !== 'synced' && (
+        <Banner tone="waiting" icon={Smartphone} message={t('unsent')} />
+      )}
       {work.qcRemark ? (
         <Banner tone="neutral" icon={Undo2} title={t(open ? 'lastRemark' : 'remark')} message={work.qcRemark} />
       ) : null}
@@ -201,6 +226,7 @@ export function ReviewFrame({
       scroll={false}
     >
       {error && asking !== 'remark' ? <Banner tone="bad" message={error} /> : null}
+      {open && written.failure ? <SaveFailure error={written.failure} onRetry={() => draft.update({})} /> : null}
       <View style={styles.columns}>
         {wide && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.side}>
@@ -229,7 +255,7 @@ export function ReviewFrame({
                 value={remark}
                 error={error}
                 maxLength={LIMITS.textLength}
-                onChangeText={setRemark}
+                onChangeText={(typed) => draft.update({ remark: typed })}
                 onKeyPress={onEnter(() => settle('returned'), { withCtrl: true })}
               />
               <Button label={t('send')} onPress={() => settle('returned')} />
@@ -238,14 +264,14 @@ export function ReviewFrame({
           }
         />
       )}
-      {asking && asking !== 'remark' && (
+      {asking === 'approve' && (
         <Confirm
           title={t('dropNotes')}
           message={t('dropNotesMessage')}
           no={t('common:cancel')}
           onNo={stopAsking}
-          yes={t(asking === 'approve' ? 'approve' : 'form:unsaved.leave')}
-          onYes={asking === 'approve' ? () => settle('approved') : asking.leave}
+          yes={t('approve')}
+          onYes={() => settle('approved')}
         />
       )}
     </Screen>
