@@ -18,7 +18,7 @@ test('operations go from an empty install to a first job by hand, accessibly', a
   await askForCode('ops@example.com');
   await checkAccess('sign-in');
   await enterCode('ops@example.com');
-  await expect(page.getByText('0 of 6 steps done')).toBeVisible();
+  await expect(page.getByText('1 of 7 steps done')).toBeVisible();
   await checkAccess('start');
 
   await open('Regions');

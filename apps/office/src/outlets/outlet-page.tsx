@@ -33,6 +33,8 @@ function OutletFacts({ outlet }: { outlet: OutletRecord }) {
           Region: outlet.regionName,
           Address: outlet.addressText,
           'Map pin': pin ? <span className="code">{showPoint(pin)}</span> : 'No pin',
+          'Pin accuracy':
+            pin && outlet.accuracyM !== null && `±${Math.round(outlet.accuracyM)} m, captured in the field`,
         }}
       />
     </Section>

@@ -85,6 +85,9 @@ export const JobRecord = v.object({
       state: v.string(),
       updatedAt: Time,
       answers: shaped<Answers>(),
+      /** Each is set if the work was done at another outlet, or on another form, than the job now has. */
+      outletName: v.nullable(v.string()),
+      steps: shaped<Step[] | null>(),
     }),
   ),
   messages: v.array(Message),
@@ -124,6 +127,8 @@ export type UnitRecord = v.InferOutput<typeof UnitRecord>;
 export const OutletRecord = v.object({
   ...ListedOutlet.entries,
   duplicateOf: v.nullable(Id),
+  /** Set for a pin that was captured in the field. */
+  accuracyM: v.nullable(v.number()),
   units: v.array(ListedEquipment),
   timeline: v.array(TimelineEntry),
 });

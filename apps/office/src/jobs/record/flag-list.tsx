@@ -13,6 +13,8 @@ function describeFlag(flag: Flag, field: FieldDef | undefined): string {
       return `Off site, ${flag.distanceM.toLocaleString()} m from the outlet.`;
     case 'no_pin':
       return 'The outlet has no pin to compare it with.';
+    case 'rough_pin':
+      return `The outlet's pin was captured in the field, and is good to only ${flag.accuracyM.toLocaleString()} m.`;
     case 'poor_accuracy':
       return `Good to only ${flag.accuracyM.toLocaleString()} m.`;
     case 'mocked_location':

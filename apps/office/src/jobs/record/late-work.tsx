@@ -13,7 +13,8 @@ import { AnswerList } from './answer-list.tsx';
 const REASONS: Record<string, string> = {
   reassigned: 'the job had gone to someone else',
   cancelled: 'the job had been cancelled',
-  in_review: 'the job had already reached QC',
+  left_region: 'the outlet was no longer in their regions',
+  in_review: 'another version of the job stood',
 };
 
 function Work({ job, work }: { job: JobRecord; work: JobRecord['lateWork'][number] }) {
@@ -28,7 +29,8 @@ function Work({ job, work }: { job: JobRecord; work: JobRecord['lateWork'][numbe
     <Row>
       <Stack gap={8} align="flex-start">
         <div>
-          <b>{work.authorName}</b> did this work, but {REASONS[work.reason]}.
+          <b>{work.authorName}</b> did this work{work.outletName && ` at ${work.outletName}`}
+          {work.steps && ' on another version of the form'}, but {REASONS[work.reason]}.
           <Text size="sm" c="dimmed">
             Last changed {showTime(work.updatedAt)}
           </Text>
@@ -36,7 +38,7 @@ function Work({ job, work }: { job: JobRecord; work: JobRecord['lateWork'][numbe
         <details style={{ alignSelf: 'stretch' }}>
           <summary>Answers by {work.authorName}</summary>
           <div className="inset">
-            <AnswerList job={job} answers={work.answers} />
+            <AnswerList job={{ ...job, steps: work.steps ?? job.steps }} answers={work.answers} />
           </div>
         </details>
         {work.state === 'open' ? (
