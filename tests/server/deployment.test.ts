@@ -6,7 +6,6 @@ import { join } from 'node:path';
 import { takeBackup } from '@field-service/server/testing';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
 import { freePorts } from '../../scripts/daemons.ts';
 import { photo, useField } from '../support/field.ts';
 import { useServer, useStorage } from '../support/phones.ts';
@@ -81,12 +80,15 @@ test('on being told to stop, the server does not wait for a stalled request or a
   const environment = await useStorage();
   const { token } = await (await useServer(environment)).addUser('ops');
   await using server = await spawnServer(environment);
-  const silent = new WebSocket(`${server.url}/live`);
-  onTestFinished(() => silent.terminate());
-  await once(silent, 'open');
-  silent.send(token);
-  await once(silent, 'message');
-  silent.pause();
+  // A bare socket, which never answers the server's goodbye.
+  const headers = {
+    connection: 'upgrade',
+    upgrade: 'websocket',
+    'sec-websocket-version': 13,
+    'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+  };
+  const [, silent] = await once(request(`${server.url}/live`, { headers }).end(), 'upgrade');
+  onTestFinished(() => silent.destroy());
   const stalled = request(`${server.url}/messages`, {
     method: 'POST',
     headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' },
