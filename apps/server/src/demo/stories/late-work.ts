@@ -5,6 +5,8 @@ import type { JobRow } from '../../database/tables.ts';
 import { cancelJob, reassignJob } from '../../jobs/assignment.ts';
 import { requireJob } from '../../jobs/job-record.ts';
 import { settleLateWork } from '../../jobs/late-sending.ts';
+import { editUnits } from '../../lifecycle/unit-changes.ts';
+import { assignmentOf, sealJob } from '../../sync/seal.ts';
 import { updateUsers } from '../../users/user-changes.ts';
 import { failedVisit, type Team } from '../sample-team.ts';
 
@@ -47,7 +49,17 @@ export async function addLateWorkStories(team: Team): Promise<void> {
   await team.decide(returned, 'The shop opens at four. Please go again.');
   await team.visit(await reassign(returned, technician), SHUT);
 
+  const [before, after] = [await team.addOutlet('Old Mill Canteen'), await team.addOutlet('New Mill Canteen')];
+  const unit = await team.addUnit(before);
+  const moved = await team.addJob('amc', before, { unit, by: leaver });
+  await write((tx) => editUnits(tx, ops.id, [{ ...unit, outletId: after.id }]));
+  await reassign(moved, technician);
+  await team.visit(moved, { ...LATE, author: leaver, seal: sealJob(services.install, assignmentOf(moved)) });
+
   await team.addJobAt('New Colony Kirana', 'amc', { by: leaver });
-  const { locale, ...account } = leaver;
+  const { locale, ...account } = { ...leaver, regionIds: [] };
+  await write((tx) => updateUsers(tx, ops.id, [{ ...account, active: true }]));
+  const unplanned = await team.startInField('recce', await team.addOutlet('Border Road Stores'));
+  await team.visit(unplanned, { ...LATE, author: { ...account, locale } });
   await write((tx) => updateUsers(tx, ops.id, [{ ...account, active: false }]));
 }
