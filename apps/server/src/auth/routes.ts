@@ -9,7 +9,7 @@ import {
   VerifyRequest,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
-import { publicUrlOf } from '../http/public-url.ts';
+import { linkOriginFor } from '../http/public-url.ts';
 import { route } from '../http/route.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
@@ -22,13 +22,16 @@ const LINK_PAGES = { web: '/app/sign-in?', phone: '/app/sign-in?open=phone&', of
 /** Generous, since a whole team may share one address; the strict limit is per e-mail. */
 const PER_IP = 600;
 
-function writeMail(code: string, link: string): { subject: string; text: string } {
+function writeMail(code: string, link: string | null): { subject: string; text: string } {
   const isLong = describeLength(code.length).digits !== undefined;
   const shown = isLong ? code.replace(/\d{4}(?!$)/g, '$& ') : code;
   const why = isLong ? ' It is longer than usual, because many wrong codes were tried for your address.' : '';
+  const rest = link
+    ? `Or open this link:\n${link}\n\nBoth work once, for 10 minutes. If you did not ask for them`
+    : 'It works once, for 10 minutes. If you did not ask for it';
   return {
     subject: `${shown} is your Field Service code`,
-    text: `Your sign-in code is ${shown}.${why}\n\nOr open this link:\n${link}\n\nBoth work once, for 10 minutes. If you did not ask for them, ignore this mail.\n`,
+    text: `Your sign-in code is ${shown}.${why}\n\n${rest}, ignore this mail.\n`,
   };
 }
 
@@ -43,7 +46,8 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
     reply: CodeSent,
     async handle({ body, request }) {
       const { code, linkToken } = await issueCode(services, body.email);
-      const link = `${publicUrlOf(app, services.settings)}${LINK_PAGES[body.client]}linkToken=${linkToken}`;
+      const origin = linkOriginFor(request, services.settings);
+      const link = origin && `${origin}${LINK_PAGES[body.client]}linkToken=${linkToken}`;
       try {
         await services.mail.send({ to: body.email, ...writeMail(code, link) });
       } catch (error) {
