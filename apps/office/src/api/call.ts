@@ -4,14 +4,19 @@ import { getSession, setSession } from './session.ts';
 
 export class ApiFailure extends Error {
   readonly code: string;
+  /** The reply's other fields. */
+  readonly detail: Record<string, unknown>;
 
-  constructor(code: string, message: string) {
+  constructor(code: string, message: string, detail: Record<string, unknown> = {}) {
     super(message);
     this.code = code;
+    this.detail = detail;
   }
 }
 
 export type Call = { method?: 'GET' | 'POST' | 'PUT' | 'DELETE'; body?: unknown; signal?: AbortSignal; token?: string };
+
+const SESSION_OVER = ['session_ended', 'device_signed_out', 'account_off'];
 
 const unreachable = (): never => {
   throw new ApiFailure('unreachable', 'The server did not answer. Check the connection and try again.');
@@ -32,8 +37,8 @@ async function send(
   if (response.ok) return response;
   const json: unknown = await response.json().catch(unreachable);
   if (!v.is(ApiError, json)) return unreachable();
-  if (json.error === 'session_ended' && token === getSession()?.token) setSession(null);
-  throw new ApiFailure(json.error, json.message);
+  if (SESSION_OVER.includes(json.error) && token === getSession()?.token) setSession(null);
+  throw new ApiFailure(json.error, json.message, json);
 }
 
 export async function call<Reply extends v.GenericSchema>(

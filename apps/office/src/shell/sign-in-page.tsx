@@ -1,24 +1,44 @@
-import { CodeRequest, Done, Session, SignInCode } from '@field-service/domain';
+import { CODE_DIGITS, CodeRequest, CodeSent, Done, Session, SignInCode } from '@field-service/domain';
 import { Box, Button, Stack, Text, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Navigate, useLocation, useNavigate, useSearchParams } from 'react-router';
 import * as v from 'valibot';
 import { ApiFailure, call } from '../api/call.ts';
-import { setSession, useSession } from '../api/session.ts';
+import { getSession, setSession, useSession } from '../api/session.ts';
 import { Failure, Page } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 
 const IN_WORDS: Record<string, string> = {
-  link_expired: 'That link or code has expired. Ask for a new one.',
+  link_expired: 'That link has expired. Ask for a new one.',
   no_account: 'There is no account for this e-mail.',
 };
 
-async function signIn(proof: { linkToken: string } | { email: string; code: string }): Promise<void> {
+/** If it fails, the session is left to expire; this browser forgets its token either way. */
+const endSession = ({ token }: Session) => call(Done, '/auth/sign-out', { method: 'POST', token }).catch(() => {});
+
+async function verify(proof: { linkToken: string } | { email: string; code: string }): Promise<Session> {
   const session = await call(Session, '/auth/verify', { body: { ...proof, deviceName: 'Back office' } });
-  if (session.user.role === 'ops') return setSession(session);
-  await call(Done, '/auth/sign-out', { method: 'POST', token: session.token });
+  if (session.user.role === 'ops') return session;
+  await endSession(session);
   throw new Error('The back office is for operations users. Sign in to the phone app instead.');
+}
+
+type Sent = { email: string; isLong: boolean; isEarlier: boolean };
+
+async function requestCode(body: v.InferOutput<typeof CodeRequest>): Promise<Sent> {
+  const sent = (digits: unknown, isEarlier: boolean) => ({
+    email: body.email,
+    isLong: digits === CODE_DIGITS.long,
+    isEarlier,
+  });
+  try {
+    return sent((await call(CodeSent, '/auth/request', { body })).digits, false);
+  } catch (error) {
+    // Someone else may have asked for those codes, and their owner must still get to the field for one.
+    if (error instanceof ApiFailure && error.code === 'too_many_codes') return sent(error.detail.digits, true);
+    throw error;
+  }
 }
 
 type StepProps = {
@@ -55,19 +75,18 @@ function Step({ action, state: { error, isPending }, onSubmit, onRestart, childr
   );
 }
 
-function CodeStep({ email, onRestart }: { email: string; onRestart(): void }) {
-  const verify = useMutation({ mutationFn: signIn });
+function CodeStep({ email, isLong, isEarlier, onRestart }: Sent & { onRestart(): void }) {
+  const signIn = useMutation({ mutationFn: async (code: string) => setSession(await verify({ email, code })) });
   const { form, submit } = useSchemaForm(v.object({ code: SignInCode }), { code: '' });
   return (
-    <Step
-      action="Sign in"
-      state={verify}
-      onSubmit={submit(({ code }) => verify.mutate({ email, code }))}
-      onRestart={onRestart}
-    >
-      <Text>We sent a code and a link to {email}. Both work for 10 minutes.</Text>
+    <Step action="Sign in" state={signIn} onSubmit={submit(({ code }) => signIn.mutate(code))} onRestart={onRestart}>
+      <Text>
+        {isEarlier
+          ? `A code and a link went to ${email} in the last 10 minutes. Use the latest e-mail.`
+          : `We sent a code and a link to ${email}. Both work for 10 minutes.`}
+      </Text>
       <TextInput
-        label="Six-digit code"
+        label={isLong ? '16-digit code' : 'Six-digit code'}
         size="md"
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -79,11 +98,9 @@ function CodeStep({ email, onRestart }: { email: string; onRestart(): void }) {
 }
 
 function ByCode() {
-  const request = useMutation({
-    mutationFn: (body: v.InferOutput<typeof CodeRequest>) => call(Done, '/auth/request', { body }),
-  });
+  const request = useMutation({ mutationFn: requestCode });
   const { form, submit } = useSchemaForm(CodeRequest, { email: '', client: 'office' });
-  if (request.isSuccess) return <CodeStep email={request.variables.email} onRestart={request.reset} />;
+  if (request.isSuccess) return <CodeStep {...request.data} onRestart={request.reset} />;
   return (
     <Step action="Send code" state={request} onSubmit={submit(request.mutate)}>
       <TextInput
@@ -98,18 +115,47 @@ function ByCode() {
   );
 }
 
-/** Mail scanners open links, so only a click spends one. */
-function ByLink({ linkToken }: { linkToken: string }) {
-  const navigate = useNavigate();
-  const leave = () => void navigate('/sign-in', { replace: true });
-  const verify = useMutation({
-    mutationFn: async () => {
-      await signIn({ linkToken });
-      leave();
+function SwitchQuestion({ from, to, onDone }: { from: Session; to: Session; onDone(): void }) {
+  const answer = useMutation({
+    async mutationFn(agreed: boolean) {
+      await endSession(agreed ? from : to);
+      if (agreed) setSession(to);
+      onDone();
     },
   });
   return (
-    <Step action="Sign in" state={verify} onSubmit={verify.mutate} onRestart={leave}>
+    <Stack className="sheet" p={24}>
+      <Text>
+        {from.user.name} ({from.user.email}) is signed in here, and must be signed out before {to.user.name} (
+        {to.user.email}) can sign in.
+      </Text>
+      <Button size="md" disabled={answer.isPending} onClick={() => answer.mutate(true)}>
+        Sign in as {to.user.name}
+      </Button>
+      <Button variant="default" size="md" disabled={answer.isPending} onClick={() => answer.mutate(false)}>
+        Stay as {from.user.name}
+      </Button>
+    </Stack>
+  );
+}
+
+/** Mail scanners open links, so only a click spends one. */
+function ByLink({ linkToken }: { linkToken: string }) {
+  const navigate = useNavigate();
+  const [question, setQuestion] = useState<{ from: Session; to: Session } | null>(null);
+  const leave = () => void navigate('/sign-in', { replace: true });
+  const signIn = useMutation({
+    async mutationFn() {
+      const to = await verify({ linkToken });
+      const from = getSession();
+      if (from && from.user.id !== to.user.id) return setQuestion({ from, to });
+      setSession(to);
+      leave();
+    },
+  });
+  if (question) return <SwitchQuestion {...question} onDone={leave} />;
+  return (
+    <Step action="Sign in" state={signIn} onSubmit={signIn.mutate} onRestart={leave}>
       <Text>This link signs you in on this computer.</Text>
     </Step>
   );

@@ -8,6 +8,7 @@ import { FormDialog, useSaveRecord } from '../ui/form-dialog.tsx';
 import { Failure, Loaded } from '../ui/page.tsx';
 import { useSchemaForm } from '../ui/schema-form.ts';
 import { optionsOf, ROLE_NAMES, recordOptions, showTime } from '../ui/wording.ts';
+import { showUnsent, useUnsentWork } from './unsent-work.tsx';
 
 function Devices({ userId }: { userId: string }) {
   const sessions = useApi(v.array(ListedSession), `/api/users/${userId}/sessions`);
@@ -37,6 +38,9 @@ function Devices({ userId }: { userId: string }) {
           )
         }
       </Loaded>
+      <Text size="sm" c="dimmed" mt={8}>
+        When it next connects, a signed-out device erases all but its unsent work, which waits there for this user.
+      </Text>
       <Failure error={revoke.error} />
     </Fieldset>
   );
@@ -45,6 +49,7 @@ function Devices({ userId }: { userId: string }) {
 export function UserDialog({ user, onClose }: { user: Partial<ListedUser>; onClose(): void }) {
   const { id, name = '', email = '', role = 'technician', regionIds = [], active = true } = user;
   const regions = recordOptions(useRegions().data);
+  const unsent = showUnsent(useUnsentWork().data, id);
   const save = useSaveRecord('/api/users', id, onClose);
   const { form, submit } = useSchemaForm(UserInput, { name, email, role, regionIds, active });
   return (
@@ -68,6 +73,11 @@ export function UserDialog({ user, onClose }: { user: Partial<ListedUser>; onClo
             description="Deactivating signs every device out. Open jobs stay theirs until you reassign them."
             {...form.getInputProps('active', { type: 'checkbox' })}
           />
+          {unsent && (
+            <Text size="sm" fw={600}>
+              Unsent work, as last reported: {unsent}. It can be sent only while this user is active and signed in.
+            </Text>
+          )}
           <Devices userId={id} />
         </>
       )}

@@ -7,6 +7,7 @@ import { OpenRow } from '../lists/list-table.tsx';
 import { ConversationLink, TextLink } from '../ui/links.tsx';
 import { PageAction } from '../ui/page.tsx';
 import { optionsOf, ROLE_NAMES, showRegions, showTime } from '../ui/wording.ts';
+import { showUnsent, UnsentWork, useUnsentWork } from './unsent-work.tsx';
 import { UserDialog } from './user-dialog.tsx';
 
 function showPresence({ active, lastSeenAt }: ListedUser): string {
@@ -17,6 +18,7 @@ function showPresence({ active, lastSeenAt }: ListedUser): string {
 export function UsersPage() {
   const [edited, setEdited] = useState<Partial<ListedUser> | null>(null);
   const regions = useRegions().data;
+  const holders = useUnsentWork().data;
   return (
     <>
       <ListPage
@@ -26,7 +28,12 @@ export function UsersPage() {
         row={ListedUser}
         searchHint="Name or e-mail"
         empty="No users yet."
-        actions={<PageAction onClick={() => setEdited({})}>Add user</PageAction>}
+        actions={
+          <>
+            <UnsentWork />
+            <PageAction onClick={() => setEdited({})}>Add user</PageAction>
+          </>
+        }
         filters={[
           useRegionFilter(),
           { name: 'role', label: 'Role', options: optionsOf(ROLE_NAMES) },
@@ -42,6 +49,7 @@ export function UsersPage() {
           { title: 'Role', sort: 'role', cell: (user) => ROLE_NAMES[user.role] },
           { title: 'Regions', cell: (user) => showRegions(user.regionIds, regions) },
           { title: 'Last seen', brief: true, cell: showPresence },
+          { title: 'Unsent', brief: true, cell: ({ id }) => showUnsent(holders, id) },
           {
             title: 'Jobs',
             brief: true,

@@ -43,6 +43,10 @@ export const Profile = v.object({
 export const Session = v.object({ token: v.string(), user: Profile, serverId: Id });
 export type Session = v.InferOutput<typeof Session>;
 
+/** Where a browser keeps the back office's session, which the app's Messages shares. */
+export const OFFICE_SESSION_KEY = 'field-service.office.session';
+export const StoredSession = v.fallback(v.nullable(v.pipe(v.string(), v.parseJson(), Session)), null);
+
 /** How many jobs, material submissions and conversations on a device the server has not confirmed. */
 export const UnsentReport = v.object({ count: v.pipe(Count, v.maxValue(1_000_000)) });
 
