@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: BAND },
-    // A copy put on another phone would share this one's device id, and hold visits outside the company's reach.
+    // A copy put on another phone would hold visits outside the company's reach.
     allowBackup: false,
     // The form's own Back goes a step back, which the system's preview of leaving would belie.
     predictiveBackGestureEnabled: false,
@@ -33,6 +33,8 @@ const config: ExpoConfig = {
     // One bundle on the web, so that losing the signal just after the first load leaves no screen missing.
     ['expo-router', { asyncRoutes: false }],
     'expo-background-task',
+    './plugins/no-device-transfer.ts',
+    ['expo-notifications', { icon: './assets/mark.png', color: BAND, enableRemoteNotifications: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BAND }],
     [
       'expo-camera',

@@ -13,7 +13,7 @@ const project = (platform) => {
     setupFilesAfterEnv: ['<rootDir>/tests/support/stand-ins.js'],
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
-      preset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify|lucide-react-native|i18next|'),
+      preset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify|lucide-react-native|i18next|p-queue|p-timeout|'),
     ],
   };
 };

@@ -2,6 +2,9 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startTestServer } from '@field-service/server/testing';
 import { expect, test } from '@playwright/test';
+import { issueCode } from '../../apps/server/src/auth/codes.ts';
+import { test as withDevices } from './support/devices.ts';
+import { sessionOf } from './support/work.ts';
 
 test('sign-in names each failure, and opening a link does not spend it', async ({ page, context }) => {
   const server = await startTestServer();
@@ -33,4 +36,40 @@ test('sign-in names each failure, and opening a link does not spend it', async (
   await expect(page.getByText('No jobs assigned')).toBeVisible();
   await context.close();
   await server.close();
+});
+
+withDevices("another user's link asks first, and a lost phone shows only Sign-in", async ({ server, signIn }) => {
+  const phone = await signIn('tech');
+  const ops = await sessionOf(server, 'ops');
+  const { db } = server.services;
+  const signedIn = () =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['sessions.id', 'email'])
+      .where('endedBy', 'is', null)
+      .where('role', '=', 'technician')
+      .execute();
+  async function openLink() {
+    const { linkToken } = await issueCode(server.services, 'tech2@example.com');
+    await phone.page.goto(`${server.url}/app/sign-in?linkToken=${linkToken}`);
+    await phone.tap('Sign in here');
+    await expect(phone.text(/tech@example.com.*tech2@example.com/)).toBeVisible();
+  }
+  await openLink();
+  await phone.picture('switch');
+  await phone.tap('Cancel');
+  await expect(phone.button(/City Chemist/)).toBeVisible();
+  await expect.poll(signedIn).toMatchObject([{ email: 'tech@example.com' }]);
+
+  await openLink();
+  await phone.tap(/^Sign in as/);
+  await expect(phone.button('Sync now')).toBeVisible();
+  const sessions = await signedIn();
+  expect(sessions).toMatchObject([{ email: 'tech2@example.com' }]);
+
+  await server.call(ops, `/api/sessions/${sessions[0].id}`, undefined, 'DELETE');
+  await expect(phone.text(/Operations signed this phone out/)).toBeVisible();
+  await expect(phone.page.getByRole('tab')).toHaveCount(0);
+  await phone.picture('lost');
 });

@@ -1,3 +1,5 @@
+// First, since p-queue needs the DOMException that Expo adds to Hermes.
+import 'expo';
 // Hermes has no plural rules of its own.
 import 'intl-pluralrules';
 import './session/background-sync';

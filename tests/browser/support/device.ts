@@ -6,7 +6,8 @@ import type { TestServer } from '@field-service/server/testing';
 import { type BrowserContextOptions, chromium, expect, type Locator, type Page } from '@playwright/test';
 import config from '../../../playwright.config.ts';
 
-export type DeviceOptions = BrowserContextOptions & { args?: string[] };
+/** `lastingStorage: false` leaves it to Chromium, which refuses a page that is not installed. */
+export type DeviceOptions = BrowserContextOptions & { args?: string[]; lastingStorage?: boolean };
 export type Device = Awaited<ReturnType<typeof openDevice>>;
 type Name = string | RegExp;
 
@@ -34,8 +35,16 @@ function outwaitDoubleTap(button: Element): Promise<void> | undefined {
   );
 }
 
+/** Playwright has no name for this permission. */
+function grantLastingStorage(): void {
+  if (navigator.storage) navigator.storage.persist = async () => true;
+}
+
 /** The app in Chromium at phone size, with a profile on disk so that it can be restarted. */
-export async function openDevice(server: TestServer, { args = [], ...options }: DeviceOptions = {}) {
+export async function openDevice(
+  server: TestServer,
+  { args = [], lastingStorage = true, ...options }: DeviceOptions = {},
+) {
   const profile = await mkdtemp(join(tmpdir(), 'field-browser-'));
   const { launchOptions } = config.use ?? {};
   let offline = false;
@@ -52,6 +61,7 @@ export async function openDevice(server: TestServer, { args = [], ...options }: 
       ...options,
     });
     await context.addInitScript(markTaps);
+    if (lastingStorage) await context.addInitScript(grantLastingStorage);
     const page = context.pages()[0] ?? (await context.newPage());
     await prepare?.(page);
     await page.goto(`${server.url}/app/`);

@@ -1,5 +1,6 @@
 import type { SqlConnection, SqlStatement } from '@field-service/client';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { makeRoomFor } from './database-room';
 
 const fileOf = (account: string): string => `${account}.db`;
 
@@ -13,6 +14,7 @@ async function run(database: SQLiteDatabase, { sql, values }: SqlStatement): Pro
 }
 
 export async function openAccountDatabase(account: string): Promise<SqlConnection> {
+  await makeRoomFor(account, fileOf);
   const database = await openDatabaseAsync(fileOf(account));
   await database.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   return {

@@ -1,5 +1,6 @@
 import type { FileStore } from '@field-service/client';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { forgetSharedFiles } from './sharing';
 
 /** An address that an image or audio view can show, until it is released. */
 export type FileUri = { uri: string; release(): void };
@@ -21,6 +22,8 @@ export function openAccountFiles(account: string): AccountFiles {
   };
   return {
     write: (name, bytes) => new File(folder, name).write(bytes),
+    // Android's write makes one call to the system and ignores how much of it was taken.
+    size: async (name) => existing(name)?.size ?? null,
     read: async (name) => (await existing(name)?.bytes()) ?? null,
     remove: async (name) => existing(name)?.delete(),
     list: async () => folder.list().map((entry) => entry.name),
@@ -37,6 +40,9 @@ export function openAccountFiles(account: string): AccountFiles {
       const file = existing(name);
       return file && { uri: file.uri, release() {} };
     },
-    wipe: async () => folder.delete(),
+    async wipe() {
+      folder.delete();
+      forgetSharedFiles();
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { MEDIA_EXTENSIONS } from '@field-service/domain';
-import { clear, createStore, del, get, keys, promisifyRequest } from 'idb-keyval';
+import { clear, createStore, del, get, keys } from 'idb-keyval';
 import type { AccountFiles } from './account-files';
+import { changeDurably } from './durable-store.web';
 import { shrinkJpeg } from './jpeg-encoding';
 
 const mimeOf = (name: string): string | undefined =>
@@ -8,18 +9,15 @@ const mimeOf = (name: string): string | undefined =>
 
 const THUMBNAIL_PX = 400;
 
+export const EVIDENCE_PREFIX = 'evidence-';
+
 export function openAccountFiles(account: string): AccountFiles {
-  const store = createStore(`evidence-${account}`, 'files');
+  const store = createStore(EVIDENCE_PREFIX + account, 'files');
   return {
     write: (name, bytes) =>
-      store('readonly', ({ transaction: { db } }) => {
-        // By default a browser reports success before the bytes are on disk.
-        const transaction = db.transaction('files', 'readwrite', { durability: 'strict' });
-        transaction
-          .objectStore('files')
-          .put(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeOf(name) }), name);
-        return promisifyRequest(transaction);
-      }),
+      changeDurably(store, (files) =>
+        files.put(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeOf(name) }), name),
+      ),
     async read(name) {
       const blob = await get<Blob>(name, store);
       return blob ? new Uint8Array(await blob.arrayBuffer()) : null;

@@ -1,5 +1,8 @@
 import { Failure } from '@field-service/client';
+import { MINUTE } from '@field-service/domain';
 import type { HOST as NativeHost } from './host';
+import { hostNews } from './host-news';
+import { readPreference } from './preferences';
 
 export const HOST: typeof NativeHost = {
   client: 'web',
@@ -20,12 +23,49 @@ export const HOST: typeof NativeHost = {
   },
 };
 
+const UPDATE_CHECK_MS = 60 * MINUTE;
+
+/** A new version waits until every tab of the old one has closed, which on a phone may be never. */
+function watchForUpdates(registration: ServiceWorkerRegistration): void {
+  function update(): void {
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    // Another tab may have started it already.
+    if (registration.waiting) registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+    else location.reload();
+  }
+  function offer(): void {
+    if (registration.waiting && navigator.serviceWorker.controller) hostNews.update({ update });
+  }
+  const followInstall = (): void => registration.installing?.addEventListener('statechange', offer);
+  registration.addEventListener('updatefound', followInstall);
+  followInstall();
+  offer();
+  // By itself a browser looks only when the page is loaded.
+  const check = (): unknown => document.hidden || registration.update().catch(() => {});
+  document.addEventListener('visibilitychange', check);
+  setInterval(check, UPDATE_CHECK_MS);
+}
+
+async function askForLastingStorage(): Promise<void> {
+  const lasts = await navigator.storage.persist().catch(() => false);
+  hostNews.update({ storageMayGo: !lasts, storageWarningRead: (await readPreference('storage-warning')) !== null });
+}
+
+let prepared = false;
+
 /** Lets the page start with no network, and asks the browser not to evict what it stores. */
 export async function prepareHost(): Promise<void> {
   if (!isSecureContext) throw new Failure('needs_https', 'This page is not secure.');
-  // Offline the registration fails, and the worker that is already installed carries on.
-  if (!__DEV__) navigator.serviceWorker.register('/app/service-worker.js', { scope: '/app' }).catch(() => {});
-  void navigator.storage.persist();
+  if (prepared) return;
+  prepared = true;
+  // Offline the registration can fail, and the worker that is already installed carries on.
+  if (!__DEV__)
+    navigator.serviceWorker
+      .register('/app/service-worker.js', { scope: '/app' })
+      .then(watchForUpdates)
+      .catch(() => {});
+  void askForLastingStorage();
+  addEventListener('appinstalled', askForLastingStorage);
 }
 
 /** Long enough for a page that is being reloaded to let go. */

@@ -4,6 +4,7 @@ import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'ex
 import { openAccountDatabase, wipeAccountDatabase } from '../platform/account-database';
 import { type AccountFiles, openAccountFiles } from '../platform/account-files';
 import { claimStorage } from '../platform/host';
+import { getDeviceId } from './device-id';
 
 export const network: Network = { fetch: (url, init) => fetch(url, init), clock: systemClock };
 
@@ -14,7 +15,13 @@ const services: Pick<Platform, 'openSocket' | 'monitor'> = {
 };
 
 /** One user's storage for one server. */
-export type Account = { serverId: string; phone: Phone; files: AccountFiles; wipe(): Promise<void> };
+export type Account = { serverId: string; phone: Phone; files: AccountFiles };
+
+export const sessionOf = ({ serverId, phone }: Account): Session => ({
+  serverId,
+  token: phone.connection.token ?? '',
+  user: phone.status.get().user,
+});
 
 async function sha256(bytes: Uint8Array): Promise<string> {
   const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>));
@@ -28,6 +35,7 @@ export async function openAccount(serverUrl: string, session: Session): Promise<
     0,
     24,
   );
+  const installId = await getDeviceId();
   const files = openAccountFiles(name);
   const sql = await openAccountDatabase(name);
   async function wipe(): Promise<void> {
@@ -36,16 +44,13 @@ export async function openAccount(serverUrl: string, session: Session): Promise<
   }
   try {
     const phone = await openPhone(
-      { ...network, ...services, sql, files, wipe, sha256, randomId: randomUUID },
+      { ...network, ...services, sql, files, wipe, installId, sha256, randomId: randomUUID },
       serverUrl,
       session,
     );
-    return { serverId: session.serverId, phone, files, wipe };
+    return { serverId: session.serverId, phone, files };
   } catch (error) {
-    const tables = await sql.query('select name from sqlite_schema', []).catch(() => null);
     await sql.close();
-    // A browser has room for six SQLite files. An empty one would take the place that the others' journals need.
-    if (tables?.length === 0) await wipeAccountDatabase(name);
     throw error;
   }
 }

@@ -28,6 +28,7 @@ export async function tap(name, within = screen) {
 export async function launch() {
   await renderRouter('./src/app');
   // The router's test set-up stops the clock, but the server and the database are real.
+  jest.runAllTicks();
   jest.useRealTimers();
 }
 

@@ -21,7 +21,11 @@ class Entry {
 class File extends Entry {
   async write(bytes) {
     if (!fs.existsSync(dirname(this.path))) throw new Error('The folder does not exist.');
-    fs.writeFileSync(this.path, bytes);
+    // Android writes what fits, and reports no error.
+    fs.writeFileSync(this.path, bytes.slice(0, device.roomInBytes));
+  }
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

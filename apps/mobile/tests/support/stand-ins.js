@@ -7,6 +7,8 @@ global.device = {
   tasks: new Map(),
   shared: [],
   wakeLocks: new Set(),
+  notifications: new Map(),
+  roomInBytes: Infinity,
   build: { scheme: 'fieldservice' },
   network: { isConnected: true, type: 'CELLULAR' },
   networkListeners: new Set(),
@@ -17,7 +19,8 @@ global.device = {
   microphoneBusy: false,
   recordingSpoilt: false,
   shot: { width: 4000, height: 3000, orientation: 1 },
-  recording: new Uint8Array(900),
+  // Begins as an M4A file does, since the server checks that.
+  recording: new Uint8Array(Buffer.from('\0\0\0\x14ftypM4A \0\0\0\0isom\0\0\0\0free'.padEnd(900, '\0'), 'latin1')),
   snapshot: 'drawn',
   async cached(bytes) {
     const file = new File(Paths.cache, require('node:crypto').randomUUID());
@@ -121,30 +124,7 @@ jest.doMock('expo-location', () => ({
   getLastKnownPositionAsync: async () => null,
 }));
 
-jest.doMock('expo-camera', () => {
-  const { useEffect, useImperativeHandle } = require('react');
-  const permission = async () => ({ status: device.cameraAllowed ? 'granted' : 'denied' });
-  async function takePictureAsync() {
-    const { orientation, ...size } = device.shot;
-    return {
-      uri: await device.cached(
-        await outside
-          .sharp({ create: { ...size, channels: 3, background: 'teal' } })
-          .withMetadata({ orientation })
-          .jpeg()
-          .toBuffer(),
-      ),
-    };
-  }
-  return {
-    Camera: { requestCameraPermissionsAsync: permission, getCameraPermissionsAsync: permission },
-    CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync }));
-      useEffect(() => void setTimeout(onCameraReady), []);
-      return null;
-    },
-  };
-});
+jest.doMock('expo-camera', () => require('./camera'));
 
 jest.doMock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -173,6 +153,19 @@ jest.doMock('expo-image-manipulator', () => ({
 jest.doMock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag) => device.wakeLocks.add(tag),
   deactivateKeepAwake: async (tag) => device.wakeLocks.delete(tag),
+}));
+
+jest.doMock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  requestPermissionsAsync: async () => ({ status: 'granted' }),
+  getAllScheduledNotificationsAsync: async () => [...device.notifications.values()],
+  scheduleNotificationAsync: async (request) => void device.notifications.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (identifier) => void device.notifications.delete(identifier),
+  dismissNotificationAsync: async () => {},
 }));
 
 jest.doMock('expo-audio', () => {

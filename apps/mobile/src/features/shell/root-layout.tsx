@@ -8,6 +8,7 @@ import { i18n } from '../../locales/i18n';
 import { useAppSession } from '../../session';
 import { leaveUnopenedAccount, resumeSession } from '../../session/session';
 import { Button, ColorsContext, Failed, Loading, useSystemColors } from '../../ui';
+import { SwitchQuestion } from './switch-question';
 
 /** One user's work that will not open must not shut everyone else out of a shared phone. */
 function NotOpened({ failure }: { failure: unknown }): ReactElement {
@@ -47,6 +48,7 @@ export function RootLayout(): ReactElement {
   return (
     <Frame>
       <Routes />
+      <SwitchQuestion />
     </Frame>
   );
 }

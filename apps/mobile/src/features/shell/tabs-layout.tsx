@@ -8,12 +8,13 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useUser } from '../../session';
-import { type Glyph, Icon, layout, size, space, Text, themedStyles, useIsWide } from '../../ui';
+import { type Glyph, Icon, layout, ScreenNotices, size, space, Text, themedStyles, useIsWide } from '../../ui';
 import { UnreadBadge } from '../messages/conversation-list-screen';
+import { HostBanners } from './host-banners';
 
 /** `Badge` is drawn on the icon's corner. */
 type Tab = { name: string; icon: Glyph; roles: readonly Role[]; Badge?: ComponentType };
@@ -81,17 +82,29 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
 
 export function TabsLayout(): ReactElement {
   const { role } = useUser();
+  const everywhere = use(ScreenNotices);
+  const notices = useMemo(
+    () => (
+      <>
+        {everywhere}
+        <HostBanners />
+      </>
+    ),
+    [everywhere],
+  );
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TABS.map(({ name, roles }) => (
-        <Tabs.Protected key={name} guard={roles.includes(role)}>
-          <Tabs.Screen name={name} />
-        </Tabs.Protected>
-      ))}
-    </Tabs>
+    <ScreenNotices value={notices}>
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TABS.map(({ name, roles }) => (
+          <Tabs.Protected key={name} guard={roles.includes(role)}>
+            <Tabs.Screen name={name} />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
+    </ScreenNotices>
   );
 }
 

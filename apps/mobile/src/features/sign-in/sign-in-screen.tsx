@@ -1,3 +1,4 @@
+import { CODE_DIGITS } from '@field-service/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { type ReactElement, useState } from 'react';
@@ -6,9 +7,11 @@ import { KeyboardAvoidingView, Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HOST } from '../../platform/host';
 import { useAppSession } from '../../session';
-import { Button, FieldError, goBack, Icon, size, space, Text, TextField, themedStyles, type } from '../../ui';
+import { Banner, Button, FieldError, goBack, Icon, size, space, Text, TextField, themedStyles, type } from '../../ui';
 import { LanguageRow } from '../settings/language-picker';
 import { type SignIn, useSignIn } from './use-sign-in';
+
+const HINTS = { first: 'codeHint', again: 'resent', earlier: 'earlierCode' };
 
 const errorOf = ({ error }: SignIn, field: keyof SignIn['fields']): string | null =>
   error?.field === field ? error.message : null;
@@ -54,21 +57,22 @@ function EmailStage({ signIn }: { signIn: SignIn }): ReactElement {
 function CodeStage({ signIn }: { signIn: SignIn }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('sign-in');
+  const isLong = signIn.digits === CODE_DIGITS.long;
   return (
     <>
       <TextField
-        label={t('code')}
+        label={t(isLong ? 'longCode' : 'code')}
         value={signIn.fields.code}
         error={errorOf(signIn, 'code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={styles.code}
+        style={[styles.code, isLong && styles.longCode]}
         onChangeText={(text) => signIn.type('code', text)}
         onSubmitEditing={signIn.submitCode}
       />
       <Text color="quiet" aria-live="polite">
-        {signIn.resent ? t('resent') : t('codeHint', { email: signIn.fields.email.trim() })}
+        {t(HINTS[signIn.mail], { email: signIn.fields.email.trim() })}
       </Text>
       <Button label={t('submit')} onPress={signIn.submitCode} />
       <View>
@@ -96,10 +100,11 @@ export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation('sign-in');
-  const { account } = useAppSession();
+  const { account, signedOutBy } = useAppSession();
   const { linkToken, open, again } = useLocalSearchParams<{ linkToken?: string; open?: string; again?: string }>();
   const signIn = useSignIn(linkToken);
   if (account && !linkToken && !again) return <Redirect href="/" />;
+  const cause = signedOutBy && t(`refused.${signedOutBy}`, { defaultValue: '' });
   const appLink =
     open === 'phone' && HOST.client === 'web'
       ? `fieldservice://sign-in?linkToken=${encodeURIComponent(linkToken ?? '')}`
@@ -119,6 +124,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </View>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          {cause && signIn.stage === 'email' && !signIn.error ? <Banner tone="waiting" message={cause} /> : null}
           <View style={[styles.column, styles.form]}>
             {signIn.stage === 'link' && <LinkStage signIn={signIn} appLink={appLink} />}
             {signIn.stage === 'email' && <EmailStage signIn={signIn} />}
@@ -158,4 +164,5 @@ const useStyles = themedStyles((colors) => ({
   form: { gap: space.l },
   languages: { width: '100%', maxWidth: 440, alignSelf: 'center', borderTopWidth: 1, borderColor: colors.rule },
   code: { fontFamily: type.code.fontFamily, fontSize: 24, letterSpacing: 6 },
+  longCode: { fontSize: 20, letterSpacing: 0 },
 }));

@@ -1,29 +1,23 @@
 import { asFailure, requestCode, verifyCode } from '@field-service/client';
-import { Email, SignInCode } from '@field-service/domain';
-import { randomUUID } from 'expo-crypto';
+import { CODE_DIGITS, Email, SignInCode } from '@field-service/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { describeFailure } from '../../locales/failures';
 import { HOST } from '../../platform/host';
-import { readPreference, writePreference } from '../../platform/preferences';
 import { useAppSession } from '../../session';
 import { network } from '../../session/account';
+import { getDeviceId } from '../../session/device-id';
 import { beginSession } from '../../session/session';
-
-/** Lets the server keep one session for each device, and operations revoke a lost one. */
-async function getDeviceId(): Promise<string> {
-  const deviceId = (await readPreference('device')) ?? randomUUID();
-  await writePreference('device', deviceId);
-  return deviceId;
-}
 
 export type SignIn = {
   stage: 'link' | 'email' | 'code';
   fields: { email: string; code: string; server: string };
   error: { field: 'email' | 'code' | 'server'; message: string } | null;
-  resent: boolean;
+  /** Whether the code on its way is the first or a later one, or none was sent because an earlier one still works. */
+  mail: 'first' | 'again' | 'earlier';
+  digits: number;
   type(field: 'email' | 'code' | 'server', text: string): void;
   sendCode(): Promise<void>;
   submitCode(): Promise<void>;
@@ -35,7 +29,7 @@ export function useSignIn(linkToken: string | undefined): SignIn {
   const { t } = useTranslation('sign-in');
   const { account, serverUrl } = useAppSession();
   const [spentLink, setSpentLink] = useState<string>();
-  const [codeSent, setCodeSent] = useState(0);
+  const [sent, setSent] = useState<Pick<SignIn, 'mail' | 'digits'> | null>(null);
   const [fields, setFields] = useState({
     email: account?.phone.status.get().user.email ?? '',
     code: '',
@@ -51,7 +45,8 @@ export function useSignIn(linkToken: string | undefined): SignIn {
     try {
       await work();
     } catch (failure) {
-      setError({ field, message: asFailure(failure).code === 'unreachable' ? t('offline') : describeFailure(failure) });
+      const message = t(`refused.${asFailure(failure).code}`, { defaultValue: '' }) || describeFailure(failure);
+      setError({ field, message });
     }
   }
 
@@ -67,20 +62,28 @@ export function useSignIn(linkToken: string | undefined): SignIn {
   }
 
   return {
-    stage: linkToken && linkToken !== spentLink ? 'link' : codeSent > 0 ? 'code' : 'email',
+    stage: linkToken && linkToken !== spentLink ? 'link' : sent ? 'code' : 'email',
     fields,
     error,
-    resent: codeSent > 1,
+    mail: sent?.mail ?? 'first',
+    digits: sent?.digits ?? CODE_DIGITS.short,
     type(field, text) {
       setFields((current) => ({ ...current, [field]: text }));
       setError(null);
     },
     async sendCode() {
       if (!v.safeParse(Email, fields.email).success) return setError({ field: 'email', message: t('emailInvalid') });
-      await attempt(codeSent > 0 ? 'code' : 'email', async () => {
-        await requestCode(connection, { email: fields.email, client: HOST.client });
-        setFields((current) => ({ ...current, code: '' }));
-        setCodeSent(codeSent + 1);
+      await attempt(sent ? 'code' : 'email', async () => {
+        try {
+          const digits = await requestCode(connection, { email: fields.email, client: HOST.client });
+          setFields((current) => ({ ...current, code: '' }));
+          setSent({ mail: sent ? 'again' : 'first', digits });
+        } catch (failure) {
+          // Someone else may have asked for those codes, and their owner must still get to the field for one.
+          const { code, detail } = asFailure(failure);
+          if (code !== 'too_many_codes') throw failure;
+          setSent({ mail: 'earlier', digits: Number(detail.digits ?? CODE_DIGITS.short) });
+        }
       });
     },
     async submitCode() {
@@ -96,7 +99,7 @@ export function useSignIn(linkToken: string | undefined): SignIn {
         }),
       ),
     changeEmail() {
-      setCodeSent(0);
+      setSent(null);
       setError(null);
     },
   };
