@@ -21,6 +21,7 @@ const ANDROID_PERMISSIONS = [
   'CAMERA',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
 ];
@@ -61,6 +62,13 @@ function checkManifest(libraries: string[]): void {
   const asked = new Set(matches([manifest, ...theirs].join(), /<uses-permission[^>]*permission\.(\w+)"/g));
   assert.deepEqual([...asked].filter((name) => !removed.includes(name)).sort(), ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:dataExtractionRules="@xml\/data_extraction_rules"/);
+  assert.match(
+    read('android/app/src/main/res/xml/data_extraction_rules.xml'),
+    /<device-transfer>\s*<exclude domain="root"/,
+  );
+  // Reminders are local, so the build must need neither Firebase nor Apple's push service.
+  assert.doesNotMatch(read('android/app/build.gradle'), /google-services/);
   assert.match(manifest, /android:scheme="fieldservice"/);
   assert.match(manifest, /android:windowSoftInputMode="adjustResize"/);
   assert.doesNotMatch(manifest, /geo\.API_KEY/);
@@ -81,6 +89,7 @@ function checkInfoPlist(): void {
     'processing',
   ]);
   assert.match(plist, /<string>fieldservice<\/string>/);
+  assert.doesNotMatch(read('ios/FieldService/FieldService.entitlements'), /aps-environment/);
 }
 
 const libraries = checkAutolinking();

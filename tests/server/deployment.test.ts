@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdirSync, statSync } from 'node:fs';
+import { globSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { chmod, cp, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
@@ -132,4 +132,24 @@ test('/health says 507 from a write that found no room until there is room again
 
   await allowPages(1_000_000);
   expect([(await server.call(null, '/health')).status, await send(`message-${sent}`)]).toEqual([200, 200]);
+});
+
+test('behind a proxy with no PUBLIC_URL, mail holds no dead link, and the log and the office say what to set', async () => {
+  const environment = await useStorage();
+  const { user, token } = await (await useServer(environment)).addUser('ops');
+  await using server = await spawnServer(environment);
+  const proxied = { 'x-forwarded-for': '127.0.0.2', 'x-forwarded-proto': 'https' };
+  expect((await askForCode(server.url, user.email, proxied)).status).toBe(200);
+  const [mail] = globSync(join(environment.DATA_DIR, 'outbox/*')).map((path) => readFileSync(path, 'utf8'));
+  expect(mail).toContain(server.lastCode(user.email));
+  expect(mail).not.toContain('http://');
+  await expect.poll(() => server.lines.join()).toContain('Set PUBLIC_URL');
+
+  const needsIt = async (headers) =>
+    (
+      await (
+        await fetch(`${server.url}/api/installation`, { headers: { authorization: `Bearer ${token}`, ...headers } })
+      ).json()
+    ).needsPublicUrl;
+  expect([await needsIt(proxied), await needsIt({})]).toEqual([true, false]);
 });
