@@ -1,10 +1,13 @@
 // What the server refuses to store, and what the phone then asks of its user.
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { getJobView, hasLostFiles, reopenJob, setAnswer } from '@field-service/client';
 import { DAY } from '@field-service/domain';
+import { restoreInto } from '@field-service/server/testing';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { photo, useField } from '../support/field.ts';
+import { useStorage } from '../support/phones.ts';
 import { blackPng, greyJpeg, sampleFile } from '../support/sample-files.ts';
 
 const fileRow = (home: object, bytes: Uint8Array, mime = 'image/jpeg') => ({
@@ -18,8 +21,8 @@ const fileRow = (home: object, bytes: Uint8Array, mime = 'image/jpeg') => ({
   ...home,
 });
 
-async function useApi() {
-  const field = await useField();
+async function useApi(environment = {}) {
+  const field = await useField({ environment });
   const { server, technician } = field;
   const push = async (changes: Record<string, object[]>) =>
     (
@@ -27,11 +30,11 @@ async function useApi() {
         changes: Object.fromEntries(Object.entries(changes).map(([table, updated]) => [table, { updated }])),
       })
     ).body.rejected;
-  async function upload(bytes: Uint8Array, mime: string) {
+  async function upload(bytes: Uint8Array, mime: string, capturedAt = 1) {
     const home = mime.startsWith('audio')
       ? { conversationId: `general.${technician.user.id}` }
       : { jobId: field.jobId };
-    const row = fileRow(home, bytes, mime);
+    const row = { ...fileRow(home, bytes, mime), capturedAt };
     expect(await push({ media_items: [row] })).toEqual([]);
     const { uploads } = (await server.call(technician, '/media/upload-urls', { ids: [row.id] })).body;
     const put = (offset: number, body: Uint8Array) =>
@@ -65,6 +68,20 @@ test('a file is stored only if it is of its declared kind, and a picture only up
   for (const png of [blackPng(5001, 5000), blackPng(1_000_000, 1)])
     expect(await upload(png, 'image/png')).toMatchObject({ error: 'too_many_pixels' });
   expect(await server.services.db.selectFrom('upload_parts').select('mediaId').execute()).toEqual([]);
+});
+
+test('for 90 days after an upgrade, what was captured before it is not refused for its kind', async () => {
+  const storage = await useStorage();
+  await restoreInto(storage, join(import.meta.dirname, '../stored-data/0.1.0/backup'));
+  const { server, technician, upload } = await useApi(storage);
+  const [noise, yesterday] = [Buffer.alloc(500), Date.now() - DAY];
+  expect(await upload(noise, 'image/jpeg', yesterday)).toMatchObject({ stored: true });
+  expect(await upload(noise, 'image/jpeg', Date.now() + DAY)).toMatchObject({ error: 'wrong_content' });
+  expect(await upload(blackPng(6000, 6000), 'image/jpeg', yesterday)).toMatchObject({ error: 'too_many_pixels' });
+  server.clock.aheadMs = 50 * DAY;
+  await server.call(technician, '/auth/me');
+  server.clock.aheadMs = 91 * DAY;
+  expect(await upload(noise, 'image/jpeg', yesterday)).toMatchObject({ error: 'wrong_content' });
 });
 
 test('a document that is a picture is held to the same limit', async () => {

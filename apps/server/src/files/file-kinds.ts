@@ -25,10 +25,8 @@ export const documentMimeOf = (bytes: Buffer): keyof typeof DOCUMENT_EXTENSIONS 
 
 /** Why a file may not be stored as `mime`, if it may not. Only its header is read, so that uploads stay fast. */
 export async function findContentFault(bytes: Buffer, mime: Mime): Promise<Refusal | null> {
-  const wrongContent = (): Refusal => new Refusal(422, 'wrong_content', `This file is not ${KINDS[mime].name}.`);
-  if (!beginsAs(bytes, mime)) return wrongContent();
-  if (!mime.startsWith('image/')) return null;
   const header = await readPictureHeader(bytes);
-  if (!header) return wrongContent();
-  return isWithinPixelLimit(header) ? null : tooManyPixels(header);
+  if (header && !isWithinPixelLimit(header)) return tooManyPixels(header);
+  const isOfKind = beginsAs(bytes, mime) && (header !== null || !mime.startsWith('image/'));
+  return isOfKind ? null : new Refusal(422, 'wrong_content', `This file is not ${KINDS[mime].name}.`);
 }

@@ -9,6 +9,7 @@ import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { findContentFault } from './file-kinds.ts';
 import { findMedia } from './media-rows.ts';
+import { predatesChecks } from './upgrade-grace.ts';
 
 const sumParts = prepared((db, mediaIds: string[]) =>
   db
@@ -63,13 +64,14 @@ export async function markStored(tx: Tx, items: MediaRow[]): Promise<void> {
 
 type Upload = { item: MediaRow; bytes: Buffer };
 
-async function findFault({ item, bytes }: Upload): Promise<Refusal | null> {
+async function findFault(services: Services, { item, bytes }: Upload): Promise<Refusal | null> {
   const [digest, contentFault] = await Promise.all([
     // This kind of digest is made off the main thread.
     crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>),
     findContentFault(bytes, item.mime),
   ]);
-  if (Buffer.from(digest).toString('hex') === item.sha256) return contentFault;
+  if (Buffer.from(digest).toString('hex') === item.sha256)
+    return contentFault?.code === 'wrong_content' && (await predatesChecks(services, item)) ? null : contentFault;
   return new Refusal(
     422,
     'hash_mismatch',
@@ -78,8 +80,9 @@ async function findFault({ item, bytes }: Upload): Promise<Refusal | null> {
 }
 
 /** Stores whole files, if each is the one that was declared, and of its declared kind. */
-async function storeFiles({ write, files }: Services, uploads: Upload[]): Promise<void> {
-  const faults = await Promise.all(uploads.map(findFault));
+async function storeFiles(services: Services, uploads: Upload[]): Promise<void> {
+  const { write, files } = services;
+  const faults = await Promise.all(uploads.map((upload) => findFault(services, upload)));
   for (const [index, { item }] of uploads.entries()) {
     if (!faults[index]) continue;
     await write((tx) => dropParts(tx.db, item.id));

@@ -2,6 +2,7 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY } from '@field-service/domain';
 import type { Services } from '../services.ts';
+import { outboxOf } from './mailer.ts';
 
 /** Its codes have long expired by then. */
 const KEEP_MAIL_MS = 7 * DAY;
@@ -14,7 +15,7 @@ const nullIfMissing = (error: NodeJS.ErrnoException): null => {
 
 /** Clears what was written to the outbox for want of a mail relay. */
 export async function clearOldMail({ settings, now }: Services): Promise<void> {
-  const outbox = join(settings.DATA_DIR, 'outbox');
+  const outbox = outboxOf(settings);
   const names = (await readdir(outbox).catch(nullIfMissing)) ?? [];
   for (const name of names.filter((found) => found.endsWith('.eml'))) {
     const mail = await stat(join(outbox, name)).catch(nullIfMissing);

@@ -58,11 +58,11 @@ function distanceOf(job: JobRow, form: VisibleForm, outlet: OutletRow): number |
 }
 
 /** The PDF of an approved job. */
-export async function makeReport({ db, files, settings }: Services, job: JobRow, language: Language): Promise<Buffer> {
+export async function makeReport({ db, files, timeZone }: Services, job: JobRow, language: Language): Promise<Buffer> {
   if (job.status !== 'approved') throw new Refusal(409, 'not_approved', 'Only an approved job has a report.');
   const word = reportWords(language);
   const { format: when } = new Intl.DateTimeFormat(language, {
-    timeZone: settings.TIME_ZONE,
+    timeZone: timeZone(),
     day: 'numeric',
     month: 'short',
     year: 'numeric',

@@ -48,7 +48,7 @@ export async function sendParts(
 
 /** Sends the first files in one request, if the link can take several. Should that fail, each still goes by itself. */
 export async function sendTogether(
-  { connection, pace, platform }: Device,
+  { connection, pace, platform, status }: Device,
   files: LocalFile[],
   tickets: Map<string, Ticket>,
 ): Promise<void> {
@@ -70,6 +70,7 @@ export async function sendTogether(
       bytes.set(held, offset);
       offset += sizeBytes;
     }
+    status.update({ upload: { id: files[0]?.id ?? '', sentBytes: 0, sizeBytes: size } });
     const started = platform.clock.now();
     await call(connection, `/media/files?ids=${[...fitting.keys()].map(({ id }) => id)}`, Done, {
       method: 'PUT',

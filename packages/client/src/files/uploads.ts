@@ -141,14 +141,5 @@ export function reviveUploads({ store }: Device, afresh: boolean): Promise<void>
     )) {
       edits.patch('files', id, { uploadState: 'pending', nextTryAt: 0, failures: afresh ? 0 : failures });
     }
-    // The server cleared these clips while their messages waited for months, so they go again.
-    for (const { id, voiceId } of await store.select<{ id: string; voiceId: string }>(
-      `select messages.id, voiceId from messages join files on files.id = voiceId
-       where position is null and messages.problem = 'unknown_clip' and uploadState = 'uploaded'`,
-    )) {
-      edits.patch('media_items', voiceId, {});
-      edits.patch('files', voiceId, { uploadState: 'pending' });
-      edits.patch('messages', id, { problem: null });
-    }
   });
 }

@@ -4,6 +4,13 @@ import { addIndex } from './columns.ts';
 const NINETY_DAYS_MS = 90 * 24 * 60 * 60 * 1000;
 
 export async function prepareFiles(db: Db): Promise<void> {
+  // Phones of an installation that is in use may hold files from before uploads were checked.
+  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst())
+    await db
+      .insertInto('meta')
+      .values({ key: 'filesCheckedFrom', value: String(Date.now()) })
+      .execute();
+
   await db.schema.alterTable('media_items').addColumn('declaredAt', 'bigint').execute();
   await db.schema.alterTable('media_items').addColumn('lookAgainAt', 'bigint').execute();
   await db.schema.alterTable('media_items').addColumn('clearing', 'text').execute();
