@@ -1,7 +1,10 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { restoreInto, startTestServer, takeBackup } from '@field-service/server/testing';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { makeReport } from '../../apps/server/src/reports/service-report.ts';
+import { useFleet } from '../lifecycle/support.ts';
 import { useServer, useStorage } from '../support/phones.ts';
 
 /** It is already 1 February in India. */
@@ -73,4 +76,12 @@ test("an upgraded installation keeps its machine's zone, even when it moves, unt
     today: '2027-02-01',
     inWrites: 'Asia/Dhaka',
   });
+});
+
+test("a report's times are the company's, whatever the settings and the machine say", async () => {
+  const { server, visit, approve } = await useFleet();
+  const job = await server.getJob(await approve(await visit('recce', await server.addOutlet(), '')));
+  const report = await makeReport({ ...server.services, timeZone: () => 'Asia/Kathmandu' }, job, 'en');
+  const page = await (await getDocument({ data: new Uint8Array(report) }).promise).getPage(1);
+  expect((await page.getTextContent()).items.map(({ str }) => str).join('')).toContain('GMT+5:45');
 });
