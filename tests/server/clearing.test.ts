@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import {
   addCapture,
   getUnsentCount,
+  retryMessage,
   saveMaterials,
   sendClip,
   setAnswer,
@@ -165,8 +166,10 @@ test.each([
   expect(await stateOf(item)).toBe(state);
 
   network.intercept = null;
-  await phone.sync.retry();
-  await phone.sync.retry();
+  await phone.sync.run();
+  for (const { id } of await phone.store.select('select id from messages where problem is not null'))
+    await retryMessage(phone, id);
+  await phone.sync.run();
   await wait(3);
   expect([await stateOf(item), await getUnsentCount(phone)]).toEqual(['stored', 0]);
 });

@@ -22,6 +22,7 @@ export const LIMITS = {
   pinAccuracyM: 30,
   importBytes: 30 * 1024 * 1024,
   importRows: 100_000,
+  importCells: 5_000_000,
   reportsPerZip: 1000,
   mediaBytes: 10 * 1024 * 1024,
   documentBytes: 100 * 1024 * 1024,

@@ -1,12 +1,11 @@
 // Takes in request bodies so that no number of them can use up the server's memory, and a slow one holds up no other.
-import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, unlink } from 'node:fs/promises';
-import { join } from 'node:path';
+import type { FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { LIMITS, showBytes } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type Budget, createBudget } from '../budget.ts';
 import { Refusal } from '../refusal.ts';
+import { openScratchFile } from './scratch-files.ts';
 
 /** A body up to this size costs little more than its connection does, and never waits. */
 const SMALL_BYTES = LIMITS.signInBytes;
@@ -15,14 +14,6 @@ const WAITING_BYTES = 64 * 1024 * 1024;
 
 const tooLarge = (limit: number): Refusal =>
   new Refusal(413, 'too_large', `This request takes at most ${showBytes(limit)}.`);
-
-/** It has no name once it is open, so that not even a crash leaves it behind. */
-async function openScratchFile(folder: string): Promise<FileHandle> {
-  const path = join(folder, `body-${randomUUID()}.tmp`);
-  const file = await open(path, 'ax+', 0o600);
-  await unlink(path);
-  return file;
-}
 
 /** Resolves once the reply has gone or the connection has closed, and the route's work has ended too. */
 async function whenOver(request: FastifyRequest, reply: FastifyReply): Promise<void> {

@@ -2,7 +2,7 @@
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { LIMITS } from '@field-service/domain';
+import { LIMITS, showCount } from '@field-service/domain';
 import { CsvError, parse } from 'csv-parse';
 import { Refusal } from '../refusal.ts';
 import { cleanCell } from './clean-cell.ts';
@@ -33,14 +33,22 @@ function findHeading(table: string[][], score: Score): { index: number; rank: nu
   return { index: ranks.indexOf(rank), rank };
 }
 
-async function parseCsv(text: string, delimiter: string, to = LIMITS.importRows * 2): Promise<string[][]> {
+/** Counted before parsing, since the parser holds a whole row, and one row can be the whole file. */
+function hasTooManyCells(bytes: Buffer, delimiter: string): boolean {
+  const separator = delimiter.charCodeAt(0);
+  let cells = 0;
+  for (let at = 0; at < bytes.length; at++) if (bytes[at] === separator) cells += 1;
+  return cells > LIMITS.importCells;
+}
+
+async function parseCsv(bytes: Buffer, delimiter: string, to = LIMITS.importRows * 2): Promise<string[][]> {
   async function* chunks(): AsyncGenerator<Buffer> {
-    const bytes = Buffer.from(text);
     for (let start = 0; start < bytes.length; start += TEXT_CHUNK)
       yield await setImmediate(bytes.subarray(start, start + TEXT_CHUNK));
   }
   const table: string[][] = [];
   const parser = parse({
+    bom: true,
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -56,13 +64,18 @@ async function parseCsv(text: string, delimiter: string, to = LIMITS.importRows 
 async function readCsv(bytes: Buffer, score: Score): Promise<string[][]> {
   if (!isUtf8(bytes) || bytes.includes(0))
     throw unreadable('This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8" or as .xlsx.');
-  const text = new TextDecoder().decode(bytes);
   let best = { delimiter: ',', rank: 0 };
   for (const delimiter of [',', ';', '\t', '|']) {
-    const { rank } = findHeading(await parseCsv(text, delimiter, HEADING_WITHIN_ROWS).catch(() => []), score);
+    if (hasTooManyCells(bytes, delimiter))
+      throw new Refusal(
+        413,
+        'too_large',
+        `A CSV file may have ${showCount(LIMITS.importCells)} cells, empty ones included. Delete unused columns, or split it.`,
+      );
+    const { rank } = findHeading(await parseCsv(bytes, delimiter, HEADING_WITHIN_ROWS).catch(() => []), score);
     if (rank > best.rank) best = { delimiter, rank };
   }
-  return parseCsv(text, best.delimiter).catch((error: unknown) => {
+  return parseCsv(bytes, best.delimiter).catch((error: unknown) => {
     throw error instanceof CsvError
       ? unreadable(`A quotation mark in row ${Number(error.records) + 1} is never closed.`)
       : error;

@@ -1,10 +1,13 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { ById, JobFilter, Language, LIMITS, ROLES } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import * as v from 'valibot';
 import { ZipFile } from 'yazl';
 import { todayOf } from '../calendar.ts';
+import type { JobRow } from '../database/tables.ts';
 import { route, sendAttachment } from '../http/route.ts';
+import { streamFromDisk } from '../http/scratch-files.ts';
 import { queryJobs } from '../jobs/job-list.ts';
 import { requireJob } from '../jobs/job-record.ts';
 import { findJob } from '../jobs/job-rows.ts';
@@ -22,6 +25,10 @@ const fileNameOf = (job: { id: string; jobType: string; scheduledDate: string; o
 
 export function reportRoutes(app: FastifyInstance, services: Services): void {
   const { db } = services;
+  // One can gather its photos while the other is typeset.
+  const making = new PQueue({ concurrency: 2 });
+  const streamReport = (job: JobRow, language: Language): Promise<Readable> =>
+    making.add(async () => streamFromDisk(await makeReport(services, job, language), services.settings.DATA_DIR));
 
   route(app, {
     method: 'GET',
@@ -40,7 +47,7 @@ export function reportRoutes(app: FastifyInstance, services: Services): void {
         reply,
         fileNameOf({ ...job, outletCode }),
         'application/pdf',
-        await makeReport(services, job, query.language),
+        await streamReport(job, query.language),
       );
     },
   });
@@ -65,13 +72,19 @@ export function reportRoutes(app: FastifyInstance, services: Services): void {
       const zip = new ZipFile();
       const output = zip.outputStream as Readable;
       zip.on('error', (error) => output.destroy(error));
+      let current: Readable | undefined;
+      output.on('close', () => current?.destroy());
       // Each is made only when the one before it has gone out.
       for (const job of jobs) {
         zip.addReadStreamLazy(fileNameOf(job), { compress: false }, (give) => {
           requireJob(db, job.id)
-            .then((row) => makeReport(services, row, params.language))
+            .then((row) => streamReport(row, params.language))
             .then(
-              (pdf) => give(null, Readable.from([pdf])),
+              (pdf) => {
+                if (output.destroyed) return pdf.destroy();
+                current = pdf.on('error', (error) => output.destroy(error));
+                give(null, pdf);
+              },
               (error) => output.destroy(error),
             );
         });

@@ -34,6 +34,8 @@ import { typeset } from './typesetting.ts';
 
 /** Sharp enough to print at the size at which the report shows a photo. */
 const PHOTO_SIDE_PX = 900;
+/** Beyond this many, photos are made smaller, so that together they take no more memory than these. */
+const PHOTOS_AT_FULL_SIZE = 100;
 
 const line = (label: string, text: string, fault: string | null = null): ReportLine => ({
   label,
@@ -93,6 +95,7 @@ export async function makeReport({ db, files, timeZone }: Services, job: JobRow,
     (await findMedia(db, listedMediaIds(form.fields, form.answers))).map((item) => [item.id, item]),
   );
   const outletNames = await getOutletNames(db, form.steps, [form.answers]);
+  const side = Math.floor(PHOTO_SIDE_PX * Math.min(1, Math.sqrt(PHOTOS_AT_FULL_SIZE / media.size)));
   const pictures = new Map<string, Buffer>();
 
   async function lineOf(field: FieldDef): Promise<ReportLine> {
@@ -115,7 +118,7 @@ export async function makeReport({ db, files, timeZone }: Services, job: JobRow,
       ]
         .filter(Boolean)
         .join('\n');
-      const picture = item.kind === 'voice' ? null : await readScaled(files, item, PHOTO_SIDE_PX);
+      const picture = item.kind === 'voice' ? null : await readScaled(files, item, side);
       if (picture) {
         const file = `${pictures.size}.jpg`;
         pictures.set(file, picture);
