@@ -1,5 +1,5 @@
 import { LIMITS } from '@field-service/domain';
-import type { CameraView } from 'expo-camera';
+import type { CameraView, FocusMode } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ViewInstance } from 'react-native';
 import { discardCapturedFile, readCapturedFile } from './captured-file';
@@ -10,6 +10,9 @@ export type Lens = { camera: CameraView; frame: ViewInstance };
 export type Shot = { bytes: Uint8Array; uri: string };
 /** It holds megabytes that the garbage collector is slow to see, so it must be released. */
 export type Exposure = { toJpeg(quality: number): Promise<Shot>; release(): void };
+
+/** Keeps focusing. On a phone, `on` would focus once and then lock. */
+export const AUTOFOCUS: FocusMode = 'off';
 
 /** Applies the EXIF rotation, and shrinks while decoding: a whole 50-megapixel photo would exhaust a cheap phone. */
 export async function expose({ camera }: Lens): Promise<Exposure> {

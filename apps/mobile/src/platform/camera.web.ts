@@ -1,17 +1,26 @@
 import { LIMITS, SECOND } from '@field-service/domain';
+import type { FocusMode } from 'expo-camera';
 import type { Exposure, Lens } from './camera';
 import { encodeJpeg } from './jpeg-encoding';
 
 const PREVIEW_PX = 800;
+/** The longer side of what a browser's camera gives when no size is asked for. */
+const UNASKED_PX = 640;
 /** A camera that has not changed its size by then is used as it is. */
 const RESIZE_WAIT_MS = 5 * SECOND;
+
+/** Keeps focusing. In a browser expo-camera takes its default, `off`, to mean manual focus. */
+export const AUTOFOCUS: FocusMode = 'on';
 
 export const videoOf = ({ frame }: Lens): HTMLVideoElement =>
   (frame as unknown as HTMLElement).querySelector('video') as HTMLVideoElement;
 
 /** Reads the video itself, since expo-camera would copy each photo through a 2D canvas. */
 export async function expose(lens: Lens): Promise<Exposure> {
-  const picture = await createImageBitmap(videoOf(lens));
+  const video = videoOf(lens);
+  // Each setting that expo-camera applies, such as the light, replaces our wish for a size, which a browser may then drop.
+  if (Math.max(video.videoWidth, video.videoHeight) <= UNASKED_PX) await raiseResolution(lens).catch(() => {});
+  const picture = await createImageBitmap(video);
   return {
     async toJpeg(quality) {
       const [jpeg, preview] = await Promise.all([

@@ -4,7 +4,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type ViewInstance } from 'react-native';
-import { type Lens, raiseResolution } from '../../platform/camera';
+import { AUTOFOCUS, type Lens, raiseResolution } from '../../platform/camera';
 import { Banner, Button, IconButton, layout } from '../../ui';
 import { PermissionDenied } from './permission-denied';
 import { usePermission } from './use-permission';
@@ -53,6 +53,7 @@ export function Viewfinder({ onReady, onLayout, children, ...scanning }: Props):
         ref={camera}
         style={layout.fill}
         facing="back"
+        autofocus={AUTOFOCUS}
         enableTorch={lit}
         responsiveOrientationWhenOrientationLocked
         onCameraReady={prepare}
