@@ -3,6 +3,7 @@ import {
   getJobView,
   getThread,
   markRead,
+  observeConversations,
   observeUnreadCount,
   sendClip,
   sendText,
@@ -61,6 +62,13 @@ test('without a socket, messages are polled for', async () => {
   });
   clock.advance(10_000);
   await expect.poll(() => threadOf(phone, jobId)).toEqual(['Go today sent']);
+});
+
+test("a conversation is named after its job's outlet, though its screen had no name for it yet", async () => {
+  const { phone, outlet, jobId } = await useField();
+  phone.sync.setOnline(false);
+  await sendText(phone, { ...about(jobId), title: '' }, 'On my way');
+  expect((await current(observeConversations(phone))).at(-1).title).toBe(outlet.name);
 });
 
 test('the local transport keeps messages on the device', async () => {

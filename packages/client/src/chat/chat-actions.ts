@@ -21,11 +21,12 @@ async function queue(
   if (!(await store.get('conversations', conversationId))) {
     const jobId = conversationId.startsWith('job.') ? conversationId.slice('job.'.length) : null;
     const job = jobId ? await store.get('jobs', jobId) : undefined;
+    const outlet = job && (await store.get('outlets', job.outletId));
     edits.put('conversations', {
       id: conversationId,
       jobId,
       jobType: job?.jobType ?? null,
-      title,
+      title: title || (outlet?.name ?? ''),
       readUpTo: 0,
       hidden: 0,
     });

@@ -51,7 +51,7 @@ function JobReview({ view, review }: { view: JobView; review: Review }): ReactEl
         <ChoiceRow multiple label={t('movePin')} chosen={movePin} onPress={() => draft.update({ movePin: !movePin })} />
       )}
       {changed && <Changes view={view} keys={changed} />}
-      {view.effect && <EffectSection effect={view.effect} form={form} />}
+      {view.effect && review.decision?.decision !== 'returned' && <EffectSection effect={view.effect} form={form} />}
       <MessageRow jobId={job.id} />
     </>
   );
