@@ -7,6 +7,9 @@ import type { Fate, Mishap } from './plan.ts';
 
 export type Account = ReturnType<typeof createAccount>;
 
+/** What an action fails with when the phone itself lets it down. */
+export const PHONE_TROUBLE = /^killed$|disk is full|database is closed/;
+
 /** One user's storage on one phone, and the app while it runs on that. `note` hears of each mishap. */
 export function createAccount(
   name: string,
@@ -14,11 +17,22 @@ export function createAccount(
   clock: Clock,
   network: Network,
   note: (event: string) => void,
+  databaseFile = ':memory:',
 ) {
-  let sql = openNodeSql(':memory:');
+  let sql = openNodeSql(databaseFile);
   let blank = true;
   let ids = 0;
   let running: { alive: boolean } = { alive: false };
+
+  async function wipe(): Promise<void> {
+    const old = sql;
+    sql = openNodeSql(':memory:');
+    blank = true;
+    account.files.clear();
+    account.wipes += 1;
+    note('wiped');
+    await old.close();
+  }
 
   /** After a kill the app's code runs on, but nothing that it does has any effect, which comes to the same. */
   function platformOf(app: { alive: boolean }): Platform {
@@ -39,12 +53,19 @@ export function createAccount(
         return result as Result;
       };
     }
+    let closed = false;
+    function whileOpen() {
+      if (closed) throw new Error('The database is closed.');
+      return sql;
+    }
     const { files } = account;
     return {
       sql: {
-        query: guard(sql.query) as typeof sql.query,
-        transaction: guard(sql.transaction, true),
-        close: async () => {},
+        query: guard(async (query, values) => whileOpen().query(query, values)) as typeof sql.query,
+        transaction: guard(async (statements) => whileOpen().transaction(statements), true),
+        async close() {
+          closed = true;
+        },
       },
       files: {
         write: guard(async (file, bytes) => void files.set(file, bytes), true),
@@ -52,8 +73,14 @@ export function createAccount(
         remove: guard(async (file) => void files.delete(file)),
         list: guard(async () => [...files.keys()]),
       },
+      wipe: guard(wipe),
+      installId: name,
       fetch: guard((url, init) =>
-        network.fetch(url, init, account.online ? (account.fates.shift() ?? 'delivered') : 'dropped'),
+        network.fetch(url, init, {
+          sender: name,
+          fate: account.online ? (account.fates.shift() ?? 'delivered') : 'dropped',
+          depth: account.stallDepth,
+        }),
       ),
       clock: {
         now: () => clock.now() + account.clockErrorMs,
@@ -70,9 +97,15 @@ export function createAccount(
     files: new Map<string, Uint8Array>(),
     /** Null while its user is signed out. */
     phone: null as Phone | null,
+    /** Whether Sign out is under way. */
+    leaving: false,
+    /** The step at which its user will sign in again. */
+    signsInAt: null as number | null,
+    wipes: 0,
     online: true,
     clockErrorMs: 0,
     fates: [] as Fate[],
+    stallDepth: 0,
     mishap: null as Mishap | null,
     isRunning: () => running.alive,
     /** Reads the database from outside the app. */
@@ -92,14 +125,11 @@ export function createAccount(
       account.phone.sync.start();
     },
     stop(): void {
+      // The app stores the user's profile whenever it changes.
+      if (account.phone) account.session = { ...account.session, user: account.phone.status.get().user };
       running.alive = false;
       account.phone = null;
-    },
-    async wipe(): Promise<void> {
-      await sql.close();
-      sql = openNodeSql(':memory:');
-      blank = true;
-      account.files.clear();
+      account.leaving = false;
     },
     close(): Promise<void> {
       account.stop();
@@ -108,3 +138,6 @@ export function createAccount(
   };
   return account;
 }
+
+/** Tells devices apart without asking them: a copy is another account, and a wiped phone begins anew. */
+export const deviceOf = ({ name, wipes }: Account): string => `${name} ${wipes}`;

@@ -1,5 +1,5 @@
 // What users have made, written down as they make it, to be looked for on the server at the end.
-import type { Account } from './account.ts';
+import { type Account, deviceOf } from './account.ts';
 import type { ServerRecord } from './server-record.ts';
 
 type Row = Record<string, string | number | null>;
@@ -8,7 +8,7 @@ type Kind = {
   /** Finds on a phone the row that holds a value. */
   find: string;
   /** A later entry in the same place replaces an earlier one. */
-  place(row: Row): unknown[];
+  place(row: Row, device: string): unknown[];
   isKept(row: Row, record: ServerRecord): boolean;
 };
 
@@ -18,13 +18,13 @@ const photoOf = ({ photoId, files }: { photoId?: unknown; files?: unknown }) =>
 const KINDS = {
   answer: {
     find: "select * from answers where id || ' ' || value = ?",
-    place: ({ deviceId, id, round }) => [deviceId, id, round],
+    place: ({ id, round }, device) => [device, id, round],
     isKept: ({ jobId, value }, { versionsOf }) =>
       versionsOf(jobId as string).some((version) => version.value === value),
   },
   materials: {
     find: 'select * from material_submissions where note = ?1 or photoId = ?1',
-    place: ({ deviceId, id, round }) => [deviceId, id, round],
+    place: ({ id, round }, device) => [device, id, round],
     isKept: ({ id, note, photoId }, { versionsOf }) =>
       versionsOf(id as string).some((version) => version.note === note && photoOf(version) === photoId),
   },
@@ -47,11 +47,12 @@ const KINDS = {
   },
 } satisfies Record<string, Kind>;
 
-export type Entry = { kind: keyof typeof KINDS; account: Account; value: string; row: Row };
+export type Entry = { kind: keyof typeof KINDS; account: Account; device: string; value: string; row: Row };
 
 export const isKept = ({ kind, row }: Entry, record: ServerRecord): boolean => KINDS[kind].isKept(row, record);
 
-const keyOf = (kind: Entry['kind'], row: Row): string => [kind, ...KINDS[kind].place(row)].join(' ');
+const keyOf = (kind: Entry['kind'], row: Row, account: Account): string =>
+  [kind, ...KINDS[kind].place(row, deviceOf(account))].join(' ');
 
 export function createLedger() {
   const entries = new Map<string, Entry>();
@@ -70,7 +71,7 @@ export function createLedger() {
       if (!row && finished) throw new Error(`Lost: ${account.name} was told that its ${kind} ${value} was saved.`);
       for (const [key, entry] of entries)
         if (onlyOnPhone.has(entry) && entry.account === account && entry.row.id === row?.id) entries.delete(key);
-      if (row) entries.set(keyOf(kind, row), { kind, account, value, row });
+      if (row) entries.set(keyOf(kind, row, account), { kind, account, device: deviceOf(account), value, row });
       return row;
     },
 
@@ -80,7 +81,7 @@ export function createLedger() {
         "select * from answers where id = ? and _status != 'synced'",
         answerId,
       );
-      const entry = unsent && entries.get(keyOf('answer', unsent));
+      const entry = unsent && entries.get(keyOf('answer', unsent, account));
       if (entry) onlyOnPhone.add(entry);
     },
 
@@ -88,7 +89,10 @@ export function createLedger() {
       backedUp = new Set([...entries.values()].filter((entry) => isKept(entry, record)));
     },
 
-    /** A restore owes only what is in the backup or still on the phone that made it. */
+    /**
+     * Call it at the moment of a restore, which owes what is in the backup or then on the phone that made it. What a
+     * phone erases afterwards, not having heard of the restore, is so found to be lost.
+     */
     async noteRestore(): Promise<void> {
       for (const [key, entry] of entries) {
         const held = await findRow(entry.account, entry.kind, entry.value);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { readWhole, type TestServer } from '@field-service/server/testing';
+import { sql } from 'kysely';
 
 export type ServerRecord = Awaited<ReturnType<typeof readServerRecord>>;
 
@@ -12,7 +13,8 @@ function objectsIn(value: unknown): Record<string, unknown>[] {
 export async function readServerRecord({ services: { db, files } }: TestServer) {
   const jobs = await db.selectFrom('jobs').selectAll().execute();
   const materials = await db.selectFrom('material_submissions').selectAll().execute();
-  const audit = await db.selectFrom('audit_log').selectAll().execute();
+  const entries = await db.selectFrom('audit_log').selectAll().orderBy(sql`rowid`).execute();
+  const audit = entries.map((entry) => ({ ...entry, detail: JSON.parse(entry.detail) }));
   const media = await db.selectFrom('media_items').selectAll().execute();
   const storedHashes = new Map<string, string | null>();
   for (const { id, remoteKey } of media.filter(({ storedAt }) => storedAt !== null)) {
@@ -25,6 +27,9 @@ export async function readServerRecord({ services: { db, files } }: TestServer) 
     audit,
     media,
     storedHashes,
+    outlets: await db.selectFrom('outlets').selectAll().execute(),
+    units: await db.selectFrom('equipment').selectAll().execute(),
+    effects: await db.selectFrom('effects').selectAll().execute(),
     users: await db.selectFrom('users').selectAll().execute(),
     messages: await db.selectFrom('messages').selectAll().orderBy('position').execute(),
     decisions: await db.selectFrom('qc_decisions').selectAll().execute(),
@@ -34,7 +39,7 @@ export async function readServerRecord({ services: { db, files } }: TestServer) 
       objectsIn([
         jobs.filter((job) => job.id === id).map((job) => JSON.parse(job.answers)),
         materials.filter((sheet) => sheet.id === id),
-        audit.filter((entry) => entry.targetId === id).map((entry) => JSON.parse(entry.detail)),
+        audit.filter((entry) => entry.targetId === id).map((entry) => entry.detail),
       ]),
   };
 }

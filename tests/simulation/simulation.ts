@@ -1,60 +1,66 @@
-import type { Phone } from '@field-service/client';
 import { MINUTE, type Role } from '@field-service/domain';
 import * as fc from 'fast-check';
-import { checkPromises } from './checks.ts';
-import {
-  ANYONES_ACTIONS,
-  type Hand,
-  pick,
-  SUPERVISOR_ACTIONS,
-  TECHNICIAN_ACTIONS,
-  type Turn,
-} from './field-actions.ts';
+import { ANYONES_ACTIONS } from './actions/any-phone.ts';
+import { TECHNICIAN_ACTIONS } from './actions/field-work.ts';
+import { OFFICE_ACTIONS } from './actions/office.ts';
+import { SUPERVISOR_ACTIONS, wholeVisit } from './actions/reviewing.ts';
+import { SURROUNDINGS } from './actions/surroundings.ts';
+import { type Hand, handOf, pick, type Turn } from './actions/turn.ts';
+import { checkPromises } from './checks/promises.ts';
 import { type Action, plans, type Step } from './plan.ts';
 import { createWorld, type Tamper, type World } from './world.ts';
-import { setRegions, WORLD_ACTIONS } from './world-actions.ts';
 
-const WAITING_WORDS =
-  "select id from qc_decisions where _status != 'synced' union select id from messages where position is null";
 const STEP_MS = 400;
 const MOST_QUIET_ROUNDS = 10;
 
+const ONLY_FOR = { technician: { ...TECHNICIAN_ACTIONS, wholeVisit }, supervisor: SUPERVISOR_ACTIONS };
+
 const ACTIONS: Record<Action, (hand: Hand) => Promise<unknown>> = {
-  ...TECHNICIAN_ACTIONS,
-  ...SUPERVISOR_ACTIONS,
+  ...ONLY_FOR.technician,
+  ...ONLY_FOR.supervisor,
   ...ANYONES_ACTIONS,
-  ...WORLD_ACTIONS,
+  ...OFFICE_ACTIONS,
+  ...SURROUNDINGS,
 };
 
 const mayDo = (role: Role, action: Action): boolean =>
-  !(action in (role === 'technician' ? SUPERVISOR_ACTIONS : TECHNICIAN_ACTIONS));
+  !(action in (role === 'technician' ? ONLY_FOR.supervisor : ONLY_FOR.technician));
 
 async function take(turn: Turn): Promise<void> {
-  const { world, action, who, fates, mishap } = turn;
-  const able = world.accounts.filter(({ phone, session }) => phone && mayDo(session.user.role, action));
-  const account = pick(able, who) as Hand['account'];
+  const { world, action, who, what, how, fates = [], mishap, pace } = turn;
+  world.serial = turn.serial;
+  world.network.overlapping = pace === 'overlapped';
+  await world.settle(0);
+  const account = pick(
+    world.accounts.filter(({ phone, session }) => phone && mayDo(session.user.role, action)),
+    who,
+  );
+  if (!account) return;
   account.fates = [...fates];
+  account.stallDepth = what + how;
   account.mishap = mishap ? { ...mishap } : account.mishap;
-  await ACTIONS[action]({ ...turn, account, phone: account.phone as Phone });
-  await world.settle();
+  await ACTIONS[action](handOf(turn, account));
+  await world.settle(pace === 'hurried' ? what % 3 : Infinity);
   world.clock.advance(STEP_MS);
-  await world.settle();
+  await world.settle(pace === 'hurried' ? 0 : Infinity);
+  await world.witness.readNotices(world.accounts);
 }
 
-/** The faults stop and everyone is signed in, but nobody presses anything. */
+/** The faults stop and everyone signs in, but nobody presses anything, and operations mend nothing. */
 async function calmDown(world: World): Promise<void> {
-  for (const account of world.accounts) {
-    Object.assign(account, { fates: [], mishap: null, online: true });
-    if (!account.phone) await account.launch();
-  }
+  world.serial = Infinity;
+  world.network.overlapping = false;
+  for (const account of world.accounts) Object.assign(account, { fates: [], mishap: null, online: true });
   world.network.releaseAll();
   await world.settle();
   let before = '';
   for (let round = 0; round < MOST_QUIET_ROUNDS; round++) {
-    // A decision or message in a region that has since been taken away rightly waits until it is given back.
-    if ((await world.north.select(WAITING_WORDS)).length > 0) await setRegions(world, 2);
-    for (const { phone } of world.accounts) for (const online of [false, true]) phone?.sync.setOnline(online);
+    for (const account of world.accounts) {
+      if (!account.phone) account.signsInAt = 0;
+      for (const online of [false, true]) account.phone?.sync.setOnline(online);
+    }
     await world.settle();
+    await world.witness.readNotices(world.accounts);
     const { db } = world.server.services;
     const after = JSON.stringify(await db.selectFrom('change_counter').selectAll().execute());
     if (after === before) return;
@@ -71,8 +77,9 @@ export async function runPlan(steps: Step[], note: (event: string) => void, tamp
     note('steps');
   }
   await calmDown(world);
-  const { audit, messages, storedHashes } = await checkPromises(world);
+  const { audit, messages, storedHashes, decisions } = await checkPromises(world);
   for (const { action } of audit) note(action);
+  for (const { outcome } of decisions) note(`decision.${outcome}`);
   for (const _ of messages) note('messages');
   for (const _ of storedHashes) note('files');
 }

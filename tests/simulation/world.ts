@@ -1,19 +1,24 @@
 import { existsSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
-import { createTestStorage, startTestServer } from '@field-service/server/testing';
+import type { Session } from '@field-service/domain';
+import { createTestStorage, startTestServer, type TestServer } from '@field-service/server/testing';
 import { createManualClock } from '../support/manual-clock.ts';
 import { type Account, createAccount } from './account.ts';
+import { FIRST_DAY, foundCompany } from './company.ts';
 import { createLedger } from './ledger.ts';
 import { createNetwork, type Send } from './network.ts';
+import { allowPauses } from './pauses.ts';
+import { attendToSession } from './sessions.ts';
+import { createWitness } from './witness.ts';
 
-/** Stands between the network and the server, to break a promise on purpose. */
+/** Stands between the network and the server, to break a promise on purpose or to listen. */
 export type Tamper = (send: Send) => Send;
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 const IN_MEMORY = '/dev/shm';
-/** A step that leads to more requests than this is a loop. */
-const MOST_REQUESTS = 2000;
+/** A step that leads to more moves than this is a loop. */
+const MOST_MOVES = 5000;
 
 /** WatermelonDB starts each queued writer from a real timer, so an app may be busy with nothing in flight. */
 const isWriting = (account: Account): boolean =>
@@ -21,72 +26,91 @@ const isWriting = (account: Account): boolean =>
 
 /** Two technicians, each with a phone of their own and a third that they share, and two supervisors. */
 export async function createWorld(note: (event: string) => void, tamper: Tamper = (send) => send) {
-  const clock = createManualClock(Date.UTC(2027, 0, 6));
+  const clock = createManualClock(Date.parse(FIRST_DAY));
   const storage = await createTestStorage({ parent: existsSync(IN_MEMORY) ? IN_MEMORY : undefined });
-  const start = () => startTestServer(storage.environment, clock.now);
+  async function start(): Promise<TestServer> {
+    const started = await startTestServer({ ...storage.environment, TIME_ZONE: 'UTC' }, clock.now);
+    // Scheduled work runs on real timers. It has run once by now, and a plan's steps call for it again.
+    await started.background.stop();
+    allowPauses(started);
+    return started;
+  }
   let server = await start();
   const faults: string[] = [];
+  const witness = createWitness(() => server);
 
-  const send: Send = async ({ method, url, headers, body: payload }) => {
+  const send: Send = witness.watch(async ({ method, url, headers, body: payload }) => {
     const reply = await server.app.inject({ method: method as 'GET', url, headers, payload });
-    if (reply.statusCode >= 500) faults.push(`${method} ${url} failed: ${reply.body}`);
+    if (reply.statusCode >= 500 || reply.rawPayload.includes('"server_fault"'))
+      faults.push(`${method} ${url} failed: ${reply.body}`);
     return { status: reply.statusCode, type: String(reply.headers['content-type']), body: reply.rawPayload };
-  };
-  const network = createNetwork(tamper(send));
+  });
+  const network = createNetwork(tamper(send), note);
 
-  await server.publish('amc');
-  const outlets = [await server.addOutlet(), await server.addOutlet({ region: 'South', lat: 8 })] as const;
-  const asha = await server.addUser('technician', { name: 'Asha' });
-  const bala = await server.addUser('technician', { name: 'Bala', regions: ['North', 'South'] });
-  const north = await server.addUser('supervisor');
-  const both = await server.addUser('supervisor', { regions: ['North', 'South'] });
+  const { asha, bala, north, both, ops, regionIds } = await foundCompany(server);
   const accounts: Account[] = [];
   for (const [name, { user }] of Object.entries({ asha, ashaShared: asha, bala, balaShared: bala, north, both }))
     accounts.push(createAccount(name, await server.signIn(user), clock, network, note));
   const shared = accounts.filter(({ name }) => name.endsWith('Shared')) as [Account, Account];
+  const seen = { jobs: new Set<string>(), outlets: new Set<string>(), equipment: new Set<string>() };
 
   const world = {
     clock,
     network,
     storage,
     accounts,
-    outlets,
+    regionIds,
+    /** What went wrong on the way, for the checks at the end to report. */
     faults,
     note,
-    technicians: [asha, bala],
-    /** The supervisor whose regions change. */
-    north: accounts.find(({ name }) => name === 'north') as Account,
-    ops: await server.addUser('ops'),
-    /** The shared phone's accounts, the one that is signed in first. */
+    witness,
+    technicians: [asha, bala] as Session[],
+    staff: [north, both, asha, bala] as Session[],
+    ops,
+    /** The shared phone's two accounts. */
     shared,
-    /** In the order of their making, since the server's ids are random. */
-    jobIds: [await server.addJob(asha, outlets[0]), await server.addJob(bala, outlets[1])],
     ledger: createLedger(),
+    /** The number of the step being taken. */
+    serial: 0,
     backup: null as string | null,
     restored: false,
     get server() {
       return server;
     },
 
-    async asOps(url: string, body: object, method = 'POST'): Promise<number> {
-      const headers = { authorization: `Bearer ${world.ops.token}`, 'content-type': 'application/json' };
-      return (await send({ method, url, headers, body: JSON.stringify(body) })).status;
+    /** The server's rows in the order in which they first appeared, since their ids are random. */
+    async list<Name extends keyof typeof seen>(table: Name) {
+      const rows = await server.services.db.selectFrom(table).selectAll().orderBy('seq').execute();
+      for (const { id } of rows) seen[table].add(id);
+      return [...seen[table]].flatMap((id) => rows.find((row) => row.id === id) ?? []);
     },
 
-    /** Lets everything happen that can without time passing. */
-    async settle(): Promise<void> {
-      for (let requests = 0; requests < MOST_REQUESTS; requests++) {
+    /** Operations send nothing malformed, so such a reply means that the simulation is out of step with the API. */
+    async asOps(url: string, body?: object, method = 'POST'): Promise<void> {
+      const headers = {
+        authorization: `Bearer ${world.ops.token}`,
+        ...(body && { 'content-type': 'application/json' }),
+      };
+      const answer = await send({ method, url, headers, body: JSON.stringify(body) });
+      if ([400, 401, 403].includes(answer.status)) faults.push(`${method} ${url} was refused: ${answer.body}`);
+    },
+
+    /** Lets everything happen that can without time passing, or stops after that many moves of the network. */
+    async settle(moves = Infinity): Promise<void> {
+      for (let moved = 0; moved < MOST_MOVES; ) {
         do await setImmediate();
         while (accounts.some(isWriting));
-        const killed = accounts.find((account) => account.phone && !account.isRunning());
-        if (killed) await killed.launch();
-        else if (!(await network.deliverNext())) return;
+        let attended = false;
+        for (const account of accounts) attended ||= await attendToSession(world, account);
+        if (!attended && (moved >= moves || !(await network.moveNext()))) return;
+        if (!attended) moved += 1;
       }
       throw new Error('The phones never stop sending.');
     },
 
     async restart(meanwhile?: () => Promise<unknown>): Promise<void> {
       network.cutConnections();
+      await world.settle(0);
       await server.close();
       await meanwhile?.();
       server = await start();
