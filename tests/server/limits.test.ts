@@ -34,6 +34,8 @@ test('each limit is named, with the place where it was passed', async () => {
     'This request takes at most 4 MB.',
   );
   expect(await refusalOf('/auth/request', { email: 'x'.repeat(70_000) })).toBe('This request takes at most 64 KB.');
+  expect(await refusalOf('/api/regions', Array(100_001).fill(0))).toBe('This request takes at most 100,000 values.');
+  expect(await refusalOf('/api/regions', { name: '",'.repeat(200_000) })).toMatch(/^name: takes at most 200/);
   for (let asked = 0; asked < 20; asked++) await refusalOf('/api/reports/en');
   expect((await server.call(ops, '/api/reports/en')).body).toEqual({
     error: 'too_many_requests',

@@ -28,6 +28,8 @@ export const LIMITS = {
   documentBytes: 100 * 1024 * 1024,
   /** A body that anyone may send. */
   signInBytes: 64 * 1024,
+  /** Of a JSON body's limit. Real records take more than ten bytes a value. */
+  jsonValuesPerMb: 100_000,
   pushBytes: 4 * 1024 * 1024,
   idsPerRequest: 200,
 } as const;

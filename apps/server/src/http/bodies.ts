@@ -1,19 +1,32 @@
 // Takes in request bodies so that no number of them can use up the server's memory, and a slow one holds up no other.
 import type { FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { LIMITS, showBytes } from '@field-service/domain';
+import { LIMITS, showBytes, showCount } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { type Budget, createBudget } from '../budget.ts';
 import { Refusal } from '../refusal.ts';
+import { countJsonValues } from './json-size.ts';
 import { openScratchFile } from './scratch-files.ts';
 
 /** A body up to this size costs little more than its connection does, and never waits. */
 const SMALL_BYTES = LIMITS.signInBytes;
 /** Bodies that are arriving or waiting share this much memory, and the rest lie on disk. */
-const WAITING_BYTES = 64 * 1024 * 1024;
+const WAITING_BYTES = 32 * 1024 * 1024;
 
 const tooLarge = (limit: number): Refusal =>
   new Refusal(413, 'too_large', `This request takes at most ${showBytes(limit)}.`);
+
+export const cutOff = (): Refusal => new Refusal(400, 'invalid', 'The request was cut off.');
+
+/** Checks each chunk of a JSON body. Parsed, a text of tiny values takes thirty times its size. */
+function limitValues(limit: number): (chunk: Buffer) => void {
+  const most = Math.ceil(limit / 2 ** 20) * LIMITS.jsonValuesPerMb;
+  const count = countJsonValues();
+  return (chunk) => {
+    if (count(chunk) > most)
+      throw new Refusal(413, 'too_large', `This request takes at most ${showCount(most)} values.`);
+  };
+}
 
 /** Resolves once the reply has gone or the connection has closed, and the route's work has ended too. */
 async function whenOver(request: FastifyRequest, reply: FastifyReply): Promise<void> {
@@ -33,10 +46,10 @@ async function whenOver(request: FastifyRequest, reply: FastifyReply): Promise<v
 /** A large body is first received whole, at the sender's pace. Only then does it wait for its turn to be worked on. */
 export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): void {
   let waitingBytes = 0;
-  // Parsed JSON can take 30 times the size of its text. A document or an import takes long, so it queues by itself.
+  // Apart, so that phones never queue behind a document or an import, nor records behind photos.
   const turns = {
     json: createBudget(LIMITS.pushBytes + 1024 * 1024),
-    media: createBudget(4 * LIMITS.mediaBytes),
+    media: createBudget(3 * LIMITS.mediaBytes),
     office: createBudget(LIMITS.importBytes),
   };
   const turnFor = (limit: number): Budget =>
@@ -44,6 +57,8 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
 
   /** Whatever it adds to `held` must stay until the request is over. */
   async function receive(payload: Readable, limit: number, held: AsyncDisposableStack): Promise<Readable> {
+    const turn = turnFor(limit);
+    const checkValues = turn === turns.json ? limitValues(limit) : undefined;
     const chunks: Buffer[] = [];
     let file: FileHandle | undefined;
     let [size, inMemory] = [0, 0];
@@ -51,6 +66,7 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
       for await (const chunk of payload.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
         size += chunk.length;
         if (size > limit) throw tooLarge(limit);
+        checkValues?.(chunk);
         if (file || waitingBytes + chunk.length > WAITING_BYTES) {
           file ??= held.use(await openScratchFile(scratchFolder));
           await file.appendFile(chunk);
@@ -60,7 +76,7 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
           waitingBytes += chunk.length;
         }
       }
-      held.use(await turnFor(limit).take(size));
+      held.use(await turn.take(size));
     } finally {
       waitingBytes -= inMemory;
     }
@@ -78,7 +94,6 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
     if (request.is404 || (!encoding && Number(length) <= SMALL_BYTES)) return payload;
 
     await using held = new AsyncDisposableStack();
-    const cutOff = (): Refusal => new Refusal(400, 'invalid', 'The request was cut off.');
     const body = await receive(payload, limit, held).catch((error: unknown) => {
       // The rest is thrown away, so that the sender gets to read the reply.
       payload.resume();

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import type { SignedIn } from '../auth/sessions.ts';
 import { parseOrRefuse, Refusal } from '../refusal.ts';
+import { cutOff } from './bodies.ts';
 
 /** Who may call a route: anyone, whoever holds a signed URL (which the route checks), or these roles. */
 export type Access = 'public' | 'signed-url' | readonly Role[];
@@ -60,10 +61,24 @@ type Route<
   ): Promise<Reply extends v.GenericSchema ? v.InferOutput<Reply> : unknown>;
 };
 
+/** Straight into one buffer, since joining the chunks afterwards would hold a document twice. */
+async function readBytes({ headers }: FastifyRequest, payload: Readable): Promise<Buffer> {
+  if (headers['content-length'] === undefined) return Buffer.concat(await payload.toArray());
+  // `takeBodiesInTurn` has held this length to the route's limit.
+  const bytes = Buffer.alloc(Number(headers['content-length']));
+  let filled = 0;
+  try {
+    for await (const chunk of payload as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled);
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'ECONNRESET' ? cutOff() : error;
+  }
+  return bytes;
+}
+
 /** Makes the routes of this scope take their body as bytes, whatever its type. */
 export function takeRawBodies(scope: FastifyInstance): void {
   scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  scope.addContentTypeParser('*', readBytes);
 }
 
 export const rawBodyOf = (request: FastifyRequest): Buffer => (request.body as Buffer | undefined) ?? Buffer.alloc(0);
