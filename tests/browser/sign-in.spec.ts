@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { startTestServer } from '@field-service/server/testing';
 import { expect, test } from '@playwright/test';
 import { issueCode } from '../../apps/server/src/auth/codes.ts';
+import { openDevice } from './support/device.ts';
 import { test as withDevices } from './support/devices.ts';
 import { sessionOf } from './support/work.ts';
 
@@ -73,3 +74,28 @@ withDevices("another user's link asks first, and a lost phone shows only Sign-in
   await expect(phone.page.getByRole('tab')).toHaveCount(0);
   await phone.picture('lost');
 });
+
+withDevices(
+  'after a stranger has guessed and used up the codes, their owner still signs in',
+  async ({ server }, info) => {
+    const email = 'tech@example.com';
+    for (let round = 0; round < 2; round++) {
+      const { code } = await issueCode(server.services, email);
+      for (let tries = 0; tries < 5; tries++)
+        await server.call(null, '/auth/verify', { email, code: code === '000000' ? '111111' : '000000' });
+    }
+    const codes = await Promise.all([1, 2, 3, 4, 5].map(() => issueCode(server.services, email)));
+    const phone = await openDevice(server);
+    try {
+      await phone.page.getByLabel('Work e-mail').fill(email);
+      await phone.tap('Send code');
+      await expect(phone.text(/Use the latest e-mail/)).toBeVisible();
+      await phone.page.getByLabel('16-digit code').fill(codes[4].code.replace(/\d{4}(?!$)/g, '$& '));
+      await phone.page.screenshot({ path: info.outputPath('long-code.png') });
+      await phone.tap('Sign in');
+      await expect(phone.button('Sync now')).toBeVisible();
+    } finally {
+      await phone.close();
+    }
+  },
+);
