@@ -8,9 +8,7 @@ import { BackHandler, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { appSession } from '../src/session/session';
 import { kill, launch, pause, phone, sees, setNetwork, signIn, tab, tap, viewsOf } from './support/app';
-import { Directory, Paths } from './support/file-system';
-
-jest.mock('expo-camera', () => require('./support/camera'));
+import { Directory, File, Paths } from './support/file-system';
 
 const usual = { ...device };
 const field = async (key) => within(await screen.findByTestId(`field-${key}`));
@@ -309,7 +307,7 @@ test('a double tap on a bin takes one material line, and a failed action is trie
 });
 
 test('a web view that is too old for the PDF reader says so, and another app can open the file', async () => {
-  await signIn('tech');
+  await signIn('tech2');
   await tab('Documents');
   await tap(/Cooler service guide/);
   const { dom } = (await viewsOf('PdfPage'))[0].props;
@@ -320,6 +318,11 @@ test('a web view that is too old for the PDF reader says so, and another app can
   await sees(Platform.OS === 'android' ? /Android System WebView/ : /Update iOS/);
   await tap('Open in another app');
   await waitFor(() => expect(device.shared.at(-1)).toMatch(/Cooler service guide.*\.pdf$/));
+
+  const shared = new File(device.shared.at(-1));
+  expect(shared.exists).toBe(true);
+  await appSession.get().account.files.wipe();
+  expect(shared.exists).toBe(false);
 });
 
 test('a document that will not open is not dropped while it cannot be downloaded again', async () => {
