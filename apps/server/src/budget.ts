@@ -32,3 +32,9 @@ export function createBudget(total: number): Budget {
     },
   };
 }
+
+/**
+ * For rare work that needs hundreds of megabytes, of which the process does one piece at a time. A piece can take a
+ * minute, so nothing that phones do every day waits here, and whoever waits must hold no other budget.
+ */
+export const outsizeWork: Budget = createBudget(1);

@@ -1,7 +1,8 @@
 // Every stored picture is decoded here, so that no number or size of them can use up the server's memory.
 import { LIMITS, showCount } from '@field-service/domain';
+import PQueue from 'p-queue';
 import sharp, { type Metadata, type Sharp } from 'sharp';
-import { createBudget } from '../budget.ts';
+import { createBudget, outsizeWork } from '../budget.ts';
 import { Refusal } from '../refusal.ts';
 import { type FileStore, readWhole } from './file-store.ts';
 
@@ -16,11 +17,11 @@ sharp.cache(false);
 // A file's declared type is only its sender's word, and the decoder would also take SVG and other formats.
 const isJpegOrPng = (bytes: Buffer): boolean => /^(\xff\xd8\xff|\x89PNG)/.test(bytes.toString('latin1', 0, 4));
 
-const bytesRead = createBudget(4 * LIMITS.mediaBytes);
-const pixelsDecoded = createBudget(LIMITS.picturePixels);
-/** At most eight files are read and two decoded at once, which leaves some of Node's four threads to uploads. */
-const LEAST_BYTES = LIMITS.mediaBytes / 2;
-const LEAST_PIXELS = LIMITS.picturePixels / 2;
+const bytesRead = createBudget(2 * LIMITS.mediaBytes);
+/** However small the files, only eight are read at once. */
+const LEAST_BYTES = LIMITS.mediaBytes / 4;
+/** Two, which leaves some of Node's four threads to uploads. */
+const decoders = new PQueue({ concurrency: 2 });
 
 /** Null if it is no JPEG or PNG. Oddities that a viewer would pass over do not count against it. */
 export const readPictureHeader = async (bytes: Buffer): Promise<Metadata | null> =>
@@ -50,20 +51,36 @@ export const tooManyPixels = ({ width, height }: Size): Refusal =>
 const isSafeToDecode = (header: Metadata): boolean =>
   header.isProgressive ? isWithinPixelLimit(header) : hasAllowedSides(header);
 
+const isCostly = ({ width, height, isProgressive }: Metadata): boolean =>
+  width * height > (isProgressive ? LIMITS.photoLongestSidePx ** 2 : LIMITS.picturePixels);
+
 /** What `shrink` makes of the upright picture; null if it is missing, damaged or too large. Rejects if the store fails. */
 export async function decodePicture(
   files: FileStore,
   { remoteKey, sizeBytes }: StoredPicture,
   shrink: (picture: Sharp) => Sharp,
 ): Promise<Buffer | null> {
-  using _reading = await bytesRead.take(Math.max(sizeBytes, LEAST_BYTES));
-  const bytes = await readWhole(files, remoteKey);
-  const header = bytes && (await readPictureHeader(bytes));
-  if (!bytes || !header || !isSafeToDecode(header)) return null;
-  using _decoding = await pixelsDecoded.take(Math.max(header.width * header.height, LEAST_PIXELS));
-  return await shrink(sharp(bytes).timeout({ seconds: DECODE_SECONDS }).autoOrient())
-    .toBuffer()
-    .catch(() => null);
+  const decode = (bytes: Buffer): Promise<Buffer | null> =>
+    shrink(sharp(bytes).timeout({ seconds: DECODE_SECONDS }).autoOrient())
+      .toBuffer()
+      .catch(() => null);
+
+  async function read(): Promise<{ bytes: Buffer; isCostly: boolean } | null> {
+    const bytes = await readWhole(files, remoteKey);
+    const header = bytes && (await readPictureHeader(bytes));
+    return bytes && header && isSafeToDecode(header) ? { bytes, isCostly: isCostly(header) } : null;
+  }
+
+  if (sizeBytes <= LIMITS.mediaBytes) {
+    using _reading = await bytesRead.take(Math.max(sizeBytes, LEAST_BYTES));
+    const picture = await read();
+    if (!picture) return null;
+    if (!picture.isCostly) return await decoders.add(() => decode(picture.bytes));
+  }
+  // It is read again, so that it holds nothing while it waits.
+  using _turn = await outsizeWork.take(1);
+  const picture = await read();
+  return picture && (await decode(picture.bytes));
 }
 
 /** A small JPEG of a stored picture, or null if it cannot be shown. */

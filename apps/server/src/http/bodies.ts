@@ -3,7 +3,7 @@ import type { FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { LIMITS, showBytes, showCount } from '@field-service/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { type Budget, createBudget } from '../budget.ts';
+import { type Budget, createBudget, outsizeWork } from '../budget.ts';
 import { Refusal } from '../refusal.ts';
 import { countJsonValues } from './json-size.ts';
 import { openScratchFile } from './scratch-files.ts';
@@ -50,7 +50,7 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
   const turns = {
     json: createBudget(LIMITS.pushBytes + 1024 * 1024),
     media: createBudget(3 * LIMITS.mediaBytes),
-    office: createBudget(LIMITS.importBytes),
+    office: createBudget(LIMITS.mediaBytes),
   };
   const turnFor = (limit: number): Budget =>
     limit > LIMITS.mediaBytes ? turns.office : limit === LIMITS.mediaBytes ? turns.media : turns.json;
@@ -76,7 +76,7 @@ export function takeBodiesInTurn(app: FastifyInstance, scratchFolder: string): v
           waitingBytes += chunk.length;
         }
       }
-      held.use(await turn.take(size));
+      held.use(await (size > LIMITS.mediaBytes ? outsizeWork : turn).take(size));
     } finally {
       waitingBytes -= inMemory;
     }
