@@ -101,7 +101,7 @@ test('offline, Free space takes only downloads, and Sign out erases nothing', as
   expect([(await idsIn(again, 'jobs')).length, await again.platform.files.list()]).toEqual([2, [`${own.id}.jpg`]]);
 });
 
-test('unsent typing outlasts Sign out, and goes with its job', async () => {
+test('unsent typing outlasts Sign out, and goes a week after its job', async () => {
   const { server, open, jobId } = await useHandset();
   const phone = await open();
   await phone.sync.run();
@@ -116,6 +116,9 @@ test('unsent typing outlasts Sign out, and goes with its job', async () => {
     jobs: { ids: [jobId] },
     assigneeId,
   });
+  await again.sync.run();
+  expect(await client.readTyping(again, `job.${jobId} message`)).toBe('The door is');
+  server.clock.aheadMs = 8 * 86_400_000;
   await again.sync.run();
   expect(await client.readTyping(again, `job.${jobId} message`)).toBeNull();
 });

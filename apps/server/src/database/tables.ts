@@ -56,7 +56,7 @@ export type JobRow = Omit<Job, 'assigneeName'> & {
   formerAssignees: string;
   /** The day in `TIME_ZONE` on which the server took the approval. Stored, so that a paid month never shifts. */
   approvedOn: string | null;
-  /** `seq` at the last change to what its seal covers; 0 while it is as it was created. */
+  /** `seq` when the office last changed what its seal covers; 0 if never. A job that follows its unit keeps its own. */
   givenAt: number;
   createdBy: string | null;
   createdAt: number;
@@ -124,6 +124,8 @@ export type DecisionRow = QcDecision & {
   refusal: Reason | null;
   /** 1 if it came back after a restore under the server's seal. */
   sealed: 0 | 1;
+  /** `seq` at which it was superseded after being held, when no push was there to be answered. */
+  lostAt: number | null;
   receivedAt: number;
 };
 

@@ -48,18 +48,53 @@ async function createAgain(tx: Tx, given: Assignment): Promise<JobRow> {
 
 const isUntouched = (job: JobRow): boolean => isEditable(job) && job.answers === '{}';
 
-/** Gives the job back to the phone's user, if a restore has lost that. */
-async function takeBack(tx: Tx, job: JobRow, given: Assignment, isNewer: boolean): Promise<JobRow> {
+/** Whether the phone knows of a later state than the server does, which only a restore brings about. */
+function isAhead(given: Assignment, job: JobRow): boolean {
+  if (isSameAssignment(given, assignmentOf(job))) return false;
+  if (given.givenAt !== job.givenAt) return given.givenAt > job.givenAt;
+  // The office changed neither. A begun job never follows its unit, and an unchanged one may have been created afresh.
+  return given.begun || job.updatedAt === job.createdAt;
+}
+
+/** Whether the job went to the phone's user, or was kept for them, in the time that a restore has lost. */
+function isOwedBack(given: Assignment, job: JobRow, ahead: boolean): boolean {
+  if (job.status === 'approved') return false;
+  if (given.firstRound > Math.max(job.firstRound, job.frozenRound)) {
+    const cancelledSince = job.status === 'cancelled' && job.givenAt > Math.max(given.givenAt, 0);
+    const onlyFollowedUnit = given.givenAt === job.givenAt && !given.begun;
+    return !cancelledSince && !(onlyFollowedUnit && job.answers !== '{}');
+  }
+  const isTheirs = job.assigneeId === given.assigneeId && job.firstRound === given.firstRound;
+  const isBlank = job.answers === '{}' && job.frozenRound < given.firstRound;
+  return ahead && isBlank && (!isTheirs || (job.status === 'cancelled' && !given.cancelled));
+}
+
+/** Gives the job back to the phone's user if it is owed to them, and otherwise notes that they once held it. */
+async function takeBack(tx: Tx, job: JobRow, given: Assignment, ahead: boolean): Promise<JobRow> {
   const { assigneeId, firstRound } = given;
-  // A round that has reached QC since the restore stands, and this phone's work is then kept as late.
-  const lostHandOver = firstRound > Math.max(job.firstRound, job.frozenRound) && job.status !== 'approved';
-  const givenToAnother = isNewer && firstRound === job.firstRound && job.assigneeId !== assigneeId && isUntouched(job);
-  if (lostHandOver || givenToAnother) return handOver(tx, assigneeId, job, assigneeId, firstRound);
+  if (isOwedBack(given, job, ahead)) {
+    // A round that was in QC before the hand-over must have been returned, so it is no late work.
+    const wasReturned = isWaitingForQc(job) && (job.queuedAt ?? 0) <= given.givenAt;
+    return handOver(tx, assigneeId, job, assigneeId, firstRound, wasReturned);
+  }
   if (hasHeld(job, assigneeId)) return job;
   return saveJob(tx, job, {
     ...job,
     formerAssignees: JSON.stringify([...JSON.parse(job.formerAssignees), assigneeId]),
   });
+}
+
+/** The seal of 0.1.0 does not cover the unit, so the phone is believed only about one that the job has been moved from. */
+async function termsUnderOldSeal({ db }: Tx, job: JobRow, given: Assignment): Promise<Terms> {
+  if (given.equipmentId === job.equipmentId) return given;
+  const moves = await db
+    .selectFrom('audit_log')
+    .select('detail')
+    .where('targetId', '=', job.id)
+    .where('action', '=', 'job.moved')
+    .execute();
+  const hadUnit = moves.some(({ detail }) => JSON.parse(detail).from.equipmentId === given.equipmentId);
+  return hadUnit ? given : { ...given, equipmentId: job.equipmentId };
 }
 
 /** The job that pushed rows belong to, if their sender holds it or once did. `hasWork` says that the phone has begun it. */
@@ -71,20 +106,23 @@ export async function claimJob(
 ): Promise<Claim> {
   const { user } = unit;
   const given = pushed ? openJobSeal(unit.install, pushed, user.id) : null;
-  const stored =
-    (await findJob(tx.db, unit.id)) ?? (await (given ? createAgain(tx, given) : startInField(tx, user, pushed)));
+  const known = await findJob(tx.db, unit.id);
+  const stored = known ?? (await (given ? createAgain(tx, given) : startInField(tx, user, pushed)));
   if (!given) {
     if (!hasHeld(stored, user.id)) throw refusalFor('not_your_job');
     return { job: stored, terms: stored, lost: null };
   }
-  // A tie is a job that a restored server has created afresh, under the id that it had before.
-  const isNewer = given.givenAt >= stored.givenAt && !isSameAssignment(given, assignmentOf(stored));
-  const terms = given.givenAt < 0 ? { ...given, equipmentId: stored.equipmentId } : given;
-  const job = await takeBack(tx, stored, given, isNewer);
+  const ahead = known ? isAhead(given, known) : given.cancelled;
+  const terms = given.givenAt < 0 ? await termsUnderOldSeal(tx, stored, given) : given;
+  const job = await takeBack(tx, stored, given, ahead);
   if (job.assigneeId !== user.id || job.firstRound !== given.firstRound) return { job, terms, lost: null };
   // Work stays where it was done, even if the office has moved the job since.
-  const moves = (isNewer || hasWork) && isUntouched(job);
-  return { job: moves ? await moveJob(tx, user.id, job, terms) : job, terms, lost: isNewer ? given : null };
+  const moves = (ahead || hasWork) && isUntouched(job);
+  const placed = moves ? await moveJob(tx, user.id, job, terms) : job;
+  // Neither step is the office's own change.
+  const dated =
+    placed.givenAt === stored.givenAt ? placed : await saveJob(tx, placed, { ...placed, givenAt: stored.givenAt });
+  return { job: dated, terms, lost: ahead ? given : null };
 }
 
 /** Puts back a date or a cancellation that a restore lost. It comes after the phone's answers, which were given before. */
@@ -92,7 +130,7 @@ export async function restoreAssignment(tx: Tx, job: JobRow, lost: Assignment): 
   const handedInBefore = isWaitingForQc(job) && (job.queuedAt ?? 0) <= lost.givenAt;
   const cancels = lost.cancelled && (isEditable(job) || handedInBefore);
   const current = cancels ? await markCancelled(tx, lost.assigneeId, job) : job;
-  const dated = await saveJob(tx, current, { ...current, scheduledDate: lost.scheduledDate });
-  // Dated as the change was, so that another phone's later knowledge still counts. Never 0, which would tie again.
-  await saveJob(tx, dated, { ...dated, givenAt: Math.max(lost.givenAt, 1) });
+  const dated = await saveJob(tx, current, { ...current, scheduledDate: lost.scheduledDate, updatedAt: tx.now });
+  // Dated as the change was, so that another phone's later knowledge still counts.
+  await saveJob(tx, dated, { ...dated, givenAt: Math.max(lost.givenAt, 0) });
 }

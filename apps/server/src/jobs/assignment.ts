@@ -1,4 +1,4 @@
-import { isEditable, termsOf } from '@field-service/domain';
+import { isEditable, isWaitingForQc, termsOf } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
@@ -27,16 +27,17 @@ export async function handOver(
   job: JobRow,
   assigneeId: string,
   round = job.round + 1,
+  wasReturned = job.round <= job.frozenRound && !isWaitingForQc(job),
 ): Promise<JobRow> {
   if (concernsReviewers(job)) await recordDeparture(tx, `reviewers:${job.regionId}`, 'jobs', job.id);
-  // A round that QC has seen is on the record already.
-  if (job.answers !== '{}' && job.round > job.frozenRound)
+  // A round that QC has returned is on the record already.
+  if (job.answers !== '{}' && !wasReturned)
     await keepLateWork(tx, job, {
       ...termsOf(job),
       authorId: job.assigneeId,
       reason: 'reassigned',
       answers: readStoredAnswers(job),
-      submittedAt: null,
+      submittedAt: job.status === 'submitted' ? job.submittedAt : null,
     });
   await recordDeparture(tx, `user:${job.assigneeId}`, 'jobs', job.id);
   await audit(tx, [

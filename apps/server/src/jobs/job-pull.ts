@@ -3,7 +3,7 @@ import type { JobRow } from '../database/tables.ts';
 import { toPulledMedia } from '../files/media-rows.ts';
 import { addMessages, findMessagesOf } from '../messages/message-pull.ts';
 import { addPlaces } from '../outlets/outlet-pull.ts';
-import { addDecisions } from '../qc/decisions.ts';
+import { addDecisions } from '../qc/decision-pull.ts';
 import { assignmentOf, sealJob } from '../sync/seal.ts';
 import { workSource } from '../sync/work-source.ts';
 import { getSteps } from '../templates/templates.ts';

@@ -18,6 +18,7 @@ import { type PushUnit, refusalFor, rowsOf } from '../sync/push-unit.ts';
 import { assignmentOf, sealJob } from '../sync/seal.ts';
 import { getSteps } from '../templates/templates.ts';
 import { claimJob, restoreAssignment } from './adoption.ts';
+import { findJob } from './job-rows.ts';
 import { requireTerms } from './job-terms.ts';
 import { keepLateWork } from './late-work.ts';
 import { mergeEdits } from './merge.ts';
@@ -79,7 +80,8 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
     answers: standing,
     declared,
   });
-  if (lost) await restoreAssignment(tx, saved, lost);
+  // Read afresh, since a decision that was waiting for this round may have changed the job.
+  if (lost) await restoreAssignment(tx, (await findJob(tx.db, job.id)) as JobRow, lost);
 
   const rejection = rejectionFor(reason === 'in_review' ? 'other_version' : reason);
   const rejected: Rejection[] = superseded.map((row) => ({ ...row, ...rejection }));

@@ -9,6 +9,7 @@ import type { Services } from '../services.ts';
 import { handOver } from './assignment.ts';
 import { createJobs, findJob } from './job-rows.ts';
 import { moveJob, requireTerms } from './job-terms.ts';
+import { LATE_DEVICE } from './late-work.ts';
 import { readStoredAnswers } from './stored-answers.ts';
 import { settleJob } from './submission.ts';
 
@@ -99,7 +100,7 @@ export async function settleLateWork(
       : await moveJob(tx, actorId, await handOver(tx, actorId, held, late.authorId), late);
     const answers = Object.entries(readStoredAnswers(copied ?? late)).map(([key, answer]) => [
       key,
-      { ...answer, round: target.round },
+      { ...answer, round: target.round, deviceId: LATE_DEVICE + id },
     ]);
     const settled = await settleJob(tx, target, {
       ...target,

@@ -61,3 +61,22 @@ export async function keepLateWork(tx: Tx, job: JobRow, late: LateWork): Promise
     { outletId: job.outletId, actorId: authorId, action: 'job.late_work', targetId: job.id, detail: late },
   ]);
 }
+
+/**
+ * Late work that is sent to QC has its answers stamped with this and its id, as their device. A restored server then
+ * does not take them for repeats of the late work, and can tell which late work they were.
+ */
+export const LATE_DEVICE = 'late-';
+
+/** Closes the late work that a round was made from, which a restore has opened again. */
+export async function closeSentAgain({ db, now }: Tx, job: JobRow): Promise<void> {
+  const marked = Object.values(readStoredAnswers(job)).find(({ deviceId }) => deviceId.startsWith(LATE_DEVICE));
+  if (!marked) return;
+  await db
+    .updateTable('late_work')
+    .set({ state: 'sent', updatedAt: now })
+    .where('id', '=', marked.deviceId.slice(LATE_DEVICE.length))
+    .where('authorId', '=', job.assigneeId)
+    .where('state', '=', 'open')
+    .execute();
+}

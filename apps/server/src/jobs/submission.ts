@@ -23,6 +23,7 @@ import { previewEffect } from '../lifecycle/planning.ts';
 import { applyHeldDecision } from '../qc/decisions.ts';
 import { queuePhotoCheck } from '../qc/reused-photos.ts';
 import { findJob, getForm, saveJob } from './job-rows.ts';
+import { closeSentAgain } from './late-work.ts';
 import { jobReview } from './review.ts';
 import { readStoredAnswers, type StoredAnswers } from './stored-answers.ts';
 
@@ -129,7 +130,10 @@ export async function settleJob(
   const differs = changedColumns(before, job).length > 0;
   if (!differs && !resend) return before;
   const saved = await saveJob(tx, before, differs ? { ...job, updatedAt: tx.now } : job);
-  if (saved.frozenRound > before.frozenRound) await applyHeldDecision(tx, jobReview, saved);
+  if (tx.restored && saved.frozenRound > before.frozenRound) {
+    await closeSentAgain(tx, saved);
+    await applyHeldDecision(tx, jobReview, saved);
+  }
   return saved;
 }
 

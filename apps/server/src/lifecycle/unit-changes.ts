@@ -2,6 +2,7 @@ import { type Equipment, type PastVisit, termsOf, type Unit } from '@field-servi
 import type { EquipmentRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { cancelJob, reassignJob } from '../jobs/assignment.ts';
+import { saveJob } from '../jobs/job-rows.ts';
 import { moveJob } from '../jobs/job-terms.ts';
 import { createEquipment, findUnit, saveUnit, updateEquipment, withRegions } from '../outlets/equipment.ts';
 import { findOutlet } from '../outlets/outlets.ts';
@@ -54,8 +55,9 @@ export async function redirectMaintenance(
   const outlet = to.outletId ? await findOutlet(tx.db, to.outletId) : undefined;
   const jobs = await tx.db.selectFrom('jobs').selectAll().where('equipmentId', '=', unitId).execute();
   for (const job of jobs.filter(({ jobType, status }) => jobType === 'amc' && status === 'assigned')) {
+    let followed = job;
     if (!outlet) {
-      await cancelJob(tx, actorId, job);
+      followed = await cancelJob(tx, actorId, job);
       // The visit is owed again once the unit is back in an outlet.
       await tx.db
         .updateTable('contracts')
@@ -63,15 +65,14 @@ export async function redirectMaintenance(
         .where('equipmentId', '=', unitId)
         .execute();
     } else if (job.outletId !== outlet.id || unitId !== to.id) {
-      const moved = await moveJob(tx, actorId, job, { ...termsOf(job), outletId: outlet.id, equipmentId: to.id });
-      if (job.regionId === outlet.regionId) continue;
-      await reassignJob(
-        tx,
-        actorId,
-        moved,
-        pickTechnician(await findTechnicians(tx.db), job.assigneeId, outlet.regionId),
-      );
+      followed = await moveJob(tx, actorId, job, { ...termsOf(job), outletId: outlet.id, equipmentId: to.id });
+      if (job.regionId !== outlet.regionId) {
+        const assigneeId = pickTechnician(await findTechnicians(tx.db), job.assigneeId, outlet.regionId);
+        followed = await reassignJob(tx, actorId, followed, assigneeId);
+      }
     }
+    // After a restore this happens a second time, and must not outrank what phones know to have come after the first.
+    if (followed !== job) await saveJob(tx, followed, { ...followed, givenAt: job.givenAt });
   }
 }
 

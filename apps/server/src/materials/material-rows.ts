@@ -4,7 +4,8 @@ import type { Db, MaterialRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findMedia, toPulledMedia } from '../files/media-rows.ts';
 import { addPlaces } from '../outlets/outlet-pull.ts';
-import { addDecisions, type ReviewTarget } from '../qc/decisions.ts';
+import { addDecisions } from '../qc/decision-pull.ts';
+import type { ReviewTarget } from '../qc/decisions.ts';
 import { announce, workSource } from '../sync/work-source.ts';
 
 export function findMaterials(db: Db, id: string): Promise<MaterialRow | undefined> {

@@ -6,13 +6,13 @@ import {
   type Rejection,
   type Reviewed,
   rejectionFor,
+  submissionOf,
   type User,
 } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
 import type { Db, DecisionRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { hasWorkedAt } from '../sync/former-scope.ts';
-import type { Page, PullRange } from '../sync/page.ts';
 import { type PushUnit, refusalFor } from '../sync/push-unit.ts';
 import { sealDecision } from '../sync/seal.ts';
 import { toUser } from '../users/users.ts';
@@ -27,7 +27,10 @@ export type ReviewTarget<Work extends Reviewed> = {
   apply(tx: Tx, work: Work, decision: QcDecision): Promise<void>;
 };
 
-const decisionsFor = (db: Db, { targetType, targetId, round }: Pick<QcDecision, 'targetType' | 'targetId' | 'round'>) =>
+export const decisionsFor = (
+  db: Db,
+  { targetType, targetId, round }: Pick<QcDecision, 'targetType' | 'targetId' | 'round'>,
+) =>
   db
     .selectFrom('qc_decisions')
     .selectAll()
@@ -42,6 +45,12 @@ function whyNotReviewer(reviewer: User, sealed: boolean, work?: { regionId: stri
   if (reviewer.role !== 'supervisor') return 'not_reviewer';
   return !work || reviewer.regionIds.includes(work.regionId) ? null : 'not_your_review';
 }
+
+const isForAnother = <Work extends Reviewed>(
+  { round, submission }: Pick<QcDecision, 'round' | 'submission'>,
+  target: ReviewTarget<Work>,
+  work: Work,
+): boolean => submission !== null && round === work.round && submission !== submissionOf(target.authorOf(work), work);
 
 async function record<Work extends Reviewed>(
   tx: Tx,
@@ -86,11 +95,14 @@ async function storeDecision<Work extends Reviewed>(
   if (refusal && !(work && (await hasWorkedAt(tx.db, user, { ...work, id: work.outletId }, 'supervisor'))))
     throw refusalFor(refusal);
   // After a restore, the job may have been given out again before its approval came back.
-  const overtaken = pushed.decision === 'approved' && pushed.round < (work?.round ?? 0);
+  const overtaken =
+    (pushed.decision === 'approved' && pushed.round < (work?.round ?? 0)) ||
+    (reviewable && isForAnother(pushed, target, work));
   const decision: DecisionRow = {
     ...pushed,
     refusal,
     sealed: sealed ? 1 : 0,
+    lostAt: null,
     fieldNotes: JSON.stringify(pushed.fieldNotes),
     reviewerId: user.id,
     reviewerName: user.name,
@@ -122,11 +134,11 @@ export async function acceptDecision<Work extends Reviewed>(
   if (outcome !== 'superseded') return [];
   // The phone may have lost the first reply, and kept its own decision against a pull since.
   if (repeat && work) await target.resend(tx, work);
-  const why = first
-    ? rejectionFor(`already_${first.decision}`, { name: first.reviewerName })
-    : rejectionFor('overtaken');
-  return [{ ...row, ...why }];
+  return [{ ...row, ...whySuperseded(first) }];
 }
+
+export const whySuperseded = (first: DecisionRow | undefined): ReturnType<typeof rejectionFor> =>
+  first ? rejectionFor(`already_${first.decision}`, { name: first.reviewerName }) : rejectionFor('overtaken');
 
 /** Settles the decisions that arrived ahead of the round which has just entered the queue. */
 export async function applyHeldDecision<Work extends Reviewed>(
@@ -137,6 +149,8 @@ export async function applyHeldDecision<Work extends Reviewed>(
   if (!tx.restored) return;
   const held = await decisionsFor(tx.db, { targetType: target.type, targetId: work.id, round: work.round })
     .where('outcome', '=', 'held')
+    // A sealed one had stood before the restore.
+    .orderBy('sealed', 'desc')
     .orderBy('receivedAt')
     .execute();
   let decided = false;
@@ -146,36 +160,16 @@ export async function applyHeldDecision<Work extends Reviewed>(
     );
     const outcome: DecisionRow['outcome'] =
       decided ||
+      isForAnother(decision, target, work) ||
       whyNotReviewer(reviewer, decision.sealed === 1, { regionId: work.regionId, authorId: target.authorOf(work) })
         ? 'superseded'
         : 'applied';
     decided ||= outcome === 'applied';
-    await tx.db.updateTable('qc_decisions').set({ outcome }).where('id', '=', decision.id).execute();
+    await tx.db
+      .updateTable('qc_decisions')
+      .set({ outcome, lostAt: outcome === 'applied' ? null : tx.nextSeq() })
+      .where('id', '=', decision.id)
+      .execute();
     await record(tx, target, (await target.find(tx.db, work.id)) ?? work, { ...decision, outcome });
-  }
-}
-
-/** Adds the standing decisions on this work to a pull. Those on an earlier assignee's rounds stay with the record. */
-export async function addDecisions(
-  db: Db,
-  targetType: QcDecision['targetType'],
-  works: readonly (Reviewed & { firstRound?: number })[],
-  page: Page,
-  { user, install }: PullRange,
-): Promise<void> {
-  // After a restore, work can be in a later round without this server having frozen an earlier one.
-  const reviewed = works.filter((work) => work.frozenRound > 0 || work.round > 1);
-  const firstRounds = new Map(reviewed.map((work) => [work.id, work.firstRound ?? 1]));
-  if (firstRounds.size === 0) return;
-  const rows = await db
-    .selectFrom('qc_decisions')
-    .selectAll()
-    .where('targetId', 'in', [...firstRounds.keys()])
-    .where('targetType', '=', targetType)
-    .where('outcome', '=', 'applied')
-    .execute();
-  for (const { outcome, refusal, sealed, receivedAt, ...decision } of rows) {
-    const seal = decision.reviewerId === user.id ? sealDecision(install, decision) : null;
-    if (decision.round >= (firstRounds.get(decision.targetId) ?? 1)) page.add('qc_decisions', { ...decision, seal });
   }
 }

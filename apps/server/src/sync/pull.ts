@@ -5,6 +5,7 @@ import { jobSource } from '../jobs/job-pull.ts';
 import { materialSource } from '../materials/material-rows.ts';
 import { messageSource } from '../messages/message-pull.ts';
 import { equipmentSource, outletSource, regionSource } from '../outlets/outlet-pull.ts';
+import { lostDecisionSource } from '../qc/decision-pull.ts';
 import type { Services } from '../services.ts';
 import { configOf } from '../settings.ts';
 import { templateSource } from '../templates/template-pull.ts';
@@ -22,6 +23,7 @@ const SOURCES: PullSource[] = [
   outletSource,
   equipmentSource,
   messageSource,
+  lostDecisionSource,
   materialSource,
   jobSource,
 ];

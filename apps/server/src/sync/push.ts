@@ -50,6 +50,8 @@ const ACCEPTORS = new Map<string, Accept>([
 const refuseTable: Accept = () => Promise.reject(new Refusal(403, 'read_only', 'Phones cannot write to this table.'));
 
 const MOST_UNITS = 5000;
+/** More than 4 MB of real rows. Each refused row is named in the reply, so tiny ones would make it huge. */
+const MOST_ROWS = 50_000;
 
 /** How much of a push waits for the writer at a time, so that other people's writes get their turn in between. */
 const UNITS_A_TURN = 32;
@@ -84,6 +86,9 @@ export async function push(
   onFault: (error: unknown) => void = console.error,
 ): Promise<PushReply> {
   const clockOffsetMs = furthestOff(measuredOffsetMs, phoneTime === undefined ? 0 : now() - phoneTime);
+  const lists = Object.values(changes).flatMap(({ created, updated, deleted }) => [created, updated, deleted]);
+  if (lists.reduce((sum, list) => sum + list.length, 0) > MOST_ROWS)
+    throw new Refusal(413, 'too_large', `A push takes at most ${MOST_ROWS.toLocaleString('en')} rows.`);
   const rejected: Rejection[] = [];
   const units = new Map<string, Unit>();
   for (const [table, { created, updated, deleted }] of Object.entries(changes)) {

@@ -20,11 +20,18 @@ const seal = ({ secret }: Install, parts: unknown[]): string =>
     .digest('base64url')
     .slice(0, SEAL_LENGTH);
 
-/** A job as the server gave it to one technician. */
+/** A job as the server gave it to one technician. `begun` says that the server held answers for it by then. */
 export type Assignment = Terms &
-  Pick<JobRow, 'id' | 'assigneeId' | 'firstRound' | 'scheduledDate' | 'givenAt'> & { cancelled: boolean };
+  Pick<JobRow, 'id' | 'assigneeId' | 'firstRound' | 'scheduledDate' | 'givenAt'> & {
+    cancelled: boolean;
+    begun: boolean;
+  };
 
-export const assignmentOf = (job: JobRow): Assignment => ({ ...job, cancelled: job.status === 'cancelled' });
+export const assignmentOf = (job: JobRow): Assignment => ({
+  ...job,
+  cancelled: job.status === 'cancelled',
+  begun: job.answers !== '{}',
+});
 
 const coveredBy = (job: Assignment): unknown[] => [
   job.id,
@@ -44,7 +51,12 @@ export function isSameAssignment(one: Assignment, other: Assignment): boolean {
 
 /** What has no column of its own on a phone travels in the seal's text. */
 export const sealJob = (install: Install, job: Assignment): string =>
-  [job.givenAt.toString(36), Number(job.cancelled), seal(install, ['job', ...coveredBy(job), job.givenAt])].join('.');
+  [
+    job.givenAt.toString(36),
+    Number(job.cancelled),
+    Number(job.begun),
+    seal(install, ['job', ...coveredBy(job), job.givenAt, job.begun]),
+  ].join('.');
 
 /** The assignment that a pushed job proves, if any. */
 export function openJobSeal(install: Install, pushed: PushedJob, assigneeId: string): Assignment | null {
@@ -54,10 +66,13 @@ export function openJobSeal(install: Install, pushed: PushedJob, assigneeId: str
     ...{ id, assigneeId, outletId, equipmentId, templateId, firstRound, scheduledDate },
     givenAt: givenAtOf(given),
     cancelled: given.split('.')[1] === '1',
+    begun: given.split('.')[2] === '1',
   };
   if (job.givenAt >= 0) return given === sealJob(install, job) ? job : null;
-  // Phones still hold the seals that 0.1.0 gave them, which cover less.
-  return given === seal(install, ['job', id, assigneeId, outletId, templateId, firstRound]) ? job : null;
+  // Phones still hold the seals that 0.1.0 gave them, which cover neither the unit, the date nor a cancellation.
+  return given === seal(install, ['job', id, assigneeId, outletId, templateId, firstRound])
+    ? { ...job, cancelled: pushed.status === 'cancelled' }
+    : null;
 }
 
 export const sealTemplate = (install: Install, { id, jobType, version, steps }: FormTemplate): string =>
@@ -75,14 +90,16 @@ export function openPlacingSeal(install: Install, unitId: string, given: string)
   return given === sealPlacing(install, unitId, placing) ? placing : null;
 }
 
-export const sealDecision = (
-  install: Install,
-  {
-    id,
-    reviewerId,
-    targetType,
-    targetId,
-    round,
-    decision,
-  }: Pick<QcDecision, 'id' | 'reviewerId' | 'targetType' | 'targetId' | 'round' | 'decision'>,
-): string => seal(install, ['decision', id, reviewerId, targetType, targetId, round, decision]);
+type Decided = Pick<QcDecision, 'id' | 'reviewerId' | 'targetType' | 'targetId' | 'round' | 'decision' | 'submission'>;
+
+export const sealDecision = (install: Install, made: Decided): string =>
+  seal(install, [
+    'decision',
+    made.id,
+    made.reviewerId,
+    made.targetType,
+    made.targetId,
+    made.round,
+    made.decision,
+    made.submission,
+  ]);

@@ -28,11 +28,12 @@ const GUARDS: Partial<Record<LocalTable, string>> = {
   media_items: `${ROW_IS_SENT} and id not in (select id from files where uploadState in ('pending', 'failed'))`,
   files: FILE_IS_SENT,
   equipment: 'id not in (select equipmentId from jobs where equipmentId is not null)',
-  outlets: `id not in (select outletId from jobs union all select outletId from material_submissions)
+  outlets: `${ROW_IS_SENT} and id not in (select outletId from jobs union all select outletId from material_submissions)
     and '"' || id || '"' not in (select value from answers)`,
 };
 
-const ANYTHING_KEPT = `${UNSENT_IDS} union all select id from typing union all select id from refusals where stored limit 1`;
+const ANYTHING_KEPT = `${UNSENT_IDS} union all select id from outlets where _status in ('created', 'updated')
+  union all select id from typing union all select id from refusals where stored limit 1`;
 
 function rulesFor({ status, now }: Device, occasion: Occasion, confirmed: boolean): Rule[] {
   if (occasion === 'sign-out') return confirmed ? ON_SIGN_OUT : [];

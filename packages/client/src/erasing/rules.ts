@@ -1,9 +1,12 @@
 // What each occasion would erase, as SQL conditions. `erase.ts` holds back whatever the server has not confirmed.
-import { KEEP_DECIDED_MS, KEEP_MESSAGES_MS, type Role } from '@field-service/domain';
+import { DAY, KEEP_DECIDED_MS, KEEP_MESSAGES_MS, type Role } from '@field-service/domain';
 import type { LocalTable } from '../store/schema.ts';
 
 /** Rules run in order, and each sees the tables as the earlier ones leave them. */
 export type Rule = [table: LocalTable, where: string, ...values: string[]];
+
+/** Work can leave a phone and come back, as it does after a restore, so what was typed for it outlasts it a while. */
+const KEEP_TYPING_MS = 7 * DAY;
 
 const WORK_IDS = 'select id from jobs union all select id from material_submissions';
 const CLIP_IDS = 'select voiceId from messages where voiceId is not null';
@@ -49,7 +52,7 @@ export function afterSync(role: Role, now: number): Rule[] {
     ['documents', 'hidden'],
     [
       'typing',
-      `recordId not like 'general.%'
+      `typedAt < ${now - KEEP_TYPING_MS} and recordId not like 'general.%'
          and recordId not in (${WORK_IDS} union all select 'job.' || id from jobs union all select id from conversations)`,
     ],
     UNNAMED_FILES,

@@ -4,6 +4,7 @@ import {
   isWaitingForQc,
   PushedDecision,
   type QcDecision,
+  submissionOf,
 } from '@field-service/domain';
 import * as v from 'valibot';
 import { Failure } from '../failure.ts';
@@ -70,6 +71,7 @@ export async function decide(phone: Phone, { fieldNotes = {}, movePin = false, .
     edits.put('qc_decisions', {
       ...parsed.output,
       fieldNotes: JSON.stringify(parsed.output.fieldNotes),
+      submission: submissionOf('assigneeId' in work ? work.assigneeId : work.submitterId, work),
       reviewerId: user.id,
       reviewerName: user.name,
     });

@@ -18,6 +18,8 @@ export type Remembered = {
   /** The server's time when the pull from nothing began, until that pull has reached its end. */
   firstPullBegan: number | null;
   config: AppConfig;
+  /** The last lost decision that the user was told of, since a pull from 0 brings them all again. */
+  toldUpTo?: number;
 };
 
 export type Memory = {

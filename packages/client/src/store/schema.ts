@@ -70,7 +70,7 @@ export type Rows = Pick<Records, 'form_templates' | 'answers' | 'media_items' | 
   files: LocalFile;
   refusals: Refusal;
   /** Words that are typed but not yet sent. `recordId` is the job, materials or conversation that they are for. */
-  typing: { id: string; recordId: string; text: string };
+  typing: { id: string; recordId: string; text: string; typedAt: number };
 };
 export type LocalTable = keyof Rows;
 
@@ -210,6 +210,7 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     fieldNotes: text,
     decidedAt: number,
     movePin: number,
+    submission: maybe(text),
     seal: maybe(text),
   },
   files: {
@@ -233,7 +234,7 @@ const COLUMNS: { [Name in LocalTable]: Record<Exclude<keyof Rows[Name], 'id'>, C
     message: text,
     stored: number,
   },
-  typing: { recordId: text, text },
+  typing: { recordId: text, text, typedAt: number },
 };
 
 export const TABLES = Object.keys(COLUMNS) as LocalTable[];
@@ -264,7 +265,7 @@ export const migrations = schemaMigrations({
         added('outlets', 'accuracyM', 'seal'),
         added('equipment', 'seal'),
         added('messages', 'aboutTitle', 'aboutJobType'),
-        added('qc_decisions', 'seal'),
+        added('qc_decisions', 'submission', 'seal'),
       ],
     },
   ],

@@ -7,9 +7,9 @@ export async function readTyping({ store }: Device, key: string): Promise<string
 }
 
 /** Null or an empty text forgets it. */
-export function keepTyping({ store }: Device, key: string, text: string | null): Promise<void> {
+export function keepTyping({ store, now }: Device, key: string, text: string | null): Promise<void> {
   const [recordId = key] = key.split(' ');
   return store.write((edits) =>
-    text ? edits.put('typing', { id: key, recordId, text }) : edits.remove('typing', key),
+    text ? edits.put('typing', { id: key, recordId, text, typedAt: now() }) : edits.remove('typing', key),
   );
 }

@@ -1,4 +1,4 @@
-import { type LooseRow, Profile, type PullReply } from '@field-service/domain';
+import { type LooseRow, type LostDecision, Profile, type PullReply } from '@field-service/domain';
 import { synchronize } from '@nozbe/watermelondb/sync/index.js';
 import { call } from '../api/http.ts';
 import { erase } from '../erasing/erase.ts';
@@ -9,6 +9,7 @@ import { AMONG, selectIds } from '../store/store.ts';
 import { resolveConflict } from './conflicts.ts';
 import { noticeEpoch, STALE } from './epoch.ts';
 import { fetchPage } from './fetch-page.ts';
+import { noteLostDecisions } from './notices.ts';
 
 export type Puller = {
   /** Pulls to the end. Returns false if it met a restored server instead, which must be pushed to first. */
@@ -108,6 +109,7 @@ export function createPuller(device: Device): Puller {
         // Its failure is met when its turn comes, if it does.
         ahead?.catch(() => {});
         await dropOverruled(device, reply);
+        await noteLostDecisions(device, (reply.changes.lost_decisions?.updated ?? []) as LostDecision[]);
         applied = reply;
         return { changes: await toLocalChanges(device, reply), timestamp: reply.timestamp };
       },

@@ -92,6 +92,8 @@ export type QcDecision = {
   /** JSON: `FieldNotes`. */
   fieldNotes: string;
   movePin: 0 | 1;
+  /** Which submission the reviewer saw; null if their app did not say. */
+  submission: string | null;
   decidedAt: number;
 };
 
@@ -131,6 +133,9 @@ type Visited = { visits: string };
 /** The server's signature, by which it recognises a record that a restore has lost. */
 type Sealed = { seal: string | null };
 
+/** A decision that was waiting after a restore and did not stand. `at` is the counter's value when it was settled. */
+export type LostDecision = { id: string; at: number; subject: string; reason: string; detail: string };
+
 export type Records = {
   regions: Region;
   /** `accuracyM` is that of a pin which was captured in the field. Outlets and units are sealed when they come with work. */
@@ -143,6 +148,7 @@ export type Records = {
   material_names: MaterialName;
   media_items: PulledMedia;
   qc_decisions: QcDecision & Sealed;
+  lost_decisions: LostDecision;
   conversations: Conversation;
   messages: Message;
   documents: ReferenceDocument;

@@ -115,6 +115,8 @@ export const PushedDecision = v.pipe(
     /** 1 to move the outlet's pin to the position that the visit captured. */
     movePin: v.optional(v.picklist([0, 1]), 0),
     decidedAt: Time,
+    /** Which submission the reviewer saw, by `submissionOf`. */
+    submission: orNull(text(100)),
     /** Shows a restored server that it had accepted this decision. */
     seal: orNull(text(100)),
   }),

@@ -29,3 +29,7 @@ export function afterEdit(work: Progress): { status: 'draft'; round: number } {
 export function isClosedTo(work: Progress, round: number): boolean {
   return isFinished(work) || (isFrozen(work) && round <= work.round);
 }
+
+/** Tells apart two submissions that a restore has given the same round, so that a decision meets only the one it saw. */
+export const submissionOf = (authorId: string, { submittedAt }: { submittedAt: number | null }): string =>
+  `${authorId} ${submittedAt}`;

@@ -12,6 +12,8 @@ const ADDED = [
   ['late_work', 'templateId', 'text', ''],
   ['qc_decisions', 'refusal', 'text', null],
   ['qc_decisions', 'sealed', 'integer', 0],
+  ['qc_decisions', 'submission', 'text', null],
+  ['qc_decisions', 'lostAt', 'bigint', null],
   ['equipment', 'placing', 'text', null],
   ['outlets', 'accuracyM', 'double precision', null],
   ['outlets', 'nameKey', 'text', ''],
@@ -33,6 +35,7 @@ export async function prepareRounds(db: Db): Promise<void> {
     await sql`with folded (id, name) as (values ${keys})
       update outlets set "nameKey" = folded.name from folded where folded.id = outlets.id`.execute(db);
   }
+  await addIndex(db, 'qc_decisions', ['lostAt'], 'lostAt');
   // These two find the known outlet that a new one may repeat.
   await addIndex(db, 'outlets', ['regionId', 'nameKey', 'lat']);
   await addIndex(db, 'outlets', ['regionId', 'lat', 'lng']);
