@@ -52,7 +52,8 @@ export function templateRoutes(app: FastifyInstance, { db, write }: Services): v
     body: TemplateDraft,
     reply: ById,
     async handle({ user, body: { jobType, basedOn, steps } }) {
-      const [fault] = checkTemplate(jobType, steps);
+      // Listing every fault of a large, malformed form would take a gigabyte.
+      const [fault] = checkTemplate(jobType, steps, { firstOnly: true });
       if (fault) throw new Refusal(400, 'invalid', `${fault.where}. ${fault.message}`);
       const checked = v.parse(Steps, steps);
       return write(async (tx) => {

@@ -83,8 +83,8 @@ function* fieldFaults(jobType: JobType, field: FieldDef, earlier: Map<string, Fi
 const asIndex = (key: unknown): number | undefined => (typeof key === 'number' ? key : undefined);
 
 /** Everything that would keep a form from being filled in or from changing equipment as meant. */
-export function checkTemplate(jobType: JobType, input: unknown): TemplateFault[] {
-  const parsed = v.safeParse(Steps, input);
+export function checkTemplate(jobType: JobType, input: unknown, { firstOnly = false } = {}): TemplateFault[] {
+  const parsed = v.safeParse(Steps, input, { abortEarly: firstOnly });
   if (!parsed.success) {
     return parsed.issues.map((issue) => {
       const [step, , field, part] = (issue.path ?? []).map(({ key }) => key);
@@ -95,9 +95,7 @@ export function checkTemplate(jobType: JobType, input: unknown): TemplateFault[]
             ? `Step ${step + 1}, field ${field + 1}`
             : `Step ${step + 1}`;
       const subject = part ? `Its ${part === 'optionLabels' ? 'option' : part}` : field === 'en' ? 'Its title' : 'It';
-      // The schema's own messages continue a sentence; valibot's begin one.
-      const message = /^[a-z]/.test(issue.message) ? `${subject} ${issue.message}.` : `${subject}: ${issue.message}`;
-      return { where, message, step: asIndex(step), field: asIndex(field) };
+      return { where, message: `${subject} ${issue.message}.`, step: asIndex(step), field: asIndex(field) };
     });
   }
   const faults: TemplateFault[] = [];
