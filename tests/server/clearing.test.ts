@@ -16,6 +16,7 @@ import { DAY } from '@field-service/domain';
 import { cancelJob, readWhole, reassignJob, takeBackup, verifyRecords } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
 import { clip, cut, photo, useField } from '../support/field.ts';
+import { backUp } from '../sync/restoring.ts';
 
 async function useYears(jobs = 1) {
   const field = await useField({ jobs });
@@ -188,6 +189,40 @@ test('a phone that still has a discarded photo to send, whose row was cleared, e
   await phone.sync.retry();
   await phone.sync.retry();
   expect(await getUnsentCount(phone)).toBe(0);
+});
+
+test('after a restore, a second phone does not wait to send a cleared photo of which it has only the row', async () => {
+  const { server, phone, phoneOf, technician, jobId, submit, discard, decide, wait, stateOf } = await useYears();
+  const item = await addCapture(phone, jobId, 'photo', photo(500));
+  await phone.sync.run();
+  const second = await phoneOf(await server.signIn(technician.user));
+  await discard(jobId);
+  await submit(jobId, [photo(500)]);
+  await decide(jobId, 'approved');
+  await second.sync.run();
+  expect(await second.store.get('media_items', item.id)).toBeDefined();
+  await wait(50, 41, 3);
+  expect(await stateOf(item)).toBe('gone');
+
+  const restored = await (await backUp(server))(second);
+  await second.sync.run();
+  expect(await getUnsentCount(second)).toBe(0);
+  expect(await verifyRecords(restored.services)).toMatchObject({ files: 1, faults: [] });
+});
+
+test('a file that a backup left out is not taken for stored when a message names it after the restore', async () => {
+  const { server, phone, network, technician, wait } = await useYears();
+  network.intercept = cutMessages;
+  await sendClip(phone, general(technician), { ...clip(500), durationS: 2 });
+  await phone.sync.run();
+  await wait(50, 41);
+  const restored = await (await backUp(server))();
+  const { remoteKey } = await restored.services.db.selectFrom('media_items').selectAll().executeTakeFirstOrThrow();
+  const message = { id: 'late', ...general(technician), voiceMediaKey: remoteKey, sentAt: 1 };
+  expect((await restored.call(await restored.signIn(technician.user), '/messages', message)).status).toBe(200);
+  restored.clock.aheadMs += 3 * DAY;
+  await restored.background.run();
+  expect(await verifyRecords(restored.services)).toMatchObject({ files: 0, faults: [] });
 });
 
 test('mail in the outbox goes after a week, and sessions and codes once they can no longer be used', async () => {

@@ -1,8 +1,10 @@
 // Whatever a request oversteps, the reply names the limit in plain words.
+import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import { LIMITS } from '@field-service/domain';
 import { expect, test } from 'vitest';
 import { verifyRecords } from '../../apps/server/src/audit/verify.ts';
-import { useField } from '../support/field.ts';
+import { photo, useField } from '../support/field.ts';
 import { useServer } from '../support/phones.ts';
 
 /** How the validation library and the web framework word things when left to themselves. */
@@ -57,6 +59,28 @@ test('a body that does not say how long it is meets the same limit', async () =>
   };
   expect(await send(2 ** 20)).toEqual({ error: 'too_large', message: 'This request takes at most 1 MB.' });
   expect(await send(2 ** 19)).toHaveProperty('id');
+});
+
+test('uploads that stall or are cut off hold up no other, and leave nothing behind', async () => {
+  const { server, technician, phone, jobIds, submit, isInQc } = await useField({ jobs: 2 });
+  const start = (sentBytes: number) =>
+    new Promise<ReturnType<typeof request>>((resolve) => {
+      const headers = { authorization: `Bearer ${technician.token}`, 'content-length': LIMITS.mediaBytes };
+      const upload = request(`${server.url}/media/files?ids=a`, { method: 'PUT', headers }).on('error', () => {});
+      upload.write(Buffer.alloc(sentBytes), () => resolve(upload));
+    });
+  // More than the server keeps in memory, so the photo that follows waits on disk.
+  const stalled = await Promise.all(Array.from({ length: 8 }, () => start(LIMITS.mediaBytes - 1)));
+  await submit(jobIds[0], [photo(2_000_000)]);
+  await phone.sync.run();
+  expect(await isInQc(jobIds[0])).toBe(true);
+
+  for (const upload of stalled) upload.destroy();
+  await Promise.all(Array.from({ length: 8 }, async () => (await start(LIMITS.mediaBytes)).destroy()));
+  await submit(jobIds[1], [photo(2_000_000)]);
+  await phone.sync.run();
+  expect(await isInQc(jobIds[1])).toBe(true);
+  expect((await readdir(server.dataDir)).filter((name) => name.endsWith('.tmp'))).toEqual([]);
 });
 
 test('no route answers odd input in a library’s words, or with a fault of the server', async () => {

@@ -5,6 +5,7 @@ import type { MediaRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import type { Services } from '../services.ts';
 import { judgeNaming, type Naming } from './naming.ts';
+import { readChecked } from './stored-files.ts';
 import { markStored } from './uploads.ts';
 
 /** A file no longer counts as stored this long before its bytes go, so that a running backup or `verify` finds them. */
@@ -13,49 +14,59 @@ const SET_ASIDE_MS = 2 * DAY;
 const KEEP_PARTS_MS = 30 * DAY;
 const FILES_PER_WRITE = 60;
 
-type Step = Partial<Pick<MediaRow, 'storedAt' | 'lookAgainAt' | 'clearing'>>;
+/** What to save now, and what is then to be done with the bytes, outside the write. */
+type Step = { save: Partial<Pick<MediaRow, 'storedAt' | 'lookAgainAt' | 'clearing'>>; bytes?: 'remove' | 'put_back' };
 
 function nextStep(file: MediaRow, naming: Naming, now: number): Step {
-  // If the removal fails or its process ends, it is taken up again.
-  const remove: Step = { clearing: 'removing', lookAgainAt: now + HOUR };
+  // If work on the bytes fails or its process ends, it is taken up again.
+  const soon = now + HOUR;
+  const remove: Step = { save: { clearing: 'removing', lookAgainAt: soon }, bytes: 'remove' };
   if (file.clearing === 'removing') return remove;
-  if (naming.named === 'for_ever') return { lookAgainAt: null };
   const dueAt = (naming.named === 'no' ? naming.since : now) + KEEP_UNNAMED_FILES_MS;
-  if (dueAt > now) return { lookAgainAt: dueAt };
-  return file.storedAt === null ? remove : { clearing: 'set_aside', storedAt: null, lookAgainAt: now + SET_ASIDE_MS };
+  if (dueAt > now) {
+    if (file.clearing === 'set_aside') return { save: { lookAgainAt: soon }, bytes: 'put_back' };
+    return { save: { lookAgainAt: naming.named === 'for_ever' ? null : dueAt } };
+  }
+  if (file.storedAt === null) return remove;
+  return { save: { clearing: 'set_aside', storedAt: null, lookAgainAt: now + SET_ASIDE_MS } };
 }
 
-/** Takes the files that are due one step further, and returns them as they then stand. */
-async function stepDueFiles(tx: Tx): Promise<MediaRow[]> {
-  const due = await tx.db
+async function stepDueFiles({ db, now }: Tx): Promise<Map<MediaRow, Step>> {
+  const due = await db
     .selectFrom('media_items')
     .selectAll()
-    .where('lookAgainAt', '<=', tx.now)
+    .where('lookAgainAt', '<=', now)
     .orderBy('lookAgainAt')
     .limit(FILES_PER_WRITE)
     .execute();
-  const namingOf = judgeNaming(tx.db);
+  const namingOf = judgeNaming(db);
+  const steps = new Map<MediaRow, Step>();
   for (const file of due) {
-    const step = nextStep(file, await namingOf(file), tx.now);
-    const isWantedAgain = file.clearing === 'set_aside' && !step.clearing;
-    if (isWantedAgain) await markStored(tx, [file]);
-    await tx.db.updateTable('media_items').set(step).where('id', '=', file.id).execute();
-    Object.assign(file, step);
+    const step = nextStep(file, await namingOf(file), now);
+    await db.updateTable('media_items').set(step.save).where('id', '=', file.id).execute();
+    steps.set(file, step);
   }
-  return due;
+  return steps;
 }
 
-/** Looks at some of the files that are due, and resolves to whether there were any. */
-export async function clearUnnamedFiles({ write, files }: Services): Promise<boolean> {
-  const due = await write(stepDueFiles);
-  for (const { id, remoteKey } of due.filter(({ clearing }) => clearing === 'removing')) {
-    await files.remove(remoteKey);
-    await write(async ({ db }) => {
-      await db.deleteFrom('upload_parts').where('mediaId', '=', id).execute();
-      await db.deleteFrom('media_items').where('id', '=', id).where('clearing', '=', 'removing').execute();
-    });
-  }
-  return due.length > 0;
+async function removeFile({ write, files }: Services, { id, remoteKey }: MediaRow): Promise<void> {
+  await files.remove(remoteKey);
+  await write(async ({ db }) => {
+    await db.deleteFrom('upload_parts').where('mediaId', '=', id).execute();
+    await db.deleteFrom('media_items').where('id', '=', id).where('clearing', '=', 'removing').execute();
+  });
+}
+
+/** A backup leaves out what is set aside, so after a restore the bytes may be missing. The row then awaits an upload. */
+async function putBack({ write, files }: Services, file: MediaRow): Promise<void> {
+  if (typeof (await readChecked(files, file)) !== 'string') await write((tx) => markStored(tx, [file]));
+}
+
+/** Takes some of the files that are due one step further, and resolves to whether there were any. */
+export async function clearUnnamedFiles(services: Services): Promise<boolean> {
+  const steps = await services.write(stepDueFiles);
+  for (const [file, { bytes }] of steps) if (bytes) await (bytes === 'remove' ? removeFile : putBack)(services, file);
+  return steps.size > 0;
 }
 
 export async function clearStalledUploads({ db, now }: Tx): Promise<void> {

@@ -51,7 +51,9 @@ export const tooManyPixels = ({ width, height }: Size): Refusal =>
 const isSafeToDecode = (header: Metadata): boolean =>
   header.isProgressive ? isWithinPixelLimit(header) : hasAllowedSides(header);
 
+/** Even a few lines of a very wide picture are large. */
 const isCostly = ({ width, height, isProgressive }: Metadata): boolean =>
+  width > LIMITS.pictureSidePx / 2 ||
   width * height > (isProgressive ? LIMITS.photoLongestSidePx ** 2 : LIMITS.picturePixels);
 
 /** What `shrink` makes of the upright picture; null if it is missing, damaged or too large. Rejects if the store fails. */
