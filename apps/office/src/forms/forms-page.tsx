@@ -1,4 +1,5 @@
 import { type FormDraft, JOB_TYPES } from '@field-service/domain';
+import { Group } from '@mantine/core';
 import { useTemplates } from '../api/queries.ts';
 import { ListTable } from '../lists/list-table.tsx';
 import { TextLink } from '../ui/links.tsx';
@@ -11,10 +12,10 @@ function Drafts({ drafts }: { drafts: FormDraft[] }) {
   const [last] = drafts;
   if (!last) return 'None';
   return (
-    <>
+    <Group gap={12}>
       <StatusStamp status="draft" label={countOf(drafts.length, 'draft')} /> {last.editorName},{' '}
       {showTime(last.updatedAt)}
-    </>
+    </Group>
   );
 }
 
