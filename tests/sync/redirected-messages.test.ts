@@ -192,3 +192,18 @@ test('a refused message is told of once, and goes again only when its writer ask
   await retryMessage(phone, (await messagesIn(phone, `job.${jobId}`))[1].id);
   expect(await linesIn(phone, `job.${jobId}`)).toEqual(['two, sent', 'one, sent']);
 });
+
+test('a clip that the server cleared while its message waited goes again with Retry', async () => {
+  const { server, phone, phoneOf, network, jobId } = await useField();
+  network.intercept = ({ path }) => path === '/messages' && cut();
+  await sendClip(phone, about(jobId), clip(500));
+  await phone.sync.run();
+  await server.services.write(({ db }) => db.deleteFrom('media_items').execute());
+  network.intercept = null;
+  await phone.sync.run();
+  expect(await noticesOn(phone)).toEqual(['Corner Shop: message_refused']);
+
+  await retryMessage(phone, (await messagesIn(phone, `job.${jobId}`))[0].id);
+  expect(await linesIn(phone, `job.${jobId}`)).toEqual(['clip, sent']);
+  await play(await phoneOf('ops'), (await messagesIn(phone, `job.${jobId}`))[0]);
+});
