@@ -5,6 +5,7 @@ import { inserterOf, prepared } from '../database/prepared.ts';
 import type { Db, JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { followJob } from '../messages/conversations.ts';
+import { leaveReviewers } from '../sync/departures.ts';
 import { assignmentOf, isSameAssignment } from '../sync/seal.ts';
 import { announce } from '../sync/work-source.ts';
 import { getSteps, type TemplateRef } from '../templates/templates.ts';
@@ -107,6 +108,7 @@ export async function saveJob(tx: Tx, before: JobRow, changed: JobRow): Promise<
     before.regionId !== changed.regionId
   )
     await followJob(tx, changed);
+  if (before.regionId !== changed.regionId) await leaveReviewers(tx, 'jobs', before);
   const after = announce(tx, before, changed, changed.assigneeId);
   if (changed.givenAt === before.givenAt && !isSameAssignment(assignmentOf(before), assignmentOf(changed)))
     after.givenAt = after.seq;

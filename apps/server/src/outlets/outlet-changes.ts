@@ -6,8 +6,7 @@ import type { Tx } from '../database/writer.ts';
 import { saveJob } from '../jobs/job-rows.ts';
 import { saveMaterials } from '../materials/material-rows.ts';
 import { Refusal } from '../refusal.ts';
-import { recordDeparture } from '../sync/departures.ts';
-import { concernsReviewers } from '../sync/scope.ts';
+import { leaveReviewers, recordDeparture } from '../sync/departures.ts';
 import { saveUnit } from './equipment.ts';
 
 /** Units and jobs follow their outlet. Jobs come last, so that a phone that holds one gets the outlet back. */
@@ -22,13 +21,11 @@ async function carryAlong(tx: Tx, before: Outlet, outlet: Outlet): Promise<void>
       .selectAll()
       .where('outletId', '=', id)
       .execute()) {
-      if (concernsReviewers(sheet))
-        await recordDeparture(tx, `reviewers:${sheet.regionId}`, 'material_submissions', sheet.id);
+      await leaveReviewers(tx, 'material_submissions', sheet);
       await saveMaterials(tx, sheet, { ...sheet, regionId });
     }
   }
   for (const job of await tx.db.selectFrom('jobs').selectAll().where('outletId', '=', id).execute()) {
-    if (moved && concernsReviewers(job)) await recordDeparture(tx, `reviewers:${job.regionId}`, 'jobs', job.id);
     if (moved || !isFinished(job)) await saveJob(tx, job, { ...job, regionId });
   }
 }

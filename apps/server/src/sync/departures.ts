@@ -10,6 +10,15 @@ export async function recordDeparture(tx: Tx, audience: Audience, tableName: Tab
   tx.notify(audience);
 }
 
+/** For work that leaves its region. A supervisor who has not pulled since it was last in review still holds it. */
+export async function leaveReviewers(
+  tx: Tx,
+  table: 'jobs' | 'material_submissions',
+  { id, regionId, reviewSeq }: { id: string; regionId: string; reviewSeq: number | null },
+): Promise<void> {
+  if (reviewSeq !== null) await recordDeparture(tx, `reviewers:${regionId}`, table, id);
+}
+
 export async function hasLeft(db: Db, audience: Audience, recordId: string): Promise<boolean> {
   const departures = db.selectFrom('departures').select('seq').where('audience', '=', audience);
   return (await departures.where('recordId', '=', recordId).limit(1).execute()).length > 0;

@@ -12,17 +12,17 @@ export const STALE = 'stale';
 
 const OWN_JOBS = 'from jobs where assigneeId = ?1';
 
+/** The outlets that the user's work stands at, or names in an answer. It takes the user's id as its one value. */
+export const OWN_OUTLETS = `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1
+  union select id from outlets where '"' || id || '"' in (select value from answers where jobId in (select id ${OWN_JOBS}))`;
+
 /** An unplanned job would be started on the first of its type. */
 const FORMS_BY_AGE = 'select id, rank() over (partition by jobType order by version desc) as place from form_templates';
 
 /** Rows that go again unchanged. Forms, outlets and units go too, since they may be newer than the backup. */
 const RESENT: [LocalTable, string][] = [
   ['form_templates', `select templateId as id ${OWN_JOBS} union select id from (${FORMS_BY_AGE}) where place = 1`],
-  [
-    'outlets',
-    `select outletId as id ${OWN_JOBS} union select outletId from material_submissions where submitterId = ?1
-       union select id from outlets where '"' || id || '"' in (select value from answers where jobId in (select id ${OWN_JOBS}))`,
-  ],
+  ['outlets', OWN_OUTLETS],
   ['equipment', `select id from equipment where seal is not null and id in (select equipmentId ${OWN_JOBS})`],
   ['answers', `select id from answers where jobId in (select id ${OWN_JOBS})`],
   ['material_submissions', 'select id from material_submissions where submitterId = ?1'],

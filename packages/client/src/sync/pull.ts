@@ -7,7 +7,7 @@ import type { Device } from '../phone.ts';
 import { HIDEABLE, type LocalTable, PHONE_ONLY, TABLES } from '../store/schema.ts';
 import { AMONG, selectIds } from '../store/store.ts';
 import { resolveConflict } from './conflicts.ts';
-import { noticeEpoch, STALE } from './epoch.ts';
+import { noticeEpoch, OWN_OUTLETS, STALE } from './epoch.ts';
 import { fetchPage } from './fetch-page.ts';
 import { noteLostDecisions } from './notices.ts';
 
@@ -55,7 +55,7 @@ async function dropOverruled(device: Device, reply: PullReply): Promise<void> {
   await erase(device, { rules: [unlisted('answers', 'jobId'), unlisted('qc_decisions', 'targetId')] }, reply.epoch);
 }
 
-function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
+function hideUnsent({ store, status }: Device, sent: Set<string>): Promise<void> {
   return store.write(async (edits) => {
     for (const table of HIDEABLE) {
       for (const { id } of await store.select<{ id: string }>(
@@ -64,6 +64,10 @@ function hideUnsent({ store }: Device, sent: Set<string>): Promise<void> {
         if (!sent.has(`${table} ${id}`)) edits.patchQuietly(table, id, { hidden: 1 });
       }
     }
+    // Work that was begun during this pull may be at an outlet that a restore has lost.
+    const confirmed = `select id from outlets where _status = 'synced' and id in (${OWN_OUTLETS})`;
+    for (const id of await selectIds(store, confirmed, status.get().user.id))
+      if (!sent.has(`outlets ${id}`)) edits.patch('outlets', id, { hidden: 1 });
   });
 }
 
@@ -111,7 +115,9 @@ export function createPuller(device: Device): Puller {
         await dropOverruled(device, reply);
         await noteLostDecisions(device, (reply.changes.lost_decisions?.updated ?? []) as LostDecision[]);
         applied = reply;
-        return { changes: await toLocalChanges(device, reply), timestamp: reply.timestamp };
+        // A pull from 0 keeps its own place, and WatermelonDB takes one that goes back for an error.
+        const { timestamp } = refetch && reply.hasMore ? nothing : reply;
+        return { changes: await toLocalChanges(device, reply), timestamp };
       },
     });
     if (!applied) return outcome;
