@@ -176,6 +176,30 @@ test('no route serves the signed-out, and none lets a stranger learn or change a
   expect(await stored()).toEqual(before);
 });
 
+test("a pull brings no other region's outlets or units, and a technician nothing that is for reviewers", async () => {
+  const { server, technician, outlet, jobId, submit, phone } = await useField();
+  const ops = await server.addUser('ops');
+  await server.call(ops, '/api/equipment', {
+    serial: SECRET,
+    model: 'Visi',
+    status: 'in_service',
+    outletId: outlet.id,
+  });
+  await setAnswer(phone, jobId, 'gps', { lat: 20, lng: 70, accuracyM: 5, capturedAt: Date.now() });
+  await submit();
+  await phone.sync.run();
+  const sought = [outlet.id, outlet.regionId, SECRET, 'off_site', 'planned'];
+  const foundBy = async (session) => {
+    const page = JSON.stringify((await server.call(session, '/sync/pull')).body);
+    return sought.filter((text) => page.includes(text));
+  };
+
+  expect(await foundBy(await server.addUser('supervisor'))).toEqual(sought);
+  expect(await foundBy(technician)).toEqual([outlet.id, outlet.regionId, SECRET]);
+  for (const role of ['technician', 'supervisor', 'ops'])
+    expect(await foundBy(await server.addUser(role, { regions: ['South'] }))).toEqual([]);
+});
+
 test('a file opens only by its own fresh URL, and never as a page', async () => {
   const { server, technician, media } = await useScene();
   const { downloads } = (

@@ -58,6 +58,7 @@ export function createAccount(
       if (closed) throw new Error('The database is closed.');
       return sql;
     }
+    const isCutOff = ({ method }: RequestInit) => !account.online || (account.uploadsFail && method === 'PUT');
     const { files } = account;
     return {
       sql: {
@@ -78,7 +79,7 @@ export function createAccount(
       fetch: guard((url, init) =>
         network.fetch(url, init, {
           sender: name,
-          fate: account.online ? (account.fates.shift() ?? 'delivered') : 'dropped',
+          fate: isCutOff(init) ? 'dropped' : (account.fates.shift() ?? 'delivered'),
           depth: account.stallDepth,
         }),
       ),
@@ -103,6 +104,7 @@ export function createAccount(
     signsInAt: null as number | null,
     wipes: 0,
     online: true,
+    uploadsFail: false,
     clockErrorMs: 0,
     fates: [] as Fate[],
     stallDepth: 0,

@@ -41,6 +41,7 @@ const ACTIONS = {
   clip: 2,
   openFile: 1,
   freeSpace: 1,
+  failUploads: 1,
   signOut: 1,
   switchUser: 2,
   copyPhone: 1,
@@ -99,6 +100,7 @@ const THEMES: Record<string, Partial<Record<Action, number>>> = {
   erasing: {
     signOut: 14,
     freeSpace: 14,
+    failUploads: 5,
     signDeviceOut: 6,
     capture: 22,
     wholeVisit: 10,

@@ -16,6 +16,7 @@ test('200 seeded runs keep every promise, and meet every kind of trouble', { tim
     'restored',
     'stalledInServer',
     'overtakenInServer',
+    'uploadFailed',
     'wiped',
     'copied',
     'signedOutWithWork',

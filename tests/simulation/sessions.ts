@@ -6,7 +6,13 @@ import type { World } from './world.ts';
 /** The steps that a user takes to notice that their session has ended. */
 const STEPS_UNTIL_NOTICED = 2;
 
-export async function signIn(world: World, account: Account): Promise<void> {
+const CONFIRMED_JOBS = `select id from jobs where _status = 'synced'
+  except select jobId from answers where _status != 'synced'
+  except select targetId from qc_decisions where _status != 'synced'
+  except select coalesce(jobId, substr(conversationId, 5)) from media_items join files using (id) where uploadState != 'uploaded'
+  except select substr(conversationId, 5) from messages where position is null`;
+
+async function signIn(world: World, account: Account): Promise<void> {
   account.signsInAt = null;
   account.session = await world.server.signIn(account.session.user);
   if (!account.phone) return account.launch();
@@ -21,11 +27,15 @@ export function beginSignOut(world: World, account: Account, next: Account, step
   account.leaving = true;
   account.signsInAt = null;
   signOut(phone, epoch).then(
-    ({ unsent }) => {
+    async ({ unsent }) => {
       if (account.phone !== phone) return;
       if (unsent > 0) world.note('signedOutWithWork');
       account.stop();
       next.signsInAt = world.serial + steps;
+      // Only a phone that has heard from this server can know what it has confirmed.
+      if (!epoch || world.restored || phone.memory.current.epoch === null) return;
+      for (const { id } of await account.select<{ id: string }>(CONFIRMED_JOBS))
+        world.faults.push(`Job ${id} stays on ${account.name}, which operations signed out.`);
     },
     (error: Error) => {
       if (!PHONE_TROUBLE.test(error.message)) world.faults.push(`Sign out failed: ${error.stack}`);

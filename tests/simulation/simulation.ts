@@ -46,7 +46,21 @@ async function take(turn: Turn): Promise<void> {
   await world.witness.readNotices(world.accounts);
 }
 
-/** The faults stop and everyone signs in, but nobody presses anything, and operations mend nothing. */
+/**
+ * No phone can prove to a restored server that it was given a region after the backup. What it began there and never
+ * sent is shown as refused, until operations give the region again.
+ */
+async function giveLostRegions(world: World): Promise<void> {
+  for (const { select, session } of world.regionsLost ? world.accounts : []) {
+    if ((await select("select id from refusals where not stored and reason = 'not_your_region'")).length === 0)
+      continue;
+    const { user } = session;
+    await world.asOps(`/api/users/${user.id}`, { ...user, active: true, regionIds: world.regionIds }, 'PUT');
+    world.note('regionGivenAgain');
+  }
+}
+
+/** The faults stop and everyone signs in, but nobody presses anything. */
 async function calmDown(world: World): Promise<void> {
   world.serial = Infinity;
   world.network.overlapping = false;
@@ -61,6 +75,7 @@ async function calmDown(world: World): Promise<void> {
     }
     await world.settle();
     await world.witness.readNotices(world.accounts);
+    await giveLostRegions(world);
     const { db } = world.server.services;
     const after = JSON.stringify(await db.selectFrom('change_counter').selectAll().execute());
     if (after === before) return;

@@ -4,6 +4,7 @@ import type { Session } from '@field-service/domain';
 import { createTestStorage, startTestServer, type TestServer } from '@field-service/server/testing';
 import { createManualClock } from '../support/manual-clock.ts';
 import { type Account, createAccount } from './account.ts';
+import { watchReplies } from './checks/replies.ts';
 import { FIRST_DAY, foundCompany } from './company.ts';
 import { createLedger } from './ledger.ts';
 import { createNetwork, type Send } from './network.ts';
@@ -37,14 +38,14 @@ export async function createWorld(note: (event: string) => void, tamper: Tamper 
   }
   let server = await start();
   const faults: string[] = [];
-  const witness = createWitness(() => server);
+  const witness = createWitness();
 
-  const send: Send = witness.watch(async ({ method, url, headers, body: payload }) => {
+  const inject: Send = async ({ method, url, headers, body: payload }) => {
     const reply = await server.app.inject({ method: method as 'GET', url, headers, payload });
-    if (reply.statusCode >= 500 || reply.rawPayload.includes('"server_fault"'))
-      faults.push(`${method} ${url} failed: ${reply.body}`);
+    if (reply.statusCode >= 500) faults.push(`${method} ${url} failed: ${reply.body}`);
     return { status: reply.statusCode, type: String(reply.headers['content-type']), body: reply.rawPayload };
-  });
+  };
+  const send = watchReplies(inject, () => server, { faults, outOfRegion: witness.outOfRegion });
   const network = createNetwork(tamper(send), note);
 
   const { asha, bala, north, both, ops, regionIds } = await foundCompany(server);
@@ -74,6 +75,8 @@ export async function createWorld(note: (event: string) => void, tamper: Tamper 
     serial: 0,
     backup: null as string | null,
     restored: false,
+    /** Whether a restore has undone a change to a user's regions, or to an outlet's. */
+    regionsLost: false,
     get server() {
       return server;
     },

@@ -1,7 +1,7 @@
 // What anyone does on, or with, their phone.
 import { join } from 'node:path';
 import * as client from '@field-service/client';
-import { generalConversationId, jobConversationId } from '@field-service/domain';
+import { generalConversationId, jobConversationId, MINUTE } from '@field-service/domain';
 import { type Account, createAccount, PHONE_TROUBLE } from '../account.ts';
 import { beginSignOut } from '../sessions.ts';
 import { clipOf, keep } from './captures.ts';
@@ -10,6 +10,7 @@ import { attempt, type Hand, handOf, pick, pickId } from './turn.ts';
 
 const CLOCK_ERRORS_MS = [0, 90_000, -90_000, 40 * 86_400_000, -400 * 86_400_000];
 const MOST_COPIES = 2;
+const UPLOAD_TRIES = 4;
 
 async function addresseeOf(hand: Hand): Promise<client.Addressee> {
   const jobId = hand.how % 3 > 0 && (await pickId(hand, 'jobs', 'true'));
@@ -17,6 +18,19 @@ async function addresseeOf(hand: Hand): Promise<client.Addressee> {
     conversationId: jobId ? jobConversationId(jobId) : generalConversationId(hand.account.session.user.id),
     title: '',
   };
+}
+
+async function clip(hand: Hand): Promise<void> {
+  const to = await addresseeOf(hand);
+  const voiceId = await keep(hand, clipOf(hand), (recorded) => client.sendClip(hand.phone, to, recorded));
+  if (voiceId) await hand.world.ledger.enter(hand.account, 'message', voiceId, true);
+}
+
+/** It asks the server first, and the user does not wait for that. */
+async function freeSpace({ world, phone }: Hand): Promise<void> {
+  client.freeSpace(phone).catch((error: Error) => {
+    if (!PHONE_TROUBLE.test(error.message)) world.faults.push(`Free space failed: ${error.stack}`);
+  });
 }
 
 /** Half the time, a technician answers a field while Sign out waits for the server. */
@@ -41,10 +55,22 @@ export const ANYONES_ACTIONS = {
     await hand.world.ledger.enter(hand.account, 'message', text, finished);
   },
 
-  async clip(hand: Hand) {
-    const to = await addresseeOf(hand);
-    const voiceId = await keep(hand, clipOf(hand), (clip) => client.sendClip(hand.phone, to, clip));
-    if (voiceId) await hand.world.ledger.enter(hand.account, 'message', voiceId, true);
+  clip,
+
+  /** A clip, and any other file that waits, fails to go until the phone gives up. Its user may then try to make room. */
+  async failUploads(hand: Hand) {
+    const { world, account, how } = hand;
+    account.uploadsFail = true;
+    await clip(hand);
+    for (let tries = 0; tries < UPLOAD_TRIES; tries++) {
+      await world.settle();
+      world.clock.advance(10 * MINUTE);
+    }
+    await world.settle();
+    account.uploadsFail = false;
+    if ((await account.select("select id from files where uploadState = 'failed'")).length > 0)
+      world.note('uploadFailed');
+    if (account.phone && how % 2 > 0) await freeSpace(handOf(hand, account));
   },
 
   /** Whether it arrives does not matter here, only whether its copy outstays its work. */
@@ -53,12 +79,7 @@ export const ANYONES_ACTIONS = {
     if (file) client.ensureFile(phone, file).catch(() => {});
   },
 
-  /** It asks the server first, and the user does not wait for that. */
-  async freeSpace({ world, phone }: Hand) {
-    client.freeSpace(phone).catch((error: Error) => {
-      if (!PHONE_TROUBLE.test(error.message)) world.faults.push(`Free space failed: ${error.stack}`);
-    });
-  },
+  freeSpace,
 
   signOut: (hand: Hand) => signOut(hand, hand.account, hand.how % 4),
 

@@ -4,11 +4,17 @@ import { DAY, MINUTE, SECOND } from '@field-service/domain';
 import { restoreInto, takeBackup } from '@field-service/server/testing';
 import { createDueJobs } from '../../../apps/server/src/lifecycle/contracts.ts';
 import { FIRST_DAY } from '../company.ts';
-import { readServerRecord } from '../server-record.ts';
+import { readServerRecord, type ServerRecord } from '../server-record.ts';
 import type { Turn } from './turn.ts';
 
 /** Within the week for which a supervisor's phone keeps decided work. */
 const MOST_DAYS = 5;
+
+const regionsIn = ({ users, audit }: ServerRecord): string =>
+  JSON.stringify([
+    users.map(({ regionIds }) => regionIds),
+    audit.filter(({ action, detail }) => action === 'outlet.changed' && detail.regionId),
+  ]);
 
 async function backup({ world, serial }: Turn): Promise<void> {
   world.backup = join(world.server.dataDir, `backup-${serial}`);
@@ -44,6 +50,8 @@ export const SURROUNDINGS = {
       await world.witness.noteRestore(world.accounts, lost);
     });
     world.restored = true;
+    const kept = await readServerRecord(world.server);
+    world.regionsLost ||= regionsIn(kept) !== regionsIn(lost);
     world.note('restored');
     world.ops = await world.server.signIn(world.ops.user);
     for (const account of how % 4 === 0 ? [] : world.accounts) {

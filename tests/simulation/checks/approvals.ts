@@ -55,11 +55,13 @@ function checkFollowUps({ jobs, audit, users }: ServerRecord, restored: boolean)
 }
 
 /** A change may be held for a real clash, but not for something that a restore took and a phone still had. */
-function checkHeld({ witness }: World, { jobs, effects }: ServerRecord): void {
+function checkHeld({ witness }: World, { jobs, effects, units }: ServerRecord): void {
   const before = witness.lastRestore?.before;
   const stateIn = (record: Pick<ServerRecord, 'effects'> | undefined, id: string) =>
     record?.effects.find(({ jobId }) => jobId === id)?.state;
-  for (const job of jobs.filter(({ id, equipmentId }) => equipmentId && stateIn({ effects }, id) === 'held')) {
+  for (const job of jobs.filter(
+    ({ id, equipmentId }) => units.some((unit) => unit.id === equipmentId) && stateIn({ effects }, id) === 'held',
+  )) {
     const { clash } = JSON.parse(job.effect);
     assert(['unit_elsewhere', 'moved_since'].includes(clash), `Held for ever: ${job.id}, as ${clash}.`);
     const moves = [...jobs, ...(before?.jobs ?? [])].filter(

@@ -18,10 +18,11 @@ export function checkDecisions({ witness, ledger, restored, note }: World, recor
       same(`Approval of ${targetId} undone`, [work?.status, work?.round], ['approved', round]);
   }
   none(
-    'Approved by nobody',
+    'Decided by nobody',
     [...jobs, ...materials].filter(
-      ({ id, status }) =>
-        status === 'approved' && !standing.some((one) => one.targetId === id && one.decision === status),
+      ({ id, status, round }) =>
+        (status === 'approved' || status === 'returned') &&
+        !standing.some((one) => one.targetId === id && one.round === round && one.decision === status),
     ),
   );
 

@@ -99,9 +99,10 @@ async function checkWork(world: World, account: Account, record: ServerRecord, s
 }
 
 /** The user's regions with their outlets and units, up to date; and from elsewhere only what held work names. */
-async function checkPlaces({ name, select }: Account, share: Share): Promise<void> {
+async function checkPlaces({ name, select }: Account, record: ServerRecord, share: Share): Promise<void> {
   const idsOf = async (query: string) => (await select<Row>(query)).map(({ id }) => id).sort();
   same(`Leaked to ${name}, or missing: regions`, await idsOf('select id from regions'), share.regionIds.toSorted());
+  const knownIds = [...record.outlets, ...record.units].map(({ id }) => id);
   const destinations = await idsOf("select value ->> '$' as id from answers where fieldKey = 'destination'");
   for (const [table, local, columns, needed, allowed] of [
     [
@@ -127,7 +128,7 @@ async function checkPlaces({ name, select }: Account, share: Share): Promise<voi
     );
     none(
       `Missing from ${name}: ${table} of its work`,
-      neededIds.filter((id) => !rows.some((row) => row.id === id)),
+      neededIds.filter((id) => knownIds.includes(id) && !rows.some((row) => row.id === id)),
     );
     const shown = rows.filter(({ id, hidden }) => localIds.includes(id) && !hidden);
     same(`Disagreement: ${name}'s ${table}`, linesOf(shown, [...columns]), linesOf(local, [...columns]));
@@ -153,6 +154,6 @@ export async function checkPhone(world: World, account: Account, record: ServerR
   const share = shareOf(account.session.user.id, record);
   same(`Stuck: ${account.name} fails to sync`, account.phone?.status.get().failure?.message, undefined);
   await checkWork(world, account, record, share);
-  await checkPlaces(account, share);
+  await checkPlaces(account, record, share);
   await checkFiles(account);
 }

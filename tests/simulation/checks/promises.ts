@@ -7,7 +7,7 @@ import { checkDecisions } from './decisions.ts';
 import { checkPhone } from './holdings.ts';
 import { checkNothingDoubled, checkNothingLost } from './keeping.ts';
 import { checkOrder } from './order.ts';
-import { checkFiling, checkRestoredJobs } from './rounds.ts';
+import { checkFiling, checkRestoredJobs, checkRestoredUnits } from './rounds.ts';
 import { none } from './same.ts';
 
 /** Throws at the first broken promise. Returns the server's record. */
@@ -19,6 +19,7 @@ export async function checkPromises(world: World): Promise<ServerRecord> {
   checkOrder(world, record);
   checkFiling(world, record);
   checkRestoredJobs(world, record);
+  checkRestoredUnits(world, record);
   checkDecisions(world, record);
   checkApprovals(world, record);
   none('Damaged record', (await verifyRecords(world.server.services)).faults);

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import type { ServerRecord } from '../server-record.ts';
 import type { World } from '../world.ts';
-import { same } from './same.ts';
+import { none, same } from './same.ts';
 
 export function checkFiling({ witness }: World, { jobs, audit }: ServerRecord): void {
   for (const { targetId, chain, detail } of audit.filter(({ action }) => action === 'job.queued')) {
@@ -18,6 +18,23 @@ export function checkFiling({ witness }: World, { jobs, audit }: ServerRecord): 
         `Misfiled: round ${detail.round} of ${targetId}\nfiled ${JSON.stringify(filing)}\ngiven ${JSON.stringify(given)}`,
       );
   }
+}
+
+/**
+ * A unit that a restore took comes back with any job on it that the server had sent to a phone. Otherwise no phone can
+ * prove it, and a job that was started on it in the field names a unit that operations must add again.
+ */
+export function checkRestoredUnits({ witness }: World, { jobs, units }: ServerRecord): void {
+  const { before, jobsOnPhones = [] } = witness.lastRestore ?? {};
+  const lacks = (known: { id: string }[], unitId: string | null) =>
+    unitId !== null && !known.some(({ id }) => id === unitId);
+  const given = before
+    ? jobsOnPhones.filter(({ seal, equipmentId }) => seal && !lacks(before.units, equipmentId))
+    : jobs;
+  none(
+    'Lost unit',
+    given.map(({ equipmentId }) => equipmentId).filter((unitId) => lacks(units, unitId)),
+  );
 }
 
 /** After a restore, a job is as the phones last knew it, unless something has happened to it since. */
