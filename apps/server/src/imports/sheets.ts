@@ -6,7 +6,7 @@ import { LIMITS, showCount } from '@field-service/domain';
 import { CsvError, parse } from 'csv-parse';
 import { Refusal } from '../refusal.ts';
 import { cleanCell } from './clean-cell.ts';
-import { type NamedTable, readWorkbook } from './workbooks.ts';
+import { readWorkbook } from './workbooks.ts';
 
 /** Title rows and notes may stand above the headings. */
 const HEADING_WITHIN_ROWS = 30;
@@ -15,20 +15,37 @@ const TOTAL =
   /^(\p{L}+[ -]?)?totals?( (outlets|stores|shops|employees|staff|units|jobs|records|rows|count))?[ :=\d]*$/iu;
 
 /** `number` is the row's number as a spreadsheet shows it. */
-type SheetRow = { number: number; cells: string[] };
+type SheetRow = { readonly number: number; readonly cells: string[] };
+type Table = { sheet: string; rows: SheetRow[] };
+
 /** A CSV file's one sheet has no name. `named` counts its wanted columns, and `totals` are the rows left out as sums. */
 export type Sheet = { name: string; named: number; heading: SheetRow; rows: SheetRow[]; totals: SheetRow[] };
 
 /** How many of the wanted columns a row names. */
 export type Score = (cells: string[]) => number;
 
+/** Keeps a row as one text, which takes a fifth of the memory that its cells would. A CSV file holds no NUL. */
+class CsvRow implements SheetRow {
+  readonly number: number;
+  readonly #joined: string;
+
+  constructor(number: number, cells: string[]) {
+    this.number = number;
+    this.#joined = cells.join('\0');
+  }
+
+  get cells(): string[] {
+    return this.#joined.split('\0');
+  }
+}
+
 const unreadable = (message: string): Refusal => new Refusal(400, 'unreadable_file', message);
 
 /** The likeliest heading row: the one that names most wanted columns, and of those the first that is widest. */
-function findHeading(table: string[][], score: Score): { index: number; rank: number } {
+function findHeading(table: SheetRow[], score: Score): { index: number; rank: number } {
   const ranks = table
     .slice(0, HEADING_WITHIN_ROWS)
-    .map((cells) => score(cells) * 10_000 + cells.filter(Boolean).length);
+    .map(({ cells }) => score(cells) * 10_000 + cells.filter(Boolean).length);
   const rank = Math.max(0, ...ranks);
   return { index: ranks.indexOf(rank), rank };
 }
@@ -41,12 +58,12 @@ function hasTooManyCells(bytes: Buffer, delimiter: string): boolean {
   return cells > LIMITS.importCells;
 }
 
-async function parseCsv(bytes: Buffer, delimiter: string, to = LIMITS.importRows * 2): Promise<string[][]> {
+async function parseCsv(bytes: Buffer, delimiter: string, to = LIMITS.importRows * 2): Promise<SheetRow[]> {
   async function* chunks(): AsyncGenerator<Buffer> {
     for (let start = 0; start < bytes.length; start += TEXT_CHUNK)
       yield await setImmediate(bytes.subarray(start, start + TEXT_CHUNK));
   }
-  const table: string[][] = [];
+  const table: SheetRow[] = [];
   const parser = parse({
     bom: true,
     delimiter,
@@ -56,12 +73,12 @@ async function parseCsv(bytes: Buffer, delimiter: string, to = LIMITS.importRows
     ltrim: delimiter !== '\t',
   });
   for await (const cells of Readable.from(chunks()).compose(parser)) {
-    if (table.push(cells.map(cleanCell)) > to) break;
+    if (table.push(new CsvRow(table.length + 1, cells.map(cleanCell))) > to) break;
   }
   return table;
 }
 
-async function readCsv(bytes: Buffer, score: Score): Promise<string[][]> {
+async function readCsv(bytes: Buffer, score: Score): Promise<SheetRow[]> {
   if (!isUtf8(bytes) || bytes.includes(0))
     throw unreadable('This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8" or as .xlsx.');
   let best = { delimiter: ',', rank: 0 };
@@ -82,14 +99,18 @@ async function readCsv(bytes: Buffer, score: Score): Promise<string[][]> {
   });
 }
 
-async function readTables(bytes: Buffer, score: Score): Promise<NamedTable[]> {
+async function readTables(bytes: Buffer, score: Score): Promise<Table[]> {
   const start = bytes.toString('latin1', 0, 4);
   if (start === '\xd0\xcf\x11\xe0')
     throw unreadable('This is an old .xls file, or has a password. Save it as .xlsx or "CSV UTF-8".');
-  if (start !== 'PK\x03\x04') return [{ sheet: '', table: await readCsv(bytes, score) }];
-  return readWorkbook(bytes).catch(() => {
+  if (start !== 'PK\x03\x04') return [{ sheet: '', rows: await readCsv(bytes, score) }];
+  const sheets = await readWorkbook(bytes).catch(() => {
     throw unreadable('This file cannot be read as an .xlsx workbook. Save it again as .xlsx or "CSV UTF-8".');
   });
+  return sheets.map(({ sheet, table }) => ({
+    sheet,
+    rows: table.map((cells, index) => ({ number: index + 1, cells })),
+  }));
 }
 
 /** A fuel station may be named Total too, but its row holds other words. */
@@ -98,11 +119,8 @@ function isTotal({ cells }: SheetRow): boolean {
   return words !== undefined && more === undefined && TOTAL.test(words);
 }
 
-function toSheet({ sheet: name, table }: NamedTable, score: Score): Sheet | undefined {
-  const [heading, ...body] = table
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .slice(findHeading(table, score).index)
-    .filter(({ cells }) => cells.some(Boolean));
+function toSheet({ sheet: name, rows: table }: Table, score: Score): Sheet | undefined {
+  const [heading, ...body] = table.slice(findHeading(table, score).index).filter(({ cells }) => cells.some(Boolean));
   if (!heading) return undefined;
   if (body.length > LIMITS.importRows || table.length > LIMITS.importRows * 2)
     throw new Refusal(413, 'too_large', `A file may have ${LIMITS.importRows.toLocaleString('en')} rows. Split it.`);

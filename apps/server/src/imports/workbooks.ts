@@ -6,7 +6,7 @@ import { cleanCell } from './clean-cell.ts';
 /** A small file can unpack to any size. */
 const MOST_MEMORY_MB = 1024;
 
-export type NamedTable = { sheet: string; table: string[][] };
+type NamedTable = { sheet: string; table: string[][] };
 
 export async function readWorkbook(bytes: Buffer): Promise<NamedTable[]> {
   const worker = new Worker(new URL(import.meta.url), {
