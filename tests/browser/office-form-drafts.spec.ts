@@ -90,6 +90,9 @@ test('retyped English keeps its translations for checking, and a doubtful limit 
   await retype('Highest allowed', '1,500');
   await expect(page.getByText('Which do you mean? Until you choose, it stays 253.')).toBeVisible();
   await checkAccess('doubtful-limit');
+  await click('Check and publish');
+  await expect(page.getByText('Settle the marked limit first')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await click('1500');
 
   await page.getByRole('tab', { name: 'Translations' }).click();

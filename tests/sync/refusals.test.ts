@@ -6,6 +6,7 @@ import { photo, useField } from '../support/field.ts';
 import { createManualClock } from '../support/manual-clock.ts';
 import { current } from '../support/phones.ts';
 import { sampleFile } from '../support/sample-files.ts';
+import { scene } from '../support/scenes.ts';
 import { backUp } from './restoring.ts';
 
 const approval = (targetId) => ({ targetType: 'job', targetId, round: 1, decision: 'approved', remark: '' }) as const;
@@ -64,6 +65,8 @@ test.each(['the region is taken away', 'the outlet leaves the region', 'its auth
     expect(lateWork).toMatchObject([{ reason: 'left_region', answers: { volts: 230 } }]);
     await api(`/late-work/${lateWork[0].id}`, { action: 'send' });
     expect(await isInQc(id)).toBe(true);
+    await phone.sync.run();
+    expect(await current(client.observeNotices(phone))).toEqual([]);
   },
 );
 
@@ -228,4 +231,66 @@ test('a job that was started offline keeps its unit, though that has since left 
   await api(`/equipment/${moved}`, { serial: 'VC-1', model: 'Visi', status: 'in_service', outletId: far.id }, 'PUT');
   await phone.sync.run();
   expect(await Promise.all(ids.map(server.getJob))).toMatchObject([{ equipmentId: moved }, { equipmentId: null }]);
+});
+
+test('a cancelled job shows its technician the late work, which a restore then brings back without telling them again', async () => {
+  const { server, phone, submit, jobId, api } = await useOffice();
+  const ops = await server.addUser('ops');
+  const restore = await backUp(server);
+  const [item] = await submit(jobId, [photo(500)]);
+  await api('/jobs/changes', { action: 'cancel', jobs: { ids: [jobId] } });
+  await phone.sync.run();
+  const answers = { volts: 230, photo: [item.id] };
+  expect(await client.getJobView(phone, jobId)).toMatchObject({ job: { status: 'cancelled' }, answers });
+  const notices = await current(client.observeNotices(phone));
+  expect(notices).toMatchObject([{ reason: 'cancelled' }]);
+  await client.dismissNotice(phone, notices[0].id);
+
+  const restored = await restore(phone);
+  await phone.sync.run();
+  const office = await restored.signIn(ops.user);
+  const { status, lateWork } = (await restored.call(office, `/api/jobs/${jobId}`)).body;
+  expect([status, lateWork]).toMatchObject(['cancelled', [{ answers }]]);
+  expect(await current(client.observeNotices(phone))).toEqual([]);
+  expect((await restored.call(office, `/api/late-work/${lateWork[0].id}`, { action: 'send' })).status).toBe(200);
+});
+
+test("a refused return's notes are the reviewer's draft again, and the office sees that nobody reviews the region", async () => {
+  const { server, phone, phoneOf, submit, jobId, outlet, change, api } = await useOffice();
+  await submit();
+  await phone.sync.run();
+  const supervisor = await server.addUser('supervisor');
+  const reviewer = await phoneOf(supervisor);
+  const written = { remark: 'Measure again', fieldNotes: { volts: 'Too high' } };
+  await client.decide(reviewer, { ...approval(jobId), decision: 'returned', ...written });
+  await change(supervisor, { regionIds: [] });
+  await reviewer.sync.run();
+  expect((await api('/dashboard')).unsupervised).toEqual([{ regionId: outlet.regionId, count: 1 }]);
+  await change(supervisor, {});
+  await reviewer.sync.run();
+  expect(await client.readReviewDraft(reviewer, jobId, 1)).toMatchObject(written);
+  expect((await api('/dashboard')).unsupervised).toEqual([]);
+});
+
+test('of two jobs that reach QC in one instant with the same photo, only one is ever flagged', async () => {
+  const { server, phone, phoneOf, submit, jobIds } = await useOffice({ jobs: 2 });
+  const stillAt = Date.now();
+  Object.defineProperty(server.clock, 'aheadMs', { get: () => stillAt - Date.now() });
+  const same = { ...photo(), bytes: await scene(1) };
+  for (const id of jobIds) await submit(id, [same]);
+  await phone.sync.run();
+  const flagged = async () => {
+    await server.background.run();
+    return (await Promise.all(jobIds.map(server.getJob))).map(({ flags }) => flags.includes('reused_photo'));
+  };
+  const before = await flagged();
+  expect(before.toSorted()).toEqual([false, true]);
+  const original = jobIds[before.indexOf(false)];
+  const reviewer = await phoneOf('supervisor');
+  await client.decide(reviewer, { ...approval(original), decision: 'returned', remark: 'Again' });
+  await reviewer.sync.run();
+  await phone.sync.run();
+  await submit(original);
+  await phone.sync.run();
+  expect(await flagged()).toEqual(before);
 });

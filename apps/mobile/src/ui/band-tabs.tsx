@@ -4,7 +4,8 @@ import { Scroller } from './scroller';
 import { Text } from './text';
 import { size, space, themedStyles } from './theme';
 
-type Props<Key> = { tabs: { key: Key; label: string; count: number }[]; chosen: Key; onChange(key: Key): void };
+/** `count` is null while it is being read. */
+type Props<Key> = { tabs: { key: Key; label: string; count: number | null }[]; chosen: Key; onChange(key: Key): void };
 
 /** Index tabs at the foot of a screen's band. They scroll sideways when long words need it. */
 export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<Key>): ReactElement {
@@ -20,7 +21,7 @@ export function BandTabs<Key extends string>({ tabs, chosen, onChange }: Props<K
           style={({ pressed }) => [styles.tab, pressed && styles.pressed, key === chosen && styles.chosen]}
         >
           <Text variant="strong" color={key === chosen ? 'ink' : 'onBand'} maxFontSizeMultiplier={1.4}>
-            {count}
+            {count ?? '…'}
           </Text>
           <Text variant="caption" color={key === chosen ? 'ink' : 'onBandQuiet'} maxFontSizeMultiplier={1.2}>
             {label}

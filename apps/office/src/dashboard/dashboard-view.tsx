@@ -22,8 +22,8 @@ function Headlines({ data, period }: { data: Dashboard; period: Narrowing }) {
   const figures: [label: string, meaning: string, count: number, filter: Narrowing][] = [
     ['Approved', `Of ${countOf(all, 'job')}`, approved, { ...period, status: 'approved' }],
     ['Overdue', 'Not handed in by their date', sumOf(data.overdue), { ...period, status: 'overdue' }],
-    ['Waiting for QC', 'With the supervisors', sumOf(data.backlog), { status: 'waiting' }],
-    ['With late work', 'On jobs reassigned or cancelled', data.lateWork, { status: 'late' }],
+    ['Waiting for QC', 'Handed in, with all their files', sumOf(data.backlog), { status: 'waiting' }],
+    ['With late work', 'Work that came too late for its job', data.lateWork, { status: 'late' }],
     ['Equipment changes held', 'Approved, but at odds with the records', data.heldEffects, { status: 'held' }],
   ];
   return (
@@ -109,6 +109,13 @@ export function DashboardView() {
               )}
             </Group>
             <Headlines data={data} period={period} />
+            {data.unsupervised.map(({ regionId, count }) => (
+              <Text key={regionId} className="warning" px="var(--edge)" py={8}>
+                {regions.find(({ value }) => value === regionId)?.label} has no supervisor, so nobody is reviewing its{' '}
+                <TextLink to={jobsPath({ status: 'waiting', regionId })}>{countOf(count, 'waiting job')}</TextLink>.
+                Give the region to one in <TextLink to="/users">Users</TextLink>.
+              </Text>
+            ))}
             <Progress by="regionId" title="Region" groups={regions} data={data} period={period} />
             <Progress by="jobType" title="Job type" groups={optionsOf(JOB_TYPE_NAMES)} data={data} period={period} />
             <div className="columns even">

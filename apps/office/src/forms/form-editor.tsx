@@ -1,7 +1,7 @@
 import { checkTemplate, type JobType, type ListedTemplate, type Step, withoutBlankHints } from '@field-service/domain';
 import { Button, FileButton, Group, Tabs, Text } from '@mantine/core';
 import { useRef, useState } from 'react';
-import { announceFailure } from '../ui/announce.ts';
+import { announce, announceFailure } from '../ui/announce.ts';
 import { ON_BAND, Page, PageAction } from '../ui/page.tsx';
 import { StatusStamp } from '../ui/status-stamp.tsx';
 import { countOf, showTime } from '../ui/wording.ts';
@@ -58,6 +58,14 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
     if (mayLoseDraft()) drafting.discard().then(() => goTo({ step: 0 }), announceFailure);
   }
 
+  /** A limit that is still in doubt is not yet in the draft, so the check would pass over it. */
+  function checkAndPublish(): void {
+    const doubtful = document.querySelector<HTMLElement>('input[data-doubtful]');
+    if (doubtful) announce('Settle the marked limit first');
+    doubtful?.focus();
+    setPublishing(!doubtful);
+  }
+
   function importFile(file: File | null): void {
     if (file) readForm(jobType, file).then(replaceDraft, announceFailure);
     resetChooser.current?.();
@@ -83,7 +91,7 @@ export function FormEditor({ title, jobType, versions, published }: Props) {
               Discard draft
             </Button>
           )}
-          {draft && <PageAction onClick={() => setPublishing(true)}>Check and publish</PageAction>}
+          {draft && <PageAction onClick={checkAndPublish}>Check and publish</PageAction>}
         </>
       }
     >

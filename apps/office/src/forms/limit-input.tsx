@@ -38,6 +38,7 @@ export function LimitInput({ label, value, whole = false, onChange }: Props) {
         inputMode={whole ? 'numeric' : undefined}
         value={typing?.text ?? value ?? ''}
         error={error}
+        data-doubtful={readings.length === 1 ? undefined : true}
         onChange={({ target }) => type(target.value)}
         onBlur={() => setTyping(typing && readings.length !== 1 ? { ...typing, hasLeft: true } : null)}
       />

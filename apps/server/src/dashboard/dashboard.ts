@@ -8,6 +8,7 @@ import {
   type JobType,
   STATUSES,
   type Status,
+  type User,
   UserFilter,
 } from '@field-service/domain';
 import type { FastifyInstance } from 'fastify';
@@ -20,6 +21,7 @@ import { route } from '../http/route.ts';
 import { NOT_HANDED_IN, queryJobs } from '../jobs/job-list.ts';
 import type { Services } from '../services.ts';
 import { queryUsers } from '../users/user-list.ts';
+import { toUser } from '../users/users.ts';
 
 const OLDEST_DAYS = 7;
 
@@ -34,16 +36,24 @@ async function getMonths(db: Db): Promise<string[]> {
   return rows.map(({ period }) => period);
 }
 
-async function getBacklog({ db, now }: Services): Promise<Dashboard['backlog']> {
+async function getBacklog({ db, now }: Services, staff: User[]): Promise<Pick<Dashboard, 'backlog' | 'unsupervised'>> {
   const waiting = await queryJobs(db, v.parse(JobFilter, { status: 'waiting' }), '')
     .clearSelect()
     .clearOrderBy()
-    .select('queuedAt')
+    .select(['queuedAt', 'regionId'])
     .execute();
   const byDays = Map.groupBy(waiting, ({ queuedAt }) =>
     Math.min(OLDEST_DAYS, Math.floor(Math.max(0, now() - (queuedAt ?? 0)) / DAY)),
   );
-  return Array.from({ length: OLDEST_DAYS + 1 }, (_, days) => ({ days, count: byDays.get(days)?.length ?? 0 }));
+  const supervised = new Set(staff.flatMap(({ role, regionIds }) => (role === 'supervisor' ? regionIds : [])));
+  const unseen = Map.groupBy(
+    waiting.filter(({ regionId }) => !supervised.has(regionId)),
+    ({ regionId }) => regionId,
+  );
+  return {
+    backlog: Array.from({ length: OLDEST_DAYS + 1 }, (_, days) => ({ days, count: byDays.get(days)?.length ?? 0 })),
+    unsupervised: Array.from(unseen, ([regionId, jobs]) => ({ regionId, count: jobs.length })),
+  };
 }
 
 async function getDashboard(services: Services, month: string | undefined): Promise<Dashboard> {
@@ -80,7 +90,7 @@ async function getDashboard(services: Services, month: string | undefined): Prom
       .where('period', '<', todayOf(services))
       .groupBy('regionId')
       .execute(),
-    backlog: await getBacklog(services),
+    ...(await getBacklog(services, staff.map(toUser))),
     firstTime: await tallies
       .innerJoin('users', 'users.id', 'subject')
       .select([

@@ -119,9 +119,12 @@ export async function claimJob(
   // Work stays where it was done, even if the office has moved the job since.
   const moves = (ahead || hasWork) && isUntouched(job);
   const placed = moves ? await moveJob(tx, user.id, job, terms) : job;
-  // Neither step is the office's own change.
+  // Answers that its seal does not count came after the cancellation, and are late work again.
+  const closed =
+    ahead && given.cancelled && !given.begun && isEditable(placed) ? await cancelJob(tx, user.id, placed) : placed;
+  // None of these steps is the office's own change.
   const dated =
-    placed.givenAt === stored.givenAt ? placed : await saveJob(tx, placed, { ...placed, givenAt: stored.givenAt });
+    closed.givenAt === stored.givenAt ? closed : await saveJob(tx, closed, { ...closed, givenAt: stored.givenAt });
   return { job: dated, terms, lost: ahead ? given : null };
 }
 

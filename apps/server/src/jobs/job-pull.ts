@@ -1,4 +1,4 @@
-import { answerId, jobConversationId, listedMediaIds } from '@field-service/domain';
+import { answerId, haveSameTerms, jobConversationId, listedMediaIds } from '@field-service/domain';
 import type { JobRow } from '../database/tables.ts';
 import { toPulledMedia } from '../files/media-rows.ts';
 import { addMessages, findMessagesOf } from '../messages/message-pull.ts';
@@ -7,6 +7,7 @@ import { addDecisions } from '../qc/decision-pull.ts';
 import { assignmentOf, sealJob } from '../sync/seal.ts';
 import { workSource } from '../sync/work-source.ts';
 import { getSteps } from '../templates/templates.ts';
+import { findLateWorkOfCancelled } from './late-work.ts';
 import { readStoredAnswers, valuesOf } from './stored-answers.ts';
 
 /**
@@ -16,7 +17,11 @@ import { readStoredAnswers, valuesOf } from './stored-answers.ts';
 export const jobSource = workSource<JobRow, 'assigneeId'>('jobs', 'assigneeId', async (db, jobs, page, range) => {
   const { user, install } = range;
   const listed = new Set<string>();
-  for (const row of jobs) {
+  const lateWork = await findLateWorkOfCancelled(db, jobs, user.id);
+  for (const stored of jobs) {
+    // A cancelled job shows its technician what came too late as well, or their visit would look erased.
+    const late = lateWork.findLast((work) => work.jobId === stored.id && haveSameTerms(work, stored));
+    const row = late ? { ...stored, answers: late.answers } : stored;
     const {
       answers: _,
       authorName,
@@ -35,7 +40,11 @@ export const jobSource = workSource<JobRow, 'assigneeId'>('jobs', 'assigneeId', 
     // Flags and effects are for the reviewer, and may name other people's work.
     const own =
       user.role === 'technician'
-        ? { flags: '[]', effect: null, seal: sealJob(install, assignmentOf(row)) }
+        ? {
+            flags: '[]',
+            effect: null,
+            seal: sealJob(install, { ...assignmentOf(stored), ...(late && { begun: false }) }),
+          }
         : { seal: null };
     page.add('jobs', { ...job, assigneeName: authorName, ...own });
     const answers = readStoredAnswers(row);

@@ -84,7 +84,9 @@ export async function acceptJob(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
   if (lost) await restoreAssignment(tx, (await findJob(tx.db, job.id)) as JobRow, lost);
 
   const rejection = rejectionFor(reason === 'in_review' ? 'other_version' : reason);
-  const rejected: Rejection[] = superseded.map((row) => ({ ...row, ...rejection }));
+  // A phone that sends its job as cancelled, as it does to a restored server, has been told already.
+  const news = tx.restored && state?.status === 'cancelled' ? [] : superseded;
+  const rejected: Rejection[] = news.map((row) => ({ ...row, ...rejection }));
   if (state?.status === 'submitted' && saved.status === 'draft' && saved.problem && reason !== 'reassigned') {
     const detail = { faults: JSON.parse(saved.faults ?? '[]') };
     const error = INVALID_SUBMISSION;

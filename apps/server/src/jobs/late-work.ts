@@ -80,3 +80,16 @@ export async function closeSentAgain({ db, now }: Tx, job: JobRow): Promise<void
     .where('state', '=', 'open')
     .execute();
 }
+
+/** An author's late work on those of these jobs that are cancelled, oldest first. */
+export async function findLateWorkOfCancelled(db: Db, jobs: JobRow[], authorId: string): Promise<LateWorkRow[]> {
+  const ids = jobs.filter(({ status }) => status === 'cancelled').map(({ id }) => id);
+  if (ids.length === 0) return [];
+  return db
+    .selectFrom('late_work')
+    .selectAll()
+    .where('jobId', 'in', ids)
+    .where('authorId', '=', authorId)
+    .orderBy('updatedAt')
+    .execute();
+}

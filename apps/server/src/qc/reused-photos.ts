@@ -29,7 +29,8 @@ type Findings = {
 };
 
 export async function queuePhotoCheck(tx: Tx, jobId: string): Promise<void> {
-  const fresh = { queuedAt: tx.now, failures: 0, nextTryAt: 0 };
+  // Not the clock, on which jobs of one push tie, so that each would count as the other's earlier use.
+  const fresh = { queuedAt: tx.nextSeq(), failures: 0, nextTryAt: 0 };
   await tx.db
     .insertInto('photo_checks')
     .values({ jobId, ...fresh })

@@ -50,6 +50,12 @@ export function afterSync(role: Role, now: number): Rule[] {
     ['outlets', `hidden or regionId not in (${OWN_REGIONS})`],
     ['regions', 'hidden'],
     ['documents', 'hidden'],
+    // Operations have sent the late work to QC, so there is nothing left to ask them for.
+    [
+      'refusals',
+      `stored and reason in ('reassigned', 'cancelled', 'left_region')
+         and unitId in (select id from jobs where status in ('submitted', 'approved') and frozenRound = round and not hidden)`,
+    ],
     [
       'typing',
       `typedAt < ${now - KEEP_TYPING_MS} and recordId not like 'general.%'

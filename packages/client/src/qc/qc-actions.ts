@@ -10,7 +10,7 @@ import * as v from 'valibot';
 import { Failure } from '../failure.ts';
 import { noteEvent } from '../monitoring.ts';
 import type { Device, Phone } from '../phone.ts';
-import { keepTyping, readTyping } from '../store/typing.ts';
+import { keepTyping, readTyping, reviewKey } from '../store/typing.ts';
 
 /** `round` is the one that the reviewer has been looking at. */
 export type Verdict = Pick<QcDecision, 'targetType' | 'targetId' | 'round' | 'decision' | 'remark'> & {
@@ -23,15 +23,13 @@ export type ReviewDraft = { fieldNotes: FieldNotes; remark: string | null; moveP
 
 const BLANK_DRAFT = '{"fieldNotes":{},"remark":null,"movePin":false}';
 
-const draftKey = (targetId: string, round: number): string => `${targetId} review ${round}`;
-
 /** The notes that say something, as they are sent. */
 export const writtenNotes = (notes: FieldNotes): FieldNotes =>
   Object.fromEntries(Object.entries(notes).flatMap(([key, note]) => (note.trim() ? [[key, note.trim()]] : [])));
 
 export async function readReviewDraft(device: Device, targetId: string, round: number): Promise<ReviewDraft> {
   // In turn with the writes, since the last keystrokes may still wait behind a sync.
-  const kept = await device.store.write(() => readTyping(device, draftKey(targetId, round)));
+  const kept = await device.store.write(() => readTyping(device, reviewKey(targetId, round)));
   return JSON.parse(kept ?? BLANK_DRAFT);
 }
 
@@ -42,7 +40,7 @@ export function keepReviewDraft(device: Device, targetId: string, round: number,
     remark: draft.remark || null,
     movePin: draft.movePin,
   });
-  return keepTyping(device, draftKey(targetId, round), text === BLANK_DRAFT ? null : text);
+  return keepTyping(device, reviewKey(targetId, round), text === BLANK_DRAFT ? null : text);
 }
 
 /** Fails with `remark_needed` or `not_in_review`. */
@@ -75,7 +73,7 @@ export async function decide(phone: Phone, { fieldNotes = {}, movePin = false, .
       reviewerId: user.id,
       reviewerName: user.name,
     });
-    edits.remove('typing', draftKey(verdict.targetId, verdict.round));
+    edits.remove('typing', reviewKey(verdict.targetId, verdict.round));
     noteEvent(phone, edits, 'qc_decided');
   });
   phone.sync.request();

@@ -13,3 +13,5 @@ export function keepTyping({ store, now }: Device, key: string, text: string | n
     text ? edits.put('typing', { id: key, recordId, text, typedAt: now() }) : edits.remove('typing', key),
   );
 }
+
+export const reviewKey = (targetId: string, round: number): string => `${targetId} review ${round}`;

@@ -151,5 +151,7 @@ export const Dashboard = v.object({
   silent: v.array(v.object({ id: Id, name: v.string(), lastSeenAt: v.nullable(Time) })),
   lateWork: Count,
   heldEffects: Count,
+  /** Regions whose jobs wait for QC with no active supervisor to see them. */
+  unsupervised: v.array(v.object({ regionId: Id, count: Count })),
 });
 export type Dashboard = v.InferOutput<typeof Dashboard>;

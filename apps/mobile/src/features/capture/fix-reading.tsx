@@ -10,8 +10,10 @@ import { Banner, layout, Text, useColors } from '../../ui';
 
 export const isPoor = (fix: Fix): boolean => fix.accuracyM > LIMITS.gpsAccuracyM;
 
-/** A position, with whatever a supervisor will be told about it. */
-export function FixReading({ fix, pin }: { fix: Fix; pin: Point | null }): ReactNode {
+type Props = { fix: Fix; pin: Point | null; warns?: boolean };
+
+/** A position. While it can be retaken, it `warns` of whatever a supervisor will be told about it. */
+export function FixReading({ fix, pin, warns = true }: Props): ReactNode {
   const { t } = useTranslation('capture');
   const { number } = useFormats();
   const distance = pin ? distanceM(pin, fix) : 0;
@@ -28,8 +30,10 @@ export function FixReading({ fix, pin }: { fix: Fix; pin: Point | null }): React
           </Text>
         </View>
       </View>
-      {isPoor(fix) && <Banner tone="waiting" icon={Flag} message={t('gps.poor', { limit: LIMITS.gpsAccuracyM })} />}
-      {fix.mocked && <Banner tone="waiting" icon={Flag} message={t('gps.mocked')} />}
+      {warns && isPoor(fix) && (
+        <Banner tone="waiting" icon={Flag} message={t('gps.poor', { limit: LIMITS.gpsAccuracyM })} />
+      )}
+      {warns && fix.mocked && <Banner tone="waiting" icon={Flag} message={t('gps.mocked')} />}
       {distance > LIMITS.offSiteM && (
         <Banner tone="waiting" icon={Flag} message={t('gps.far', { metres: number(Math.round(distance)) })} />
       )}

@@ -43,7 +43,7 @@ export function AnswerValue({ field, value, media, narrow }: Props): ReactElemen
   const formats = useFormats();
   const label = formats.words(field.label);
   const fix = field.kind === 'gps' && readValue('gps', value);
-  if (fix) return <FixReading fix={fix} pin={null} />;
+  if (fix) return <FixReading fix={fix} pin={null} warns={false} />;
   if (field.kind === 'outlet' && typeof value === 'string') return <OutletName id={value} />;
 
   const ids = mediaIdsOf(field, value);

@@ -37,7 +37,12 @@ export function JobNotices({ view }: { view: JobView }): ReactElement {
   const toMend = job.status === 'returned' || job.status === 'draft';
   return (
     <>
-      {job.status === 'cancelled' && <Banner tone="neutral" message={t('detail.cancelled')} />}
+      {job.status === 'cancelled' && (
+        <Banner
+          tone="neutral"
+          message={t(Object.keys(view.answers).length > 0 ? 'detail.cancelledWithWork' : 'detail.cancelled')}
+        />
+      )}
       {job.qcRemark && toMend ? (
         <Banner tone="bad" icon={Undo2} title={t('form:returned.title')} message={job.qcRemark} />
       ) : null}

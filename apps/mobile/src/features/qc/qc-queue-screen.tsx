@@ -148,7 +148,11 @@ export function QcQueueScreen(): ReactElement {
       actions={<SyncButton />}
       bandContent={
         <BandTabs<typeof tab>
-          tabs={TABS.map((key) => ({ key, label: t(`tab.${key}`), count: lists[key].length }))}
+          tabs={TABS.map((key) => ({
+            key,
+            label: t(`tab.${key}`),
+            count: (key === 'waiting' ? queue : recent).state === 'ready' ? lists[key].length : null,
+          }))}
           chosen={tab}
           onChange={setTab}
         />

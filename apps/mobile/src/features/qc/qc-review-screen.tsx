@@ -115,7 +115,7 @@ function Round({ work, children }: { work: Reviewed; children(review: Review): R
     <RecordScreen
       title={t('review')}
       from={useLive((phone) => observeReview(phone, work.id, work.round), [work.id, work.round])}
-      gone={t('failures:not_in_review')}
+      gone={t('failures:not_in_queue')}
     >
       {children}
     </RecordScreen>
@@ -128,7 +128,7 @@ function JobReviewScreen({ id }: { id: string }): ReactElement {
     <RecordScreen
       title={t('review')}
       from={useLive((phone) => observeJobView(phone, id), [id])}
-      gone={t('failures:not_in_review')}
+      gone={t('failures:not_in_queue')}
     >
       {(view) => (
         <Round key={view.job.round} work={view.job}>
@@ -145,7 +145,7 @@ function MaterialsReviewScreen({ id }: { id: string }): ReactElement {
     <RecordScreen
       title={t('review')}
       from={useLive((phone) => observeMaterials(phone, id), [id])}
-      gone={t('failures:not_in_review')}
+      gone={t('failures:not_in_queue')}
     >
       {(sheet) => (
         <Round key={sheet.round} work={sheet}>

@@ -11,12 +11,13 @@ export function Notices(): ReactElement | null {
   const { t } = useTranslation();
   const phone = usePhone();
   const notices = useLive(observeNotices);
-  const notice = notices.state === 'ready' ? notices.value[0] : undefined;
+  const [notice, ...more] = notices.state === 'ready' ? notices.value : [];
   if (!notice) return null;
+  const place = more.length > 0 && t('failures:firstOf', { total: more.length + 1 });
   return (
     <Banner
       tone="info"
-      title={notice.subject}
+      title={[notice.subject, place].filter(Boolean).join(' · ')}
       message={describeRefusal(notice)}
       end={
         <IconButton

@@ -40,7 +40,14 @@ function Answer({ job, field, value }: { job: JobRecord; field: FieldDef; value:
 
 /** One set of answers to a job's form. With `earlier`, each that has changed shows what it was. */
 export function AnswerList({ job, answers, earlier }: { job: JobRecord; answers: Answers; earlier?: Answers }) {
-  if (Object.keys(answers).length === 0) return <Row>No answer has arrived from the phone.</Row>;
+  if (Object.keys(answers).length === 0)
+    return (
+      <Row>
+        {job.lateWork.length > 0
+          ? 'None. What has arrived is under Late work.'
+          : 'No answer has arrived from the phone.'}
+      </Row>
+    );
   const form = visibleForm(job.steps, answers);
   const changed = earlier ? changedFields(form, earlier) : [];
   return form.steps.map((step) => (
