@@ -1,5 +1,6 @@
-import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { freeSpace, getUnsentCount } from '@field-service/client';
 import { restoreInto, startTestServer, takeBackup, verifyRecords } from '@field-service/server/testing';
 import { expect, test } from 'vitest';
 import { photo, useField } from '../support/field.ts';
@@ -104,4 +105,25 @@ test('a SQLite file that is no database is named', async () => {
   const file = join(environment.DATA_DIR, 'field-service.sqlite');
   await cp(import.meta.filename, file);
   await expect(startTestServer(environment)).rejects.toThrow(`${file} cannot be opened`);
+});
+
+test('a restore lists the work that it takes away, and finds in its own store the photos that a phone has freed', async () => {
+  const environment = await useStorage();
+  const { server, technician, phone, submit, jobId } = await useField({ environment, jobs: 2 });
+  const backup = join(environment.DATA_DIR, 'backup');
+  await runCli(environment, 'backup', backup);
+  await submit(jobId, [photo(500)]);
+  await phone.sync.run();
+  await freeSpace(phone);
+  expect(await phone.platform.files.list()).toEqual([]);
+  await server.close();
+
+  const { output } = await runCli(environment, 'restore', backup);
+  expect(output).toContain('changed after the backup: 1, listed there');
+  const listed = await readFile(join(output.match(/kept in (.+)\.\n/)[1], 'work-since-backup.csv'), 'utf8');
+  expect(listed).toContain(`${jobId},amc,submitted,Corner Shop`);
+  const restored = await useServer(environment);
+  Object.assign(phone.connection, { serverUrl: restored.url, token: (await restored.signIn(technician.user)).token });
+  await phone.sync.run();
+  expect([(await restored.getJob(jobId)).frozenRound, await getUnsentCount(phone)]).toEqual([1, 0]);
 });

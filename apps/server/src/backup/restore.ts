@@ -17,11 +17,14 @@ import { openStorage, type Storage } from '../storage.ts';
 import { filesOf, readTable, tablePath } from './backed-up-tables.ts';
 import { getServerId, hashOfFile, Manifest, takeBackup } from './backup.ts';
 import { markUnfinishedRestore, RESTORE_MARK } from './unfinished-restore.ts';
+import { listWorkSince } from './work-since.ts';
 
 /** Times the widest table's columns, this stays under the number of values that a statement may bind. */
 const ROWS_PER_INSERT = 250;
 
-export type Restored = { takenAt: number; keptIn: string | null; faults: string[] };
+export const WORK_SINCE = 'work-since-backup.csv';
+
+export type Restored = { takenAt: number; keptIn: string | null; changedSince: number; faults: string[] };
 
 const badBackup = (message: string): Refusal => new Refusal(400, 'bad_backup', `${message} Nothing was changed.`);
 
@@ -106,6 +109,7 @@ export async function restoreBackup(settings: Settings, folder: string): Promise
   try {
     const keptIn = await keepPresent(storage, settings, manifest);
     if (!keptIn) await markUnfinishedRestore(db);
+    const changedSince = keptIn ? await listWorkSince(db, manifest.takenAt, join(keptIn, WORK_SINCE)) : 0;
     const lostKeys = await restoreFiles(files, folder);
     await dialect.reshape(async (transaction) => {
       for (const { name } of await transaction.introspection.getTables({ withInternalKyselyTables: true }))
@@ -117,6 +121,7 @@ export async function restoreBackup(settings: Settings, folder: string): Promise
     return {
       takenAt: manifest.takenAt,
       keptIn,
+      changedSince,
       faults: lostKeys.map((key) => `File ${key} is missing or damaged in the backup.`),
     };
   } finally {

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { verifyRecords } from '../audit/verify.ts';
 import { takeBackup } from '../backup/backup.ts';
-import { restoreBackup } from '../backup/restore.ts';
+import { restoreBackup, WORK_SINCE } from '../backup/restore.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { readSettings } from '../settings.ts';
@@ -37,9 +37,13 @@ export const restoreCommand = new Command('restore')
   .description("replace the database with a backup's, and put its files back; stop the server first")
   .argument('<src>')
   .action(async (folder: string) => {
-    const { takenAt, keptIn, faults } = await restoreBackup(readSettings(process.env), folder);
+    const { takenAt, keptIn, changedSince, faults } = await restoreBackup(readSettings(process.env), folder);
     report(faults);
     if (keptIn) console.log(`The database as it was before is kept in ${keptIn}.`);
+    if (changedSince > 0)
+      console.log(
+        `Jobs and materials that changed after the backup: ${changedSince}, listed there in ${WORK_SINCE}. Those that no phone holds any longer will not come back by themselves.`,
+      );
     console.log(
       `Restored the backup of ${new Date(takenAt).toISOString()}. Everyone must sign in again; phones then send the work that they hold.`,
     );

@@ -13,7 +13,7 @@ export type Batches = AsyncIterable<Cell[][]>;
 /** A spreadsheet would run such text as a formula. Numbers are not text, so a negative one stays a number. */
 const asPlainText = (text: string): string => (/^[\s]*[=+\-@＝＋－＠]|^[\t\r]/.test(text) ? `'${text}` : text);
 
-async function* toCsv(batches: Batches): AsyncGenerator<string> {
+export async function* toCsv(batches: Batches): AsyncGenerator<string> {
   // Without the mark, Excel reads the file in a Western code page.
   yield '\ufeff';
   // Where a semicolon parts columns, an unquoted one could start a new cell with a formula.

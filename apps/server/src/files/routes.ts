@@ -18,7 +18,7 @@ import { canDownload, findStoredFile } from './downloads.ts';
 import { findMedia } from './media-rows.ts';
 import { readScaled } from './pictures.ts';
 import { checkSignedUrl, Signed, signedUrl } from './signed-urls.ts';
-import { getReceivedBytes, receiveTogether, receiveUpload } from './uploads.ts';
+import { getReceivedBytes, receiveTogether, receiveUpload, recoverFromStore } from './uploads.ts';
 
 const FilePath = v.object({ '*': v.string() });
 
@@ -33,6 +33,7 @@ function urlRoutes(app: FastifyInstance, services: Services): void {
     body: UploadUrlsRequest,
     reply: UploadUrlsReply,
     async handle({ user, body }) {
+      await recoverFromStore(services, user, body.lacking);
       const items = (await findMedia(services.db, body.ids)).filter((item) => item.ownerId === user.id);
       const received = await getReceivedBytes(
         services.db,

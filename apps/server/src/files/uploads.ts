@@ -9,6 +9,7 @@ import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { findContentFault } from './file-kinds.ts';
 import { findMedia } from './media-rows.ts';
+import { readChecked } from './stored-files.ts';
 import { predatesChecks } from './upgrade-grace.ts';
 
 const sumParts = prepared((db, mediaIds: string[]) =>
@@ -95,6 +96,14 @@ async function storeFiles(services: Services, uploads: Upload[]): Promise<void> 
       uploads.map(({ item }) => item),
     ),
   );
+}
+
+/** A restore forgets the files that came after its backup, but leaves their bytes in the store. */
+export async function recoverFromStore({ db, files, write }: Services, user: User, ids: string[]): Promise<void> {
+  for (const item of await findMedia(db, ids)) {
+    if (item.ownerId !== user.id || item.storedAt !== null || item.clearing) continue;
+    if (typeof (await readChecked(files, item)) !== 'string') await write((tx) => markStored(tx, [item]));
+  }
 }
 
 /** Takes several of a user's files, one after another in one body. */

@@ -2,6 +2,7 @@
 // it before the office moved it, or may remember changes that a restore has lost.
 
 import { isEditable, isWaitingForQc, type PushedJob, type Terms, type User } from '@field-service/domain';
+import { audit } from '../audit/audit-log.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findUnit } from '../outlets/equipment.ts';
@@ -42,7 +43,8 @@ async function createAgain(tx: Tx, given: Assignment): Promise<JobRow> {
   const { outlet, template } = await requireTerms(tx.db, given);
   // The seal of 0.1.0 does not cover the unit.
   const equipmentId = givenAt < 0 ? await keepIfSeen(tx, given.equipmentId, outlet.regionId) : given.equipmentId;
-  const [job] = (await createJobs(tx, assigneeId, [{ ...given, outlet, template, equipmentId }])) as [JobRow];
+  const [job] = (await createJobs(tx, null, [{ ...given, outlet, template, equipmentId }])) as [JobRow];
+  await audit(tx, [{ outletId: outlet.id, actorId: assigneeId, action: 'job.sent_again', targetId: job.id }]);
   return saveJob(tx, job, { ...job, round: firstRound, firstRound, givenAt: Math.max(givenAt, 0) });
 }
 

@@ -1,9 +1,9 @@
 import { DownloadUrlsReply, MINUTE } from '@field-service/domain';
 import { call, fetchRange, fetchWhole } from '../api/http.ts';
+import { erase } from '../erasing/erase.ts';
 import { asFailure, Failure } from '../failure.ts';
 import type { Device } from '../phone.ts';
 import type { LocalFile } from '../store/schema.ts';
-import { selectIds } from '../store/store.ts';
 import { newLocalFile, writeWhole } from './local-files.ts';
 
 export type RemoteFile = { id: string; remoteKey: string; sizeBytes: number };
@@ -104,15 +104,15 @@ export async function ensureThumbnail(device: Device, { id, remoteKey }: RemoteF
   );
 }
 
-/** Forgets a downloaded copy that turned out to be gone or damaged, so that the next look fetches it again. */
-export function forgetCopy({ store }: Device, id: string): Promise<void> {
-  return store.write(async (edits) => {
-    for (const fileId of await selectIds(
-      store,
-      "select id from files where recordId = ? and (uploadState is null or uploadState = 'uploaded')",
-      id,
-    ))
-      edits.remove('files', fileId);
+/** Forgets a copy that turned out to be gone or damaged, so that the next look fetches it again. */
+export async function forgetCopy(device: Device, id: string): Promise<void> {
+  const { store, platform } = device;
+  await erase(device, { rules: [['files', 'recordId = ?', id]] }, null);
+  // The user's own file may be the last copy, so it is given up only if its bytes really have gone.
+  await store.write(async (edits) => {
+    const own = await store.get('files', id);
+    const isSent = own && (own.uploadState ?? 'uploaded') === 'uploaded';
+    if (isSent && !(await platform.files.read(own.name))) edits.patch('files', id, { absent: 1 });
   });
 }
 

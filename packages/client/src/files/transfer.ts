@@ -9,8 +9,9 @@ import type { LocalFile } from '../store/schema.ts';
 export type Ticket = UploadProgress & { url: string };
 
 export async function getTickets({ connection }: Device, files: LocalFile[]): Promise<Map<string, Ticket>> {
+  const lacking = files.flatMap(({ id, absent }) => (absent ? id : []));
   const { uploads } = await call(connection, '/media/upload-urls', UploadUrlsReply, {
-    json: { ids: files.map((file) => file.id) },
+    json: { ids: files.map((file) => file.id), ...(lacking.length > 0 && { lacking }) },
   });
   return new Map(uploads.map((upload) => [upload.id, upload]));
 }

@@ -2,7 +2,10 @@ import * as v from 'valibot';
 import { LIMITS } from '../limits.ts';
 import { Count, Id, text } from '../records/basics.ts';
 
-export const UploadUrlsRequest = v.object({ ids: v.pipe(v.array(Id), v.maxLength(LIMITS.idsPerRequest)) });
+const Ids = v.pipe(v.array(Id), v.maxLength(LIMITS.idsPerRequest));
+
+/** `lacking` are those of the ids whose bytes the phone no longer has. A restored server looks for them in its store. */
+export const UploadUrlsRequest = v.object({ ids: Ids, lacking: v.optional(Ids, []) });
 
 /** How much of a file the server holds. `stored` means whole, checked against its hash and on disk. */
 export const UploadProgress = v.object({ offset: Count, stored: v.boolean() });

@@ -58,7 +58,11 @@ export function SyncSection(): ReactElement {
           <>
             <Row>
               <View style={layout.stack}>
-                <Text>{items.length === 0 ? t('allSent') : t('waiting', { count: items.length })}</Text>
+                <Text>
+                  {items.length === 0
+                    ? t(failure?.status === 401 ? 'unchecked' : 'allSent')
+                    : t('waiting', { count: items.length })}
+                </Text>
                 {upload && <ProgressBar label={t('sync')} fraction={upload.sentBytes / upload.sizeBytes} />}
                 <Button kind="secondary" icon={RefreshCw} label={t('common:retry')} onPress={sync.retry} />
               </View>

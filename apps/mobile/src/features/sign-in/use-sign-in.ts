@@ -25,6 +25,9 @@ export type SignIn = {
   changeEmail(): void;
 };
 
+/** Kept as a key, so that it follows a change of language. */
+type Mistake = { field: 'email' | 'code' | 'server'; key: string; failure?: unknown };
+
 export function useSignIn(linkToken: string | undefined): SignIn {
   const { t } = useTranslation('sign-in');
   const { account, serverUrl } = useAppSession();
@@ -35,18 +38,16 @@ export function useSignIn(linkToken: string | undefined): SignIn {
     code: '',
     server: serverUrl,
   });
-  const [error, setError] = useState<SignIn['error']>(null);
+  const [error, setError] = useState<Mistake | null>(null);
   const connection = { ...network, serverUrl: fields.server.trim().replace(/\/+$/, '') };
 
   async function attempt(field: 'email' | 'code', work: () => Promise<void>): Promise<void> {
-    if (!/^https?:\/\/[^\s/]+$/i.test(connection.serverUrl))
-      return setError({ field: 'server', message: t('serverInvalid') });
+    if (!/^https?:\/\/[^\s/]+$/i.test(connection.serverUrl)) return setError({ field: 'server', key: 'serverInvalid' });
     setError(null);
     try {
       await work();
     } catch (failure) {
-      const message = t(`refused.${asFailure(failure).code}`, { defaultValue: '' }) || describeFailure(failure);
-      setError({ field, message });
+      setError({ field, key: `refused.${asFailure(failure).code}`, failure });
     }
   }
 
@@ -64,7 +65,10 @@ export function useSignIn(linkToken: string | undefined): SignIn {
   return {
     stage: linkToken && linkToken !== spentLink ? 'link' : sent ? 'code' : 'email',
     fields,
-    error,
+    error: error && {
+      field: error.field,
+      message: t(error.key, { defaultValue: '' }) || describeFailure(error.failure),
+    },
     mail: sent?.mail ?? 'first',
     digits: sent?.digits ?? CODE_DIGITS.short,
     type(field, text) {
@@ -72,7 +76,7 @@ export function useSignIn(linkToken: string | undefined): SignIn {
       setError(null);
     },
     async sendCode() {
-      if (!v.safeParse(Email, fields.email).success) return setError({ field: 'email', message: t('emailInvalid') });
+      if (!v.safeParse(Email, fields.email).success) return setError({ field: 'email', key: 'emailInvalid' });
       await attempt(sent ? 'code' : 'email', async () => {
         try {
           const digits = await requestCode(connection, { email: fields.email, client: HOST.client });
@@ -88,7 +92,7 @@ export function useSignIn(linkToken: string | undefined): SignIn {
     },
     async submitCode() {
       const { email, code } = fields;
-      if (!v.safeParse(SignInCode, code).success) return setError({ field: 'code', message: t('codeInvalid') });
+      if (!v.safeParse(SignInCode, code).success) return setError({ field: 'code', key: 'codeInvalid' });
       await attempt('code', () => verify({ email, code }));
     },
     submitLink: () =>

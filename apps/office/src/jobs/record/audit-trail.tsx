@@ -9,6 +9,7 @@ const ACTIONS: Record<string, string> = {
   'job.late_work': 'Late work kept',
   'job.late_work_sent': 'Late work sent to QC',
   'job.answers_superseded': 'Answers replaced from another device',
+  'job.sent_again': 'Sent again from a phone after a restore, so the times here are later than the work',
   'job.moved': 'Outlet, unit or form changed',
   'job.photos_reused': 'Reused photos found',
 };

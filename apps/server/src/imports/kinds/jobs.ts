@@ -135,6 +135,10 @@ export const jobImporter: Importer<'jobs', Item, NewJob> = {
         ? [imported]
         : alike.filter((job) => job.status !== 'cancelled' && job.equipmentId === equipmentId);
       if (same.some((job) => hasHeld(job, technician.id))) return unchanged;
+      if (imported?.status === 'cancelled')
+        throw badRow(
+          'This job was imported before, and has been cancelled. Give it another date, or add it in the Jobs list.',
+        );
       if (same.length > 0) throw badRow('This job exists for another technician. Reassign it in the Jobs list.');
       // Two rows can spell one visit differently: by code and by name, or with and without its serial.
       const visit = JSON.stringify([outlet.id, jobType, scheduledDate, equipmentId, item.jobId]);
