@@ -100,22 +100,22 @@ withDevices(
   },
 );
 
-test('a phone whose session a restore has ended does not claim that all is sent, and errors follow the language', async ({
-  signIn,
-  server,
-}) => {
-  const tech = await signIn('tech');
-  await tech.tab('Settings');
-  await expect(tech.text('Everything has been sent.')).toBeVisible();
-  await server.services.write(({ db }) => db.deleteFrom('sessions').execute());
-  await tech.tap('Retry');
-  await expect(tech.text('Sign in again, so that this phone can check')).toBeVisible();
-  await expect(tech.text('Everything has been sent.')).toBeHidden();
-  await tech.tap('Sign in');
-  await tech.page.getByLabel('E-mail').fill('nobody@example.com');
-  await tech.tap('Send code');
-  await expect(tech.text('No account for this e-mail')).toBeVisible();
-  await tech.tap(/English/);
-  await tech.page.getByRole('radio', { name: 'हिन्दी' }).click();
-  await expect(tech.text('इस ईमेल का कोई खाता नहीं है')).toBeVisible();
-});
+withDevices(
+  'a phone whose session a restore has ended does not claim that all is sent, and errors follow the language',
+  async ({ signIn, server }) => {
+    const tech = await signIn('tech');
+    await tech.tab('Settings');
+    await expect(tech.text('Everything has been sent.')).toBeVisible();
+    await server.services.write(({ db }) => db.deleteFrom('sessions').execute());
+    await tech.tap('Retry');
+    await expect(tech.text('Sign in again, so that this phone can check')).toBeVisible();
+    await expect(tech.text('Everything has been sent.')).toBeHidden();
+    await tech.tap('Sign in');
+    await tech.page.getByLabel('E-mail').fill('nobody@example.com');
+    await tech.tap('Send code');
+    await expect(tech.text('No account for this e-mail')).toBeVisible();
+    await tech.tap(/English/);
+    await tech.page.getByRole('radio', { name: 'हिन्दी' }).click();
+    await expect(tech.text('इस ईमेल का कोई खाता नहीं है')).toBeVisible();
+  },
+);
