@@ -78,11 +78,11 @@ async function calmDown(world: World): Promise<void> {
     await giveLostRegions(world);
     const { db } = world.server.services;
     const after = JSON.stringify(await db.selectFrom('change_counter').selectAll().execute());
-    if (after === before) return;
+    if (after === before && world.accounts.every(({ phone, leaving }) => phone && !leaving)) return;
     before = after;
     world.clock.advance(10 * MINUTE);
   }
-  throw new Error('Stuck: the server keeps changing.');
+  throw new Error('Stuck: the server keeps changing, or a Sign out never ends.');
 }
 
 export async function runPlan(steps: Step[], note: (event: string) => void, tamper?: Tamper): Promise<void> {
