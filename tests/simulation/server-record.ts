@@ -33,7 +33,7 @@ export async function readServerRecord({ services: { db, files } }: TestServer) 
     users: await db.selectFrom('users').selectAll().execute(),
     messages: await db.selectFrom('messages').selectAll().orderBy('position').execute(),
     decisions: await db.selectFrom('qc_decisions').selectAll().execute(),
-    lateWork: await db.selectFrom('late_work').selectAll().execute(),
+    lateWork: await db.selectFrom('late_work').selectAll().orderBy('updatedAt').execute(),
     /** Every object within a job or submission as it stands, and within its audit entries. */
     versionsOf: (id: string) =>
       objectsIn([

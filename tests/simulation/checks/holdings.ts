@@ -29,6 +29,15 @@ function shareOf(userId: string, record: ServerRecord) {
   const firstRounds = new Map(
     [...jobs, ...materials].map((work) => [work.id, 'firstRound' in work ? work.firstRound : 1]),
   );
+  // A cancelled job shows what its technician sent too late, if that was done on the job as it stands.
+  const shownOn = (job: ServerRecord['jobs'][number]): string =>
+    record.lateWork.findLast(
+      (late) =>
+        job.status === 'cancelled' &&
+        late.jobId === job.id &&
+        late.authorId === userId &&
+        (['outletId', 'equipmentId', 'templateId'] as const).every((term) => late[term] === job[term]),
+    )?.answers ?? job.answers;
   return {
     jobs,
     materials,
@@ -37,7 +46,7 @@ function shareOf(userId: string, record: ServerRecord) {
     units: record.units.filter(({ outletId }) => isLocal(outletId)),
     ids: [...firstRounds.keys(), ...conversationIds],
     answers: jobs.flatMap((job) =>
-      Object.entries<object>(JSON.parse(job.answers)).map(([key, answer]) => ({ id: `${job.id}.${key}`, ...answer })),
+      Object.entries<object>(JSON.parse(shownOn(job))).map(([key, answer]) => ({ id: `${job.id}.${key}`, ...answer })),
     ),
     messages: record.messages.filter(({ conversationId }) => conversationIds.includes(conversationId)),
     decisions: record.decisions.filter(
