@@ -69,8 +69,8 @@ export const PLANTED_BUGS: PlantedBug[] = [
   {
     name: "a technician is sent the flags and effect that are for the job's reviewer",
     file: 'apps/server/src/jobs/job-pull.ts',
-    right: "{ flags: '[]', effect: null, seal:",
-    wrong: '{ seal:',
+    right: "flags: '[]',\n            effect: null,",
+    wrong: '',
     caughtBy: ['tests/server/access.test.ts', 'tests/lifecycle/flags.test.ts', SIMULATION],
   },
   {
