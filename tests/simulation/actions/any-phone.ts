@@ -75,7 +75,7 @@ export const ANYONES_ACTIONS = {
 
   /** Whether it arrives does not matter here, only whether its copy outstays its work. */
   async openFile({ account, phone, what }: Hand) {
-    const file = pick(await account.select<client.RemoteFile>('select * from media_items order by id'), what);
+    const file = pick(await account.select<client.RemoteFile>('select * from media_items order by sha256'), what);
     if (file) client.ensureFile(phone, file).catch(() => {});
   },
 
