@@ -1,4 +1,5 @@
 import {
+  generalConversationId,
   idOfKey,
   MediaItem,
   type Message,
@@ -37,6 +38,9 @@ export async function acceptClip(tx: Tx, unit: PushUnit): Promise<Rejection[]> {
     const [known] = await findMedia(tx.db, [id]);
     if (known?.ownerId !== unit.user.id && !(await mayAddress(tx.db, unit.user, conversationId ?? '')))
       throw notYours();
+    // A copy of this phone has had the clip refused, and declared it for the writer's own channel. This one must too.
+    const ownChannel = generalConversationId(unit.user.id);
+    if (known?.remoteKey.includes(`/${ownChannel}/`) && conversationId !== ownChannel) throw notYours();
   }
   await declareMedia(tx, unit.user, clips);
   return [];
