@@ -84,6 +84,8 @@ export const OFFICE_ACTIONS = {
     const { world, what, how } = turn;
     const unit = pick(await standingUnits(turn), what);
     if (!unit) return;
+    const assigned = async () => (await world.list('jobs')).filter(({ status }) => status === 'assigned');
+    const before = await assigned();
     await world.asOps('/api/contracts', {
       units: { ids: [unit.id] },
       assigneeId: technicianOf(turn).user.id,
@@ -91,6 +93,10 @@ export const OFFICE_ACTIONS = {
       nextDue: addDays(NEARLY_DUE, -(how % 2)),
       endsOn: null,
     });
+    // A new date cancels the job of the old one, which is the office's change as much as Cancel is.
+    const left = new Set((await assigned()).map(({ id }) => id));
+    for (const { id, equipmentId } of before)
+      if (equipmentId === unit.id && !left.has(id)) world.witness.changedJobs.add(id);
   },
 
   signDeviceOut: ({ world, account }: Hand) =>

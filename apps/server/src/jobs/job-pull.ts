@@ -1,7 +1,7 @@
 import { answerId, haveSameTerms, jobConversationId, listedMediaIds } from '@field-service/domain';
 import type { JobRow } from '../database/tables.ts';
 import { toPulledMedia } from '../files/media-rows.ts';
-import { addMessages, findMessagesOf } from '../messages/message-pull.ts';
+import { addConversations } from '../messages/message-pull.ts';
 import { addPlaces } from '../outlets/outlet-pull.ts';
 import { addDecisions } from '../qc/decision-pull.ts';
 import { assignmentOf, sealJob } from '../sync/seal.ts';
@@ -62,5 +62,5 @@ export const jobSource = workSource<JobRow, 'assigneeId'>('jobs', 'assigneeId', 
   }
   await addDecisions(db, 'job', jobs, page, range);
   await addPlaces(db, jobs, page, range);
-  await addMessages(db, await findMessagesOf(db, ids.map(jobConversationId)), page);
+  await addConversations(db, user, ids.map(jobConversationId), page);
 });

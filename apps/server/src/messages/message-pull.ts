@@ -1,6 +1,7 @@
-import { KEEP_MESSAGES_MS } from '@field-service/domain';
+import { KEEP_MESSAGES_MS, type User } from '@field-service/domain';
 import type { Db, Tables } from '../database/tables.ts';
 import { type Page, pullSource } from '../sync/page.ts';
+import { canSeeConversation } from './conversations.ts';
 
 type MessageRow = Tables['messages'];
 
@@ -13,7 +14,7 @@ export function findMessagesOf(db: Db, conversationIds: string[]): Promise<Messa
     .execute();
 }
 
-export async function addMessages(db: Db, messages: MessageRow[], page: Page): Promise<void> {
+async function addMessages(db: Db, messages: MessageRow[], page: Page): Promise<void> {
   if (messages.length === 0) return;
   for (const { seq, ...message } of messages) page.add('messages', message);
   const ids = [...new Set(messages.map((message) => message.conversationId))];
@@ -23,6 +24,13 @@ export async function addMessages(db: Db, messages: MessageRow[], page: Page): P
     .where('id', 'in', ids)
     .execute())
     page.add('conversations', conversation);
+}
+
+/** Asks again who may see each, since a job can change hands or region between its being read and its messages. */
+export async function addConversations(db: Db, user: User, ids: string[], page: Page): Promise<void> {
+  const conversations = await db.selectFrom('conversations').selectAll().where('id', 'in', ids).execute();
+  const visible = conversations.filter((conversation) => canSeeConversation(user, conversation)).map(({ id }) => id);
+  if (visible.length > 0) await addMessages(db, await findMessagesOf(db, visible), page);
 }
 
 /** Recent messages, by the rule of `canSeeConversation`. Older ones come with their job. */
