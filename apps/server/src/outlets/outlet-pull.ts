@@ -24,11 +24,15 @@ export async function addPlaces(
   if (unitIds.length === 0) return;
   const units = await db
     .selectFrom('equipment')
-    .select([...EQUIPMENT_COLUMNS, 'placing'])
+    .select([...EQUIPMENT_COLUMNS, 'placing', 'regionId'])
     .where('id', 'in', unitIds)
     .execute();
-  for (const { placing, ...unit } of units)
-    page.add('equipment', { ...unit, seal: seals && placing ? sealPlacing(install, unit.id, placing) : null });
+  for (const { placing, regionId, ...unit } of units) {
+    // A phone hears of no move outside its regions, and would list the unit at its old outlet if that joined one of them.
+    const outletId = regionId !== null && fieldRegionsOf(user).includes(regionId) ? unit.outletId : null;
+    const seal = seals && placing ? sealPlacing(install, unit.id, placing) : null;
+    page.add('equipment', { ...unit, outletId, seal });
+  }
 }
 
 /** A table whose rows go to all field staff of the region that `regionColumn` names. */
