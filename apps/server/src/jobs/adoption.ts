@@ -7,7 +7,7 @@ import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findUnit } from '../outlets/equipment.ts';
 import { hasLeft } from '../sync/departures.ts';
-import { hasWorkedAt, worksIn } from '../sync/former-scope.ts';
+import { findRegionsEverOf, hasWorkedAt, worksIn } from '../sync/former-scope.ts';
 import { type PushUnit, refusalFor } from '../sync/push-unit.ts';
 import { type Assignment, assignmentOf, isSameAssignment, openJobSeal } from '../sync/seal.ts';
 import { cancelJob, handOver, markCancelled } from './assignment.ts';
@@ -17,12 +17,14 @@ import { moveJob, requireTerms } from './job-terms.ts';
 /** `terms` are those that the pushed work was done on. `lost` is set if the phone's assignment is newer than the server's. */
 export type Claim = { job: JobRow; terms: Terms; lost: Assignment | null };
 
-/** Without a seal, a phone may name only a unit that the region has or had, or one that a restore has lost. */
-async function keepIfSeen({ db, restored }: Tx, unitId: string | null, regionId: string): Promise<string | null> {
+/** Without a seal, a phone may name only a unit that one of these regions has or had, or one that a restore has lost. */
+async function keepIfSeen({ db, restored }: Tx, unitId: string | null, regionIds: string[]): Promise<string | null> {
   if (unitId === null) return null;
   const unit = await findUnit(db, unitId);
-  const seen = unit ? unit.regionId === regionId || (await hasLeft(db, `region:${regionId}`, unitId)) : restored;
-  return seen ? unitId : null;
+  if (!unit) return restored ? unitId : null;
+  for (const regionId of new Set(regionIds))
+    if (unit.regionId === regionId || (await hasLeft(db, `region:${regionId}`, unitId))) return unitId;
+  return null;
 }
 
 /** A job started in a region that has since been taken away is cancelled at once, so that its work is kept as late. */
@@ -31,7 +33,9 @@ async function startInField(tx: Tx, user: User, pushed: PushedJob | undefined): 
   if (!id || !outletId || !templateId || !scheduledDate) throw refusalFor('unknown_job');
   const { outlet, template } = await requireTerms(tx.db, { outletId, templateId, equipmentId: null });
   if (!(await hasWorkedAt(tx.db, user, outlet))) throw refusalFor('not_your_region');
-  const equipmentId = await keepIfSeen(tx, pushed?.equipmentId ?? null, outlet.regionId);
+  // The outlet may since have gone to a region in which the unit never stood.
+  const regionIds = [outlet.regionId, ...(await findRegionsEverOf(tx.db, user))];
+  const equipmentId = await keepIfSeen(tx, pushed?.equipmentId ?? null, regionIds);
   const [job] = (await createJobs(tx, user.id, [
     { id, outlet, template, equipmentId, assigneeId: user.id, scheduledDate },
   ])) as [JobRow];
@@ -42,7 +46,7 @@ async function createAgain(tx: Tx, given: Assignment): Promise<JobRow> {
   const { assigneeId, firstRound, givenAt } = given;
   const { outlet, template } = await requireTerms(tx.db, given);
   // The seal of 0.1.0 does not cover the unit.
-  const equipmentId = givenAt < 0 ? await keepIfSeen(tx, given.equipmentId, outlet.regionId) : given.equipmentId;
+  const equipmentId = givenAt < 0 ? await keepIfSeen(tx, given.equipmentId, [outlet.regionId]) : given.equipmentId;
   const [job] = (await createJobs(tx, null, [{ ...given, outlet, template, equipmentId }])) as [JobRow];
   await audit(tx, [{ outletId: outlet.id, actorId: assigneeId, action: 'job.sent_again', targetId: job.id }]);
   return saveJob(tx, job, { ...job, round: firstRound, firstRound, givenAt: Math.max(givenAt, 0) });
@@ -54,7 +58,9 @@ const isUntouched = (job: JobRow): boolean => isEditable(job) && job.answers ===
 function isAhead(given: Assignment, job: JobRow): boolean {
   if (isSameAssignment(given, assignmentOf(job))) return false;
   if (given.givenAt !== job.givenAt) return given.givenAt > job.givenAt;
-  // The office changed neither. A begun job never follows its unit, and an unchanged one may have been created afresh.
+  // The office changed neither. Following a unit can cancel a job, but never opens it again.
+  if (given.cancelled && job.status !== 'cancelled') return true;
+  // A begun job never follows its unit, and an unchanged one may have been created afresh.
   return given.begun || job.updatedAt === job.createdAt;
 }
 

@@ -14,6 +14,15 @@ async function findChanges(db: Db, action: string, targetId: string): Promise<Ch
   return entries.map(({ detail }) => JSON.parse(detail));
 }
 
+const regionsThrough = (user: User, changes: Changes[]): string[] => [
+  ...user.regionIds,
+  ...changes.flatMap((change) => JSON.parse(change.regionIds?.from ?? '[]')),
+];
+
+/** The regions that a user has or has ever had. */
+export const findRegionsEverOf = async (db: Db, user: User): Promise<string[]> =>
+  regionsThrough(user, await findChanges(db, 'user.changed', user.id));
+
 export const worksIn = (user: User, regionId: string): boolean =>
   user.role === 'technician' && user.regionIds.includes(regionId);
 
@@ -27,7 +36,7 @@ export async function hasWorkedAt(
   if (user.role === as && user.regionIds.includes(place.regionId)) return true;
   const changes = await findChanges(db, 'user.changed', user.id);
   if (user.role !== as && !changes.some(({ role }) => role?.from === as)) return false;
-  const regionIds = [...user.regionIds, ...changes.flatMap((change) => JSON.parse(change.regionIds?.from ?? '[]'))];
+  const regionIds = regionsThrough(user, changes);
   const moves = await findChanges(db, 'outlet.changed', place.id);
-  return [place.regionId, ...moves.map(({ regionId }) => regionId?.from)].some((id) => regionIds.includes(id));
+  return [place.regionId, ...moves.map(({ regionId }) => regionId?.from)].some((id) => id && regionIds.includes(id));
 }

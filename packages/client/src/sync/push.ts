@@ -102,11 +102,15 @@ async function sendAll(device: Device, units: Unit[], outcome: PushOutcome): Pro
         .flatMap((unit) => unit.rows)
         .map(({ table, row }) => ({ table, id: row.id, error: failure.code, message: failure.message }));
     }
+    try {
+      await noteRefusals(device, batch, rejected);
+    } catch (error) {
+      // The batch stays unsent, so that the server says again what the phone could not write down.
+      outcome.failure = asFailure(error);
+      break;
+    }
     units.splice(0, batch.length);
     refused.push(...rejected.filter((rejection) => !isStored(rejection)));
-    await noteRefusals(device, batch, rejected).catch((error: unknown) => {
-      outcome.failure = asFailure(error);
-    });
   }
   return [...refused, ...units.flatMap((unit) => unit.rows).map(({ table, row }) => ({ table, id: row.id }))];
 }
