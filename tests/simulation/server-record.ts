@@ -4,6 +4,11 @@ import { sql } from 'kysely';
 
 export type ServerRecord = Awaited<ReturnType<typeof readServerRecord>>;
 
+/** The audit log is numbered within each chain only, and a unit's story crosses chains. */
+const AS_WRITTEN = process.env.TEST_DATABASE_URL
+  ? sql`at, xmin::text::bigint, cmin::text::bigint, position`
+  : sql`rowid`;
+
 function objectsIn(value: unknown): Record<string, unknown>[] {
   if (typeof value !== 'object' || value === null) return [];
   return [value as Record<string, unknown>, ...Object.values(value).flatMap(objectsIn)];
@@ -13,7 +18,7 @@ function objectsIn(value: unknown): Record<string, unknown>[] {
 export async function readServerRecord({ services: { db, files } }: TestServer) {
   const jobs = await db.selectFrom('jobs').selectAll().execute();
   const materials = await db.selectFrom('material_submissions').selectAll().execute();
-  const entries = await db.selectFrom('audit_log').selectAll().orderBy(sql`rowid`).execute();
+  const entries = await db.selectFrom('audit_log').selectAll().orderBy(AS_WRITTEN).execute();
   const audit = entries.map((entry) => ({ ...entry, detail: JSON.parse(entry.detail) }));
   const media = await db.selectFrom('media_items').selectAll().execute();
   const storedHashes = new Map<string, string | null>();
