@@ -3,6 +3,7 @@
 
 import { isEditable, isWaitingForQc, type PushedJob, type Terms, type User } from '@field-service/domain';
 import { audit } from '../audit/audit-log.ts';
+import { findDetails } from '../audit/details.ts';
 import type { JobRow } from '../database/tables.ts';
 import type { Tx } from '../database/writer.ts';
 import { findUnit } from '../outlets/equipment.ts';
@@ -95,13 +96,8 @@ async function takeBack(tx: Tx, job: JobRow, given: Assignment, ahead: boolean):
 /** The seal of 0.1.0 does not cover the unit, so the phone is believed only about one that the job has been moved from. */
 async function termsUnderOldSeal({ db }: Tx, job: JobRow, given: Assignment): Promise<Terms> {
   if (given.equipmentId === job.equipmentId) return given;
-  const moves = await db
-    .selectFrom('audit_log')
-    .select('detail')
-    .where('targetId', '=', job.id)
-    .where('action', '=', 'job.moved')
-    .execute();
-  const hadUnit = moves.some(({ detail }) => JSON.parse(detail).from.equipmentId === given.equipmentId);
+  const moves = await findDetails<{ from: Terms }>(db, 'job.moved', job.id);
+  const hadUnit = moves.some(({ from }) => from.equipmentId === given.equipmentId);
   return hadUnit ? given : { ...given, equipmentId: job.equipmentId };
 }
 

@@ -1,18 +1,9 @@
 // A phone without signal goes on working after its user's regions or role have changed. The audit log says what they were.
 import type { Role, User } from '@field-service/domain';
+import { findDetails } from '../audit/details.ts';
 import type { Db } from '../database/tables.ts';
 
 type Changes = Record<string, { from: string } | undefined>;
-
-async function findChanges(db: Db, action: string, targetId: string): Promise<Changes[]> {
-  const entries = await db
-    .selectFrom('audit_log')
-    .select('detail')
-    .where('targetId', '=', targetId)
-    .where('action', '=', action)
-    .execute();
-  return entries.map(({ detail }) => JSON.parse(detail));
-}
 
 const regionsThrough = (user: User, changes: Changes[]): string[] => [
   ...user.regionIds,
@@ -21,7 +12,7 @@ const regionsThrough = (user: User, changes: Changes[]): string[] => [
 
 /** The regions that a user has or has ever had. */
 export const findRegionsEverOf = async (db: Db, user: User): Promise<string[]> =>
-  regionsThrough(user, await findChanges(db, 'user.changed', user.id));
+  regionsThrough(user, await findDetails<Changes>(db, 'user.changed', user.id));
 
 export const worksIn = (user: User, regionId: string): boolean =>
   user.role === 'technician' && user.regionIds.includes(regionId);
@@ -34,9 +25,9 @@ export async function hasWorkedAt(
   as: Role = 'technician',
 ): Promise<boolean> {
   if (user.role === as && user.regionIds.includes(place.regionId)) return true;
-  const changes = await findChanges(db, 'user.changed', user.id);
+  const changes = await findDetails<Changes>(db, 'user.changed', user.id);
   if (user.role !== as && !changes.some(({ role }) => role?.from === as)) return false;
   const regionIds = regionsThrough(user, changes);
-  const moves = await findChanges(db, 'outlet.changed', place.id);
+  const moves = await findDetails<Changes>(db, 'outlet.changed', place.id);
   return [place.regionId, ...moves.map(({ regionId }) => regionId?.from)].some((id) => id && regionIds.includes(id));
 }
